@@ -1,0 +1,28 @@
+import type { Language } from '../../domain/language';
+import { coreQuranText } from '../../domain/quran/quranText';
+import { isFamilyId, type TopicId, type TopicOrFamilyId } from '../../domain/tajweed/syllabus';
+import { getFamily } from './families';
+import type { Topic } from './topic';
+import { TOPIC_DATA } from './topicData';
+
+export { FAMILIES, getFamily } from './families';
+export type { Family, Topic, TopicData } from './topic';
+
+/** Every topic in teaching order. */
+export const TOPICS: readonly Topic[] = TOPIC_DATA.map((topic) => ({
+  ...topic,
+  exampleAr: coreQuranText.getAyahText(topic.examples[0].ref),
+}));
+
+const TOPIC_BY_ID = new Map(TOPICS.map((topic) => [topic.id, topic]));
+
+export function getTopic(id: TopicId): Topic {
+  const topic = TOPIC_BY_ID.get(id);
+  if (!topic) throw new Error(`Unknown topic id: ${id}`);
+  return topic;
+}
+
+export function getTopicOrFamilyName(id: TopicOrFamilyId, language: Language): string {
+  const { nameEn, nameAr } = isFamilyId(id) ? getFamily(id) : getTopic(id);
+  return language === 'ar' ? nameAr : nameEn;
+}
