@@ -1,0 +1,59 @@
+import type { WithId } from '../api/collections';
+import { DAY_MS } from '../api/time';
+import type { MembershipDocument, QuizDocument, QuizState } from './documents';
+
+type QuizTiming = Pick<QuizDocument, 'state' | 'closesAt'>;
+type StudentWork = Pick<MembershipDocument, 'workStatuses' | 'retryDeadlines'>;
+
+/** `open` and `retry` can be taken. `missed` closed with nothing handed in. */
+export type StudentQuizStatus = 'open' | 'retry' | 'submitted' | 'graded' | 'missed';
+
+export function isDueDatePast(dueAt: number | null, now: number): boolean {
+  return dueAt !== null && dueAt <= now;
+}
+
+/** No scheduler closes a quiz at its due time, so every reader derives the state. */
+export function getEffectiveQuizState(quiz: QuizTiming, now: number): QuizState {
+  const hasExpired = quiz.closesAt !== null && now > quiz.closesAt;
+  return quiz.state === 'published' && hasExpired ? 'closed' : quiz.state;
+}
+
+function getActiveRetryDeadline(quizId: string, work: StudentWork, now: number): number | null {
+  const deadline = work.retryDeadlines[quizId];
+  return deadline !== undefined && now <= deadline ? deadline : null;
+}
+
+/** The due time that applies to one student: an active retry's, otherwise the quiz's. */
+export function getStudentDeadline(
+  quiz: WithId<Pick<QuizDocument, 'dueAt'>>,
+  membership: StudentWork,
+  now: number,
+): number | null {
+  return getActiveRetryDeadline(quiz.id, membership, now) ?? quiz.dueAt;
+}
+
+export function getStudentQuizStatus(
+  quiz: WithId<QuizTiming>,
+  membership: StudentWork,
+  now: number,
+): StudentQuizStatus {
+  if (getActiveRetryDeadline(quiz.id, membership, now) !== null) return 'retry';
+  const workStatus = membership.workStatuses[quiz.id];
+  if (workStatus) return workStatus === 'graded' ? 'graded' : 'submitted';
+  return getEffectiveQuizState(quiz, now) === 'published' ? 'open' : 'missed';
+}
+
+/** Whether a release would be the first to reveal keys while other students can still submit. */
+export function shouldConfirmRelease(
+  quiz: QuizTiming & Pick<QuizDocument, 'firstReleasedAt'>,
+  missingCount: number,
+  now: number,
+): boolean {
+  const isOpen = getEffectiveQuizState(quiz, now) === 'published';
+  return isOpen && missingCount > 0 && quiz.firstReleasedAt === null;
+}
+
+/** A quiz allows one reminder in 24 hours. */
+export function wasRemindedRecently(quiz: Pick<QuizDocument, 'remindedAt'>, now: number): boolean {
+  return quiz.remindedAt !== null && now - quiz.remindedAt < DAY_MS;
+}
