@@ -5,7 +5,10 @@ interface CommandModule {
   runCommand(commandArguments: string[]): unknown;
 }
 
-const COMMAND_LOADERS: Record<string, () => Promise<CommandModule>> = {};
+const COMMAND_LOADERS: Record<string, () => Promise<CommandModule>> = {
+  import: () => import('./import'),
+  rules: () => import('./rules'),
+};
 
 async function main(): Promise<void> {
   const [commandName = '', ...commandArguments] = process.argv.slice(2);

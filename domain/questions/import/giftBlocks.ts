@@ -1,0 +1,76 @@
+export interface GiftBlock {
+  /** One-based number of the block's first line. */
+  line: number;
+  source: string;
+}
+
+const ANSWER_OPENING = /\{\s{0,40}(?:[=~#]|(?:T|F|TRUE|FALSE)\s{0,40}[#}])/i;
+const TITLE_OR_CATEGORY = /^(?:::.{1,200}::|\$CATEGORY:)/m;
+const IGNORED_LINE = /^(?:\/\/|\$CATEGORY:)/;
+
+/** Braces alone do not count: Arabic worksheets put them around quotations. */
+export function hasGiftSyntax(text: string): boolean {
+  return ANSWER_OPENING.test(text) || TITLE_OR_CATEGORY.test(text);
+}
+
+/** Replaces each escape sequence with two spaces, which preserves offsets. */
+function maskEscapes(source: string): string {
+  return source.replace(/\\./g, '  ');
+}
+
+/** Splits `lines` into one block a question, also where blank lines are missing or superfluous. */
+export function splitGiftBlocks(lines: string[]): GiftBlock[] {
+  const blocks: GiftBlock[] = [];
+  let position: 'stem' | 'answers' | 'tail' = 'stem';
+  let followsBlankLine = true;
+  for (const [index, rawLine] of lines.entries()) {
+    const text = rawLine.trim();
+    if (text === '') followsBlankLine = true;
+    if (text === '' || IGNORED_LINE.test(text)) continue;
+
+    const masked = maskEscapes(text);
+    const continuesAnswers = position === 'answers' ? /^[=~#}]/.test(text) : text.startsWith('{');
+    const startsBlock =
+      text.startsWith('::') ||
+      (position !== 'stem' && masked.includes('{')) ||
+      (followsBlankLine && !continuesAnswers);
+    const block = blocks.at(-1);
+    if (block && !startsBlock) {
+      block.source += `\n${text}`;
+    } else {
+      blocks.push({ line: index + 1, source: text });
+      position = 'stem';
+    }
+    if (masked.includes('}')) position = 'tail';
+    else if (masked.includes('{')) position = 'answers';
+    followsBlankLine = false;
+  }
+  return blocks;
+}
+
+function escapeCharacters(text: string, characters: string): string {
+  return text.replace(/\\.|[:=~#]/g, (match) =>
+    characters.includes(match) ? `\\${match}` : match,
+  );
+}
+
+/** Rewrites what Moodle accepts but the grammar refuses: unescaped `:`, `=`, `~` and `#` in text. */
+export function toStrictGift(source: string): string {
+  const masked = maskEscapes(source);
+  const titleEnd = masked.startsWith('::') ? masked.indexOf('::', 2) : -1;
+  const stemStart = titleEnd < 0 ? 0 : titleEnd + 2;
+  const answersStart = masked.indexOf('{', stemStart);
+  if (answersStart < 0) return escapeCharacters(source, ':=~#');
+  const answersEnd = masked.indexOf('}', answersStart) + 1;
+  if (answersEnd === 0) return source;
+
+  const answers = source
+    .slice(answersStart, answersEnd)
+    .replace(/^\{\s*(?:true|false|t|f)\s*[#}]/i, (truthValue) => truthValue.toUpperCase());
+  return (
+    (titleEnd > 2 ? `::${escapeCharacters(source.slice(2, titleEnd), ':=~#')}::` : '') +
+    escapeCharacters(source.slice(stemStart, answersStart), ':=~#') +
+    (/^\{\s*#/.test(answers) ? answers : escapeCharacters(answers, ':')) +
+    escapeCharacters(source.slice(answersEnd), ':=~#')
+  );
+}

@@ -1,0 +1,59 @@
+import { foldText } from './textCleanup';
+
+export type TruthValue = 'true' | 'false';
+
+export interface TrueFalseStatement {
+  statement: string;
+  /** Set when the statement ends with its own key, such as `(True)`. */
+  key: TruthValue | null;
+}
+
+const TRUE_WORD = '(?:true|t|صحيحة?|صح|صواب|ص|[✓✔✅√])';
+const FALSE_WORD = '(?:false|f|خاطئة?|خط[أا]ٔ?|غلط|خ|[✗✘❌×x])';
+const CHECKBOX = '(?:[☐□○◯] ?|\\[ ?\\] ?|\\( ?\\) ?)?';
+const SEPARATOR = '(?: ?[/\\\\|,،–-] ?| or | [أا][وم] | )';
+// ص and خ are excluded outside brackets, where they are more often the letters themselves.
+const CHOICE = `(?!ص[ /,،-])${CHECKBOX}${TRUE_WORD}${SEPARATOR}${CHECKBOX}${FALSE_WORD}`;
+const BRACKETED_CHOICE = `[([] ?(?:${CHOICE}|ص ?/ ?خ) ?[)\\]]`;
+
+const TRAILING_MARKER = new RegExp(`(?: ?${BRACKETED_CHOICE}|(?: [-–—:])? ${CHOICE})[.?؟:]?$`, 'i');
+const LEADING_MARKER = new RegExp(
+  `^(?:${BRACKETED_CHOICE} ?[:–—-]?|${CHOICE} ?[:?؟.,،–—-]) ?`,
+  'i',
+);
+const EMPTY_BRACKETS = / ?(?:\([ ._…]{0,20}\)|\[ ?\])\.?$/;
+const TRAILING_KEY =
+  / ?[([] ?(true|false|t|f|صح|صواب|خط[أا]|[✓✔✅√✗✘❌×]) ?[)\]]\.?$| ?([✓✔✅✗✘❌])$|(?: [-–—=→]|(?<=\.)) (true|false|صح|خط[أا])\.?$/i;
+
+const TRUE_VALUE = /^(?:true|صح|صحيحة?|صواب|[✓✔✅√])$/;
+const FALSE_VALUE = /^(?:false|خطا|خاطية?|غلط|[✗✘❌×])$/;
+const ABBREVIATED_TRUE_VALUE = /^(?:t|y|yes|correct|right|ص|نعم|1)$/;
+const ABBREVIATED_FALSE_VALUE = /^(?:f|n|no|incorrect|wrong|x|خ|لا|0)$/;
+
+/** Reads a word that can only be a truth value. */
+export function parseTruthValue(text: string): TruthValue | null {
+  const word = foldText(text).replace(/[().]/g, '').trim();
+  if (TRUE_VALUE.test(word)) return 'true';
+  return FALSE_VALUE.test(word) ? 'false' : null;
+}
+
+/** Reads the key of a known true/false question, where `T`, `yes` and `False, it has six` are valid. */
+export function parseTrueFalseKey(text: string): TruthValue | null {
+  const [firstClause = ''] = foldText(text)
+    .replace(/^\(/, '')
+    .split(/[().,،;؛:–—-]/, 1);
+  const word = firstClause.trim();
+  if (ABBREVIATED_TRUE_VALUE.test(word)) return 'true';
+  return ABBREVIATED_FALSE_VALUE.test(word) ? 'false' : parseTruthValue(word);
+}
+
+/** Removes a marker such as `(True / False)` from a single-spaced `prompt`. `null` if it has none. */
+export function parseTrueFalseStatement(prompt: string): TrueFalseStatement | null {
+  for (const marker of [TRAILING_MARKER, LEADING_MARKER, EMPTY_BRACKETS]) {
+    if (marker.test(prompt)) return { statement: prompt.replace(marker, ''), key: null };
+  }
+  const match = TRAILING_KEY.exec(prompt);
+  if (!match) return null;
+  const key = parseTrueFalseKey(match[1] ?? match[2] ?? match[3] ?? '');
+  return { statement: prompt.slice(0, match.index), key };
+}
