@@ -1,8 +1,9 @@
-const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const rootConfig = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
+config.cacheVersion = rootConfig.cacheVersion;
 // The app's source is outside this Expo project's directory.
-config.watchFolders = [path.resolve(__dirname, '..')];
+config.watchFolders = [rootConfig.projectRoot];
 
 module.exports = config;

@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/e2e/support/browser';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  fullyParallel: true,
+  workers: 2,
+  use: { launchOptions: getLaunchOptions(), screenshot: 'only-on-failure' },
+  projects: [
+    {
+      name: 'build',
+      outputDir: 'test-results/build',
+      timeout: 90_000,
+      expect: { timeout: 15_000 },
+      use: { actionTimeout: 15_000 },
+    },
+    {
+      // The dev server bundles each screen on its first request.
+      name: 'dev',
+      workers: 1,
+      timeout: 300_000,
+      expect: { timeout: 45_000 },
+      use: { actionTimeout: 45_000, navigationTimeout: 180_000 },
+    },
+  ],
+});

@@ -1,0 +1,153 @@
+import type { Browser, BrowserContext, Page, ViewportSize } from '@playwright/test';
+import type { Language } from '../../../domain/language';
+import { startNetworkProxy, type NetworkProxy, type NetworkState } from './networkProxy';
+
+export interface DeviceOptions {
+  language?: Language;
+  timeZone?: string;
+  viewport?: ViewportSize;
+  colorScheme?: 'light' | 'dark';
+  hasTouch?: boolean;
+}
+
+export interface Credentials {
+  email: string;
+  password: string;
+}
+
+const PHONE_VIEWPORT = { width: 390, height: 844 };
+const LOCALES = { en: 'en-GB', ar: 'ar-SA' };
+const OFFLINE_COOKIE_NAME = 'deviceOffline';
+
+const SIGN_IN_LABELS = {
+  en: { email: 'Email', password: 'Password', submit: 'Sign in', homeTab: 'Home' },
+  ar: {
+    email: 'البريد الإلكتروني',
+    password: 'كلمة المرور',
+    submit: 'تسجيل الدخول',
+    homeTab: 'الرئيسية',
+  },
+};
+
+/** One phone: a browser context with its own storage and its own network. */
+export class Device {
+  readonly pageErrors: Error[] = [];
+
+  constructor(
+    readonly page: Page,
+    private readonly proxy: NetworkProxy,
+    private readonly language: Language,
+  ) {
+    page.context().on('weberror', (webError) => this.pageErrors.push(webError.error()));
+  }
+
+  async signIn({ email, password }: Credentials): Promise<void> {
+    const { page } = this;
+    const labels = SIGN_IN_LABELS[this.language];
+    await page.goto('/sign-in');
+    await page.getByRole('textbox', { name: labels.email, exact: true }).fill(email);
+    await page.getByRole('textbox', { name: labels.password, exact: true }).fill(password);
+    await page.getByRole('button', { name: labels.submit, exact: true }).click();
+    // The account's language replaces the device's once it is signed in.
+    const homeTabName = new RegExp(`^(${SIGN_IN_LABELS.en.homeTab}|${SIGN_IN_LABELS.ar.homeTab})$`);
+    await page.getByRole('tab', { name: homeTabName }).waitFor();
+  }
+
+  /** Backend requests fail at once and the device reports no connection, also after a restart. */
+  async goOffline(): Promise<void> {
+    await this.setNetworkState('offline');
+  }
+
+  /** The device reports a connection, but backend requests hang and never reach the server. */
+  async stallNetwork(): Promise<void> {
+    await this.setNetworkState('stalled');
+  }
+
+  /** Requests that were hanging fail; new requests succeed. */
+  async goOnline(): Promise<void> {
+    await this.setNetworkState('online');
+  }
+
+  /** Discards the app's memory, keeps its storage, and opens `path`. */
+  async restartApp(path: string = '/'): Promise<void> {
+    await this.page.goto('about:blank');
+    await this.page.goto(path);
+  }
+
+  async close(): Promise<void> {
+    await this.page.context().close();
+    this.proxy.close();
+  }
+
+  private async setNetworkState(state: NetworkState): Promise<void> {
+    const context = this.page.context();
+    this.proxy.setState(state);
+    if (state === 'offline') {
+      await context.addCookies([
+        { name: OFFLINE_COOKIE_NAME, value: '1', url: readVariable('APP_URL') },
+      ]);
+    } else {
+      await context.clearCookies({ name: OFFLINE_COOKIE_NAME });
+    }
+    const appPages = context.pages().filter((page) => page.url().startsWith('http'));
+    await Promise.all(appPages.map((page) => dispatchConnectionEvents(page, state !== 'offline')));
+  }
+}
+
+export async function createDevice(browser: Browser, options: DeviceOptions = {}): Promise<Device> {
+  const { language = 'en', timeZone = 'Europe/London', viewport = PHONE_VIEWPORT } = options;
+  const appUrl = readVariable('APP_URL');
+  const proxy = await startNetworkProxy({
+    appHost: new URL(appUrl).host,
+    backendHosts: [
+      'FIREBASE_AUTH_EMULATOR_HOST',
+      'FIRESTORE_EMULATOR_HOST',
+      'FUNCTIONS_EMULATOR_HOST',
+    ].map(readVariable),
+  });
+  const context = await browser.newContext({
+    baseURL: appUrl,
+    // Chromium bypasses a proxy for loopback hosts unless this rule says otherwise.
+    proxy: { server: proxy.url, bypass: '<-loopback>' },
+    locale: LOCALES[language],
+    timezoneId: timeZone,
+    viewport,
+    colorScheme: options.colorScheme,
+    hasTouch: options.hasTouch,
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await overrideOnlineStatus(context);
+  await muteHotReload(context);
+  return new Device(await context.newPage(), proxy, language);
+}
+
+/** A cookie holds the status, so that it is correct from a reloaded page's first script. */
+async function overrideOnlineStatus(context: BrowserContext): Promise<void> {
+  await context.addInitScript((cookieName) => {
+    Object.defineProperty(navigator, 'onLine', {
+      get() {
+        return !document.cookie.includes(cookieName);
+      },
+    });
+  }, OFFLINE_COOKIE_NAME);
+}
+
+async function dispatchConnectionEvents(page: Page, isOnline: boolean): Promise<void> {
+  await page.waitForFunction((expected) => navigator.onLine === expected, isOnline);
+  await page.evaluate(() => {
+    window.dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline'));
+    const { connection } = navigator as Navigator & { connection: EventTarget };
+    connection.dispatchEvent(new Event('change'));
+  });
+}
+
+/** Metro's sockets stay open and silent: its client reloads the page if they close. */
+async function muteHotReload(context: BrowserContext): Promise<void> {
+  await context.routeWebSocket(/\/(hot|message)\b/, () => {});
+}
+
+function readVariable(name: string): string {
+  const value = process.env[name];
+  if (!value) throw new Error(`${name} is not set. Run browser tests with: npm run test:e2e`);
+  return value;
+}
