@@ -3,7 +3,7 @@ import type { JSONReport } from '@playwright/test/reporter';
 import type { JsonTestResults } from 'vitest/node';
 import { resolveFromRoot } from '../support/paths';
 import { runProcess, type Environment } from '../support/processes';
-import type { TestCounts } from './steps';
+import type { TestCounts } from './stepRunner';
 
 export async function runVitest(args: readonly string[], env?: Environment): Promise<TestCounts> {
   const reportPath = createReportPath();
