@@ -47,7 +47,7 @@ export const ACCOUNT_ENDPOINTS = {
     input: z.object({
       message: createTruncatedSchema(500),
       stack: createTruncatedSchema(8000),
-      screen: createTruncatedSchema(80).optional(),
+      screen: createTruncatedSchema(80).nullish(),
       appVersion: createTruncatedSchema(40),
       platform: z.enum(DEVICE_PLATFORMS),
     }),

@@ -32,8 +32,8 @@ export const CLASS_ENDPOINTS = {
   updateClass: {
     input: z.object({
       classId: idSchema,
-      name: classNameSchema.optional(),
-      archived: z.boolean().optional(),
+      name: classNameSchema.nullish(),
+      archived: z.boolean().nullish(),
     }),
     output: declareOutput(),
     errors: ['not_teacher'],
@@ -61,8 +61,8 @@ export const CLASS_ENDPOINTS = {
     input: z.object({
       classId: idSchema,
       userId: idSchema,
-      status: z.enum(['active', 'removed']).optional(),
-      role: z.enum(MEMBER_ROLES).optional(),
+      status: z.enum(['active', 'removed']).nullish(),
+      role: z.enum(MEMBER_ROLES).nullish(),
     }),
     output: declareOutput(),
     errors: [

@@ -17,3 +17,11 @@ export interface OutputType<Output> {
 export function declareOutput<Output = null>(): OutputType<NoInfer<Output>> {
   return {};
 }
+
+/** An optional input field. The callable protocol sends `undefined` as `null`. */
+export function withDefault<Schema extends z.ZodTypeAny>(
+  schema: Schema,
+  defaultValue: z.output<Schema>,
+): z.ZodType<z.output<Schema>, z.ZodTypeDef, z.input<Schema> | null | undefined> {
+  return schema.nullish().transform((value) => value ?? defaultValue);
+}

@@ -5,7 +5,7 @@ import type { HeldReason } from '../classroom/documents';
 import { CLASSROOM_LIMITS } from '../classroom/limits';
 import { answerKeysSchema, explanationSchema, responseSchema } from '../questions/questionFields';
 import { idSchema, timeSchema } from './commonFields';
-import { declareOutput, type Endpoint } from './endpoint';
+import { declareOutput, withDefault, type Endpoint } from './endpoint';
 import { TEACHER_QUIZ_ERRORS } from './quizEndpoints';
 
 export interface SubmissionReceipt {
@@ -30,9 +30,9 @@ const gradeSchema = z.object({
   /** The `attempt` of the submission that the teacher saw. */
   attempt: z.number().int().min(1),
   /** By question id, merged into the saved marks. `null` clears a mark. */
-  marks: z.record(idSchema, z.boolean().nullable()).default({}),
+  marks: withDefault(z.record(idSchema, z.boolean().nullable()), {}),
   /** Replaces the saved comment when present. */
-  comment: commentSchema.optional(),
+  comment: commentSchema.nullish(),
 });
 
 export const GRADING_ENDPOINTS = {
@@ -66,9 +66,9 @@ export const GRADING_ENDPOINTS = {
         .array(gradeSchema)
         .max(CLASSROOM_LIMITS.membersPerClass)
         .refine((grades) => new Set(grades.map((grade) => grade.userId)).size === grades.length),
-      release: z.boolean().default(false),
+      release: withDefault(z.boolean(), false),
       /** "Close and release": closes the quiz first. */
-      closeQuiz: z.boolean().default(false),
+      closeQuiz: withDefault(z.boolean(), false),
     }),
     output: declareOutput<GradingResult>(),
     errors: [...GRADING_ERRORS, 'question_not_found'],
@@ -84,9 +84,9 @@ export const GRADING_ENDPOINTS = {
     input: z.object({
       quizId: idSchema,
       questionId: idSchema,
-      answerKeys: answerKeysSchema.optional(),
-      explanation: explanationSchema.optional(),
-      voided: z.boolean().optional(),
+      answerKeys: answerKeysSchema.nullish(),
+      explanation: explanationSchema.nullish(),
+      voided: z.boolean().nullish(),
     }),
     output: declareOutput<{ rescoredCount: number }>(),
     errors: [...GRADING_ERRORS, 'question_not_found', 'answer_key_invalid', 'last_question'],

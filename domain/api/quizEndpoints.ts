@@ -5,7 +5,7 @@ import { AI_LIMITS } from '../classroom/limits';
 import { LANGUAGES } from '../language';
 import { DIFFICULTIES } from '../questions/question';
 import { idSchema, timeSchema, topicIdSchema } from './commonFields';
-import { declareOutput, type Endpoint } from './endpoint';
+import { declareOutput, withDefault, type Endpoint } from './endpoint';
 
 /** A constraint that was relaxed: other difficulties, the topic's family, or other surahs. */
 export type DraftWidening = 'difficulty' | 'family' | 'surah';
@@ -65,7 +65,10 @@ export const QUIZ_ENDPOINTS = {
       count: z.number().int().min(AI_LIMITS.minDraftCount).max(AI_LIMITS.maxDraftCount),
       language: z.enum(LANGUAGES),
       surah: z.number().int().min(1).max(114).nullish(),
-      excludedBankIds: z.array(z.string().max(200)).max(AI_LIMITS.excludedBankIdCount).default([]),
+      excludedBankIds: withDefault(
+        z.array(z.string().max(200)).max(AI_LIMITS.excludedBankIdCount),
+        [],
+      ),
     }),
     output: declareOutput<DraftQuizResult>(),
     errors: ['not_teacher', 'ai_quota_exceeded', 'drafting_failed'],

@@ -136,7 +136,7 @@ export interface KeyDocument extends VersionedDocument {
 export interface SubmissionAnswer {
   questionId: string;
   response: QuestionResponse;
-  /** `null` before release, and always for a short answer. */
+  /** `null` before release, and for a short answer unless it is blank. */
   autoCorrect: boolean | null;
   /** `null` before release. Overrides `autoCorrect`. */
   teacherMark: boolean | null;

@@ -3,7 +3,7 @@ import { DAY_MS } from '../api/time';
 import type { MembershipDocument, QuizDocument, QuizState } from './documents';
 
 type QuizTiming = Pick<QuizDocument, 'state' | 'closesAt'>;
-type StudentWork = Pick<MembershipDocument, 'workStatuses' | 'retryDeadlines'>;
+type StudentWork = Pick<MembershipDocument, 'workStatuses' | 'retryDeadlines' | 'classArchived'>;
 
 /** `open` and `retry` can be taken. `missed` closed with nothing handed in. */
 export type StudentQuizStatus = 'open' | 'retry' | 'submitted' | 'graded' | 'missed';
@@ -20,7 +20,7 @@ export function getEffectiveQuizState(quiz: QuizTiming, now: number): QuizState 
 
 function getActiveRetryDeadline(quizId: string, work: StudentWork, now: number): number | null {
   const deadline = work.retryDeadlines[quizId];
-  return deadline !== undefined && now <= deadline ? deadline : null;
+  return deadline !== undefined && now <= deadline && !work.classArchived ? deadline : null;
 }
 
 /** The due time that applies to one student: an active retry's, otherwise the quiz's. */
@@ -40,7 +40,8 @@ export function getStudentQuizStatus(
   if (getActiveRetryDeadline(quiz.id, membership, now) !== null) return 'retry';
   const workStatus = membership.workStatuses[quiz.id];
   if (workStatus) return workStatus === 'graded' ? 'graded' : 'submitted';
-  return getEffectiveQuizState(quiz, now) === 'published' ? 'open' : 'missed';
+  const isOpen = getEffectiveQuizState(quiz, now) === 'published' && !membership.classArchived;
+  return isOpen ? 'open' : 'missed';
 }
 
 /** Whether a release would be the first to reveal keys while other students can still submit. */

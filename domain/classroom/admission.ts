@@ -1,0 +1,39 @@
+import { DAY_MS, MAX_TIME } from '../api/time';
+import type { HeldReason, QuizDocument, SubmissionDocument } from './documents';
+import { getEffectiveQuizState } from './quizState';
+
+const MAX_ARRIVAL_DELAY_MS = 7 * DAY_MS;
+
+export type Admission = Pick<SubmissionDocument, 'submittedAt' | 'arrivedLate' | 'held'>;
+
+export interface Arrival {
+  quiz: Pick<
+    QuizDocument,
+    'state' | 'publishedAt' | 'closesAt' | 'latestDueAt' | 'firstReleasedAt'
+  >;
+  /** The device's clock at submission. It cannot be verified. */
+  stampedAt: number;
+  /** The student's own deadline if this is a retry. */
+  retryDueAt: number | null;
+  now: number;
+}
+
+/** Decides how arriving work is stored. Returns `null` if it is stamped after its deadline. */
+export function admitSubmission(arrival: Arrival): Admission | null {
+  const { quiz, stampedAt, retryDueAt, now } = arrival;
+  const submittedAt = Math.min(Math.max(stampedAt, quiz.publishedAt ?? 0), now);
+  if (submittedAt > (retryDueAt ?? quiz.latestDueAt ?? MAX_TIME)) return null;
+
+  const arrivedLate =
+    retryDueAt === null ? getEffectiveQuizState(quiz, now) === 'closed' : now > retryDueAt;
+  const held = arrivedLate ? getHeldReason(arrival, submittedAt) : null;
+  return { submittedAt, arrivedLate, held };
+}
+
+function getHeldReason({ quiz, retryDueAt, now }: Arrival, submittedAt: number): HeldReason | null {
+  const closedAt = retryDueAt ?? quiz.closesAt ?? MAX_TIME;
+  if (submittedAt > closedAt) return 'closed_by_teacher';
+  // A teacher who grants a retry knows that the keys are out.
+  if (quiz.firstReleasedAt !== null && retryDueAt === null) return 'keys_released';
+  return now - closedAt > MAX_ARRIVAL_DELAY_MS ? 'too_late' : null;
+}

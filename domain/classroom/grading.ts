@@ -1,0 +1,129 @@
+import type { QuestionResponse, QuestionType } from '../questions/question';
+import { isAnswered, isResponseCorrect, QUESTION_TYPE_RULES } from '../questions/questionTypes';
+import type {
+  KeyEntry,
+  MarksDocument,
+  PaperQuestion,
+  QuizKey,
+  SubmissionAnswer,
+  SubmissionDocument,
+  TopicStats,
+} from './documents';
+import { calculateScore, sumTopicStats } from './scores';
+
+/** By question id. */
+export type TeacherMarks = Record<string, boolean>;
+
+export type Marking = Pick<MarksDocument, 'marks' | 'comment'>;
+
+export type KeyedQuestion = PaperQuestion & KeyEntry;
+
+export interface Grade {
+  answers: SubmissionAnswer[];
+  /** `null` while an unvoided short answer is unmarked. */
+  score: number | null;
+  topicStats: TopicStats;
+}
+
+/** Joins a paper's questions with their keys. */
+export function attachKeys(questions: readonly PaperQuestion[], keys: QuizKey): KeyedQuestion[] {
+  return questions.map((question) => {
+    const key = keys[question.id];
+    if (!key) throw new Error(`keys has no entry for question ${question.id}.`);
+    return { ...question, ...key };
+  });
+}
+
+/** The mark that counts, or `null` if the answer still needs the teacher's. */
+export function getFinalMark(answer: SubmissionAnswer): boolean | null {
+  return answer.teacherMark ?? answer.autoCorrect;
+}
+
+/** The unreleased marking of the submission's current attempt, otherwise the released one. */
+export function getSavedMarking(
+  submission: Pick<SubmissionDocument, 'attempt' | 'answers' | 'comment'>,
+  unreleased?: Pick<MarksDocument, 'attempt' | 'marks' | 'comment'> | null,
+): Marking {
+  if (unreleased?.attempt === submission.attempt) {
+    return { marks: unreleased.marks, comment: unreleased.comment };
+  }
+  const released = submission.answers.map((answer) => [answer.questionId, answer.teacherMark]);
+  return { marks: mergeMarks({}, Object.fromEntries(released)), comment: submission.comment ?? '' };
+}
+
+/** A `null` in `changes` clears that mark. */
+export function mergeMarks(
+  marks: TeacherMarks,
+  changes: Record<string, boolean | null>,
+): TeacherMarks {
+  const entries = Object.entries({ ...marks, ...changes });
+  return Object.fromEntries(
+    entries.filter((entry): entry is [string, boolean] => entry[1] !== null),
+  );
+}
+
+function getAutoMark(
+  question: { type: QuestionType; answerKeys: string[] },
+  response: QuestionResponse,
+): boolean | null {
+  const needsTeacher = QUESTION_TYPE_RULES[question.type].needsTeacherMark && isAnswered(response);
+  return needsTeacher ? null : isResponseCorrect(question, response);
+}
+
+function indexResponses(answers: readonly SubmissionAnswer[]): Map<string, QuestionResponse> {
+  return new Map(answers.map((answer) => [answer.questionId, answer.response]));
+}
+
+/** The grade that a release would store. Grading screens preview it with the same function. */
+export function gradeAnswers(
+  questions: readonly KeyedQuestion[],
+  submittedAnswers: readonly SubmissionAnswer[],
+  marks: TeacherMarks,
+): Grade {
+  const responses = indexResponses(submittedAnswers);
+  const rows = questions.map((question) => {
+    const response = responses.get(question.id) ?? '';
+    const answer: SubmissionAnswer = {
+      questionId: question.id,
+      response,
+      autoCorrect: getAutoMark(question, response),
+      teacherMark: marks[question.id] ?? null,
+    };
+    return { question, answer, mark: getFinalMark(answer) };
+  });
+
+  const counted = rows.filter((row) => !row.question.voided);
+  const correctCount = counted.filter((row) => row.mark).length;
+  const isComplete = counted.every((row) => row.mark !== null);
+  return {
+    answers: rows.map((row) => row.answer),
+    score: isComplete ? calculateScore(correctCount, counted.length) : null,
+    topicStats: sumTopicStats(
+      counted.map((row) => ({ [row.question.topicId]: { correct: Number(row.mark), total: 1 } })),
+    ),
+  };
+}
+
+/**
+ * The teacher's marks for released work after a key correction. A response whose verdict the
+ * correction changes follows the new key; every other mark stands.
+ */
+export function getCorrectedMarks(
+  questions: readonly KeyedQuestion[],
+  submission: Pick<SubmissionDocument, 'attempt' | 'answers' | 'comment' | 'keys'>,
+): TeacherMarks {
+  const responses = indexResponses(submission.answers);
+  const changes: Record<string, boolean | null> = {};
+  for (const question of questions) {
+    const response = responses.get(question.id);
+    const isCorrect = isResponseCorrect(question, response);
+    const wasCorrect = isResponseCorrect(
+      { ...question, ...submission.keys?.[question.id] },
+      response,
+    );
+    if (isCorrect !== wasCorrect) {
+      changes[question.id] = QUESTION_TYPE_RULES[question.type].needsTeacherMark ? isCorrect : null;
+    }
+  }
+  return mergeMarks(getSavedMarking(submission).marks, changes);
+}
