@@ -1,0 +1,11 @@
+import { useContext } from 'react';
+import type { GuardianshipDocument } from '../../domain/account/documents';
+import { AccountsContext } from '../context/dataContexts';
+import { CHILDREN_QUERY } from '../services/queries/accountQueries';
+import type { QueryResult } from './queryResult';
+import { useSourceQuery } from './useServerQuery';
+
+/** The adult's children. It reads as the adult, so the account switcher works for a child too. */
+export function useChildren(): QueryResult<GuardianshipDocument[]> {
+  return useSourceQuery(useContext(AccountsContext).adult?.runtime ?? null, CHILDREN_QUERY);
+}

@@ -1,0 +1,46 @@
+import { useEffect, useMemo } from 'react';
+import type { ErrorCode } from '../services/errors';
+import { GUEST_ID } from '../services/storage/keys';
+import type { StoreDefinition } from '../services/storage/store';
+import { captureResult, type ActionResult } from './actionResult';
+import { useObservable } from './useObservable';
+import { useAccountRuntime, useServices } from './useServices';
+
+interface StoreActions<Value> {
+  /** Changes `data` synchronously, then resolves with the outcome of the write. */
+  update: (updater: (value: Value) => Value) => Promise<ActionResult>;
+  /** Restores the default value and removes the row. */
+  remove: () => Promise<ActionResult>;
+  /** Reads again after a failed read. */
+  refetch: () => Promise<void>;
+}
+
+export interface StoredValue<Value> extends StoreActions<Value> {
+  /** `undefined` until the value is read. */
+  data: Value | undefined;
+  /** Set when the read failed. */
+  error: ErrorCode | null;
+}
+
+/** A value stored for the active account. A guest's values are discarded at sign-in. */
+export function useStoredValue<Value>(definition: StoreDefinition<Value>): StoredValue<Value> {
+  const ownerId = useAccountRuntime()?.userId ?? GUEST_ID;
+  const store = useServices().storage.getStore(definition, ownerId);
+  const { status, value } = useObservable(store);
+  useEffect(() => void store.load(), [store]);
+
+  const actions = useMemo<StoreActions<Value>>(
+    () => ({
+      update: (updater) => captureResult(() => store.update(updater)),
+      remove: () => captureResult(store.remove),
+      refetch: store.load,
+    }),
+    [store],
+  );
+
+  return {
+    ...actions,
+    data: status === 'ready' ? value : undefined,
+    error: status === 'error' ? 'storage' : null,
+  };
+}

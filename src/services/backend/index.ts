@@ -1,0 +1,9 @@
+// Loaded only through `loadBackend`. Code outside this directory imports its types only.
+export * from './account';
+export * from './callFunction';
+export * from './connection';
+export * from './guardianships';
+export * from './memberships';
+export * from './profile';
+export * from './sendOperation';
+export * from './signIn';

@@ -1,0 +1,99 @@
+import { doc, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
+import type {
+  FlashcardSessionDocument,
+  ReviewDocument,
+  SelfAttemptDocument,
+} from '../../../domain/account/documents';
+import { COLLECTIONS, SCHEMA_VERSION } from '../../../domain/api/collections';
+import { isAccessLost, toErrorCode } from '../errors';
+import type { Operation, OperationOf } from '../outbox/operations';
+import { callFunction } from './callFunction';
+import type { AccountConnection } from './connection';
+import { addPracticeDay, changeProfile, createProfile } from './profile';
+import { readDocument } from './reads';
+
+async function submitQuiz(
+  connection: AccountConnection,
+  { quizId, attemptId, submittedAt, responses }: OperationOf<'submission'>,
+): Promise<void> {
+  const input = { quizId, userId: connection.userId, attemptId, submittedAt, responses };
+  await callFunction(connection, 'submitQuiz', input);
+}
+
+function saveSelfAttempt(
+  { db, userId }: AccountConnection,
+  { id, attempt }: OperationOf<'selfAttempt'>,
+): Promise<void> {
+  return setDoc(doc(db, COLLECTIONS.selfAttempts, id), {
+    ...attempt,
+    schemaVersion: SCHEMA_VERSION,
+    userId,
+    takenAt: Timestamp.fromMillis(attempt.takenAt),
+  } satisfies SelfAttemptDocument<Timestamp>);
+}
+
+function saveFlashcardSession(
+  { db, userId }: AccountConnection,
+  { id, session }: OperationOf<'flashcardSession'>,
+): Promise<void> {
+  return setDoc(doc(db, COLLECTIONS.flashcardSessions, id), {
+    ...session,
+    schemaVersion: SCHEMA_VERSION,
+    userId,
+    endedAt: Timestamp.fromMillis(session.endedAt),
+  } satisfies FlashcardSessionDocument<Timestamp>);
+}
+
+async function saveReview(
+  connection: AccountConnection,
+  { itemId, review }: OperationOf<'review'>,
+): Promise<void> {
+  const { db, userId } = connection;
+  const reference = doc(db, COLLECTIONS.users, userId, COLLECTIONS.reviews, itemId);
+  try {
+    await setDoc(reference, {
+      ...review,
+      schemaVersion: SCHEMA_VERSION,
+      reviewedAt: Timestamp.fromMillis(review.reviewedAt),
+    } satisfies ReviewDocument<Timestamp>);
+  } catch (error) {
+    if (toErrorCode(error) !== 'forbidden') throw error;
+    // The rules deny a review that is older than the stored one, which counts as delivered.
+    const storedReview = await readDocument<ReviewDocument>(connection, reference);
+    if (!storedReview || storedReview.reviewedAt < review.reviewedAt) throw error;
+  }
+}
+
+async function markNotificationRead(
+  { db }: AccountConnection,
+  notificationId: string,
+): Promise<void> {
+  try {
+    await updateDoc(doc(db, COLLECTIONS.notifications, notificationId), { read: true });
+  } catch (error) {
+    // A notification that has expired or was deleted needs no mark.
+    if (!isAccessLost(error)) throw error;
+  }
+}
+
+/** Every operation is safe to send again. */
+export function sendOperation(connection: AccountConnection, operation: Operation): Promise<void> {
+  switch (operation.kind) {
+    case 'profileCreation':
+      return createProfile(connection, operation.user);
+    case 'profileChange':
+      return changeProfile(connection, operation.changes);
+    case 'practiceDay':
+      return addPracticeDay(connection, operation.day);
+    case 'submission':
+      return submitQuiz(connection, operation);
+    case 'selfAttempt':
+      return saveSelfAttempt(connection, operation);
+    case 'flashcardSession':
+      return saveFlashcardSession(connection, operation);
+    case 'review':
+      return saveReview(connection, operation);
+    case 'notificationRead':
+      return markNotificationRead(connection, operation.notificationId);
+  }
+}

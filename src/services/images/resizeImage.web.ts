@@ -1,0 +1,1 @@
+export { resizeWithManipulator as resizeImage } from './resizeWithManipulator';

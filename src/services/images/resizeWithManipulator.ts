@@ -1,0 +1,22 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { LocalImage, ResizeOptions } from './imageResizer';
+
+export async function resizeWithManipulator(
+  image: LocalImage,
+  { maxDimension, quality }: ResizeOptions,
+): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(image.uri);
+  if (Math.max(image.width, image.height) > maxDimension) {
+    context.resize(
+      image.width >= image.height ? { width: maxDimension } : { height: maxDimension },
+    );
+  }
+  try {
+    const rendered = await context.renderAsync();
+    return await rendered
+      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+      .finally(() => rendered.release());
+  } finally {
+    context.release();
+  }
+}
