@@ -6,6 +6,12 @@ export interface QuranText {
   getAyahText(ref: string): string | undefined;
 }
 
+export function requireAyahText(quranText: QuranText, ref: string): string {
+  const ayahText = quranText.getAyahText(ref);
+  if (ayahText === undefined) throw new RangeError(`quranText has no ayah with ref "${ref}"`);
+  return ayahText;
+}
+
 const coreTextByRef = new Map(CORE_AYAH_ENTRIES);
 
 /** Al-Fatihah, juz 30 and every ayah that content/ quotes. */

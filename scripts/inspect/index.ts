@@ -7,6 +7,7 @@ interface CommandModule {
 
 const COMMAND_LOADERS: Record<string, () => Promise<CommandModule>> = {
   import: () => import('./import'),
+  match: () => import('./match'),
   rules: () => import('./rules'),
 };
 

@@ -1,0 +1,9 @@
+export const HEAVY_LETTERS = 'خصضغطقظ';
+export const QALQALAH_LETTERS = 'قطبجد';
+export const THROAT_LETTERS = 'ءهعحغخ';
+export const IDGHAM_GHUNNAH_LETTERS = 'ينمو';
+export const IDGHAM_NO_GHUNNAH_LETTERS = 'لر';
+export const IKHFA_LETTERS = 'صذثكجشقسدطزفتضظ';
+export const NASAL_LETTERS = 'نم';
+export const MOON_LETTERS = 'ءبغحجكوخفعقيمه';
+export const LEEN_LETTERS = 'وي';
