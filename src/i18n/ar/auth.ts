@@ -1,0 +1,31 @@
+import type { ArabicCatalog } from '../arabicCatalog';
+import type { auth as english } from '../en/auth';
+
+export const auth: ArabicCatalog<typeof english> = {
+  signIn: 'تسجيل الدخول',
+  signUp: 'إنشاء حساب',
+  name: 'الاسم',
+  email: 'البريد الإلكتروني',
+  password: 'كلمة المرور',
+  passwordHint: '{{minPasswordLength}} أحرف على الأقل.',
+  showPassword: 'إظهار ما كتبته',
+  hidePassword: 'إخفاء ما كتبته',
+  institution: 'المدرسة أو الحلقة (اختياري)',
+  language: 'اللغة',
+
+  signInTitle: 'أهلًا بعودتك',
+  signInMessage: 'تدريبك وصفوفك في انتظارك.',
+  signInForLink: 'سجّل الدخول أو أنشئ حسابًا لفتح الرابط.',
+  forgotPassword: 'نسيت كلمة المرور؟',
+  needAccount: 'ليس لديك حساب؟ أنشئ واحدًا',
+
+  signUpTitle: 'أنشئ حسابك',
+  signUpMessage: 'حساب واحد للتعلّم والتعليم.',
+  haveAccount: 'لديّ حساب',
+
+  resetTitle: 'استعادة كلمة المرور',
+  resetMessage: 'سنرسل إلى بريدك رابطًا لاختيار كلمة مرور جديدة.',
+  sendResetLink: 'إرسال الرابط',
+  resetSent: 'إن كان للبريد {{email}} حساب فسيصله الرابط. تفقّد الرسائل غير المرغوب فيها أيضًا.',
+  backToSignIn: 'العودة إلى تسجيل الدخول',
+};

@@ -1,0 +1,4 @@
+export type { ColorName, ColorPair, Colors, Tone } from './colors';
+export * from './metrics';
+export * from './ThemeProvider';
+export * from './typography';
