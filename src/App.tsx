@@ -1,0 +1,62 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { OfflineFrame } from './components/OfflineFrame';
+import type { AppDependencies } from './config/dependencies';
+import { DataProviders } from './context/DataProviders';
+import { useIsOnline } from './hooks/useIsOnline';
+import { useLanguagePreference } from './hooks/useLanguagePreference';
+import { useSession } from './hooks/useSession';
+import { applySystemLocale } from './i18n/bidi';
+import { LOCALES } from './i18n/locale';
+import { LocaleView } from './i18n/LocaleView';
+import { AppNavigator } from './navigation/AppNavigator';
+import { createStyles, ThemeProvider } from './theme';
+import { FONT_ASSETS } from './theme/fontAssets';
+
+void preventAutoHideAsync();
+
+function AppContent({ webUrl }: { webUrl: string }): ReactElement | null {
+  const styles = useStyles();
+  const { status } = useSession();
+  const { language } = useLanguagePreference();
+  const isOnline = useIsOnline();
+  const isLoading = status === 'loading';
+
+  useEffect(() => {
+    if (isLoading) return;
+    applySystemLocale(LOCALES[language]);
+    hideSplashScreen();
+  }, [isLoading, language]);
+
+  if (isLoading) return null;
+  return (
+    <LocaleView role="main" language={language} style={styles.root}>
+      <OfflineFrame isOffline={!isOnline}>
+        <AppNavigator webUrl={webUrl} isSignedIn={status === 'signedIn'} />
+      </OfflineFrame>
+    </LocaleView>
+  );
+}
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  // A browser redraws text when its font arrives; a native text view does not.
+  const canDrawText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeProvider>
+        <DataProviders dependencies={dependencies}>
+          {canDrawText && <AppContent webUrl={dependencies.webUrl} />}
+        </DataProviders>
+      </ThemeProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  root: { flex: 1, backgroundColor: colors.background },
+}));

@@ -1,0 +1,76 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FAMILIES, getTopicOrFamilyName } from '../../../content/topics';
+import type { TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
+import { useLocale } from '../../i18n/locale';
+import { Chip, ChoiceCard, Column, Row, SelectField, Sheet, Text } from '../ui';
+
+interface TopicSelectFieldProps {
+  value: TopicOrFamilyId | null;
+  onChange: (value: TopicOrFamilyId) => void;
+  label?: string;
+  placeholder?: string;
+  error?: string;
+}
+
+/** Chooses one topic or one whole family. */
+export function TopicSelectField({
+  value,
+  onChange,
+  label,
+  placeholder,
+  error,
+}: TopicSelectFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectTopic(id: TopicOrFamilyId): void {
+    setIsOpen(false);
+    onChange(id);
+  }
+
+  return (
+    <>
+      <SelectField
+        label={label ?? t('quiz.topic')}
+        placeholder={placeholder ?? t('quiz.chooseTopic')}
+        valueLabel={value && getTopicOrFamilyName(value, language)}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={t('quiz.chooseTopic')} onClose={() => setIsOpen(false)}>
+          <Column gap="lg" role="radiogroup" aria-label={t('quiz.topic')}>
+            {FAMILIES.map((family) => (
+              <Column key={family.id} gap="xs">
+                <ChoiceCard
+                  role="radio"
+                  isSelected={value === family.id}
+                  onPress={() => selectTopic(family.id)}
+                >
+                  <Text variant="subtitle">{getTopicOrFamilyName(family.id, language)}</Text>
+                  <Text variant="caption" color="textBody">
+                    {t('quiz.wholeFamily')}
+                  </Text>
+                </ChoiceCard>
+                <Row wrap gap="xs">
+                  {family.topicIds.map((topicId) => (
+                    <Chip
+                      key={topicId}
+                      role="radio"
+                      label={getTopicOrFamilyName(topicId, language)}
+                      isSelected={value === topicId}
+                      onPress={() => selectTopic(topicId)}
+                    />
+                  ))}
+                </Row>
+              </Column>
+            ))}
+          </Column>
+        </Sheet>
+      )}
+    </>
+  );
+}

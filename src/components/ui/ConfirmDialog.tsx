@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from './Button';
+import { ErrorNotice } from './Notice';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  /** The main action first. */
+  actions: readonly ButtonProps[];
+  onCancel: () => void;
+  cancelLabel?: string;
+  /** The failure of the last action, shown above the buttons. */
+  error?: unknown;
+  children?: ReactNode;
+}
+
+/** Asks before an action that is hard to undo. Render it only while it is open. */
+export function ConfirmDialog({
+  title,
+  message,
+  actions,
+  onCancel,
+  cancelLabel,
+  error,
+  children,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+          <Button
+            variant="secondary"
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+          />
+        </>
+      }
+    >
+      <Text color="textBody">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

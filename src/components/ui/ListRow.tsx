@@ -1,0 +1,78 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING, useColors, type ColorName } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Wraps under the title when the row is narrow. With `onPress`, it must not be a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  hasChevron?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  trailing,
+  onPress,
+  onLongPress,
+  hasChevron = onPress !== undefined,
+}: ListRowProps): ReactElement {
+  const colors = useColors();
+  const content = (
+    <>
+      {leading}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <Text variant="subtitle" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {trailing}
+      </View>
+      {hasChevron && <Icon source={ChevronRight} color={colors.controlBorder} />}
+    </>
+  );
+  return onPress ? (
+    <Touchable role="button" onPress={onPress} onLongPress={onLongPress} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 56,
+    paddingVertical: SPACING.xs + 2,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.xs,
+    rowGap: SPACING.xxs,
+  },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,66 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Animated, View } from 'react-native';
+
+import { createStyles, RADIUS, SPACING } from '../../theme';
+import { USE_NATIVE_DRIVER } from './animation';
+import { Card } from './Card';
+import { Column, Row } from './Stack';
+import { useReducedMotion } from './useReducedMotion';
+
+const PULSE_DURATION_MS = 700;
+
+/** Skeleton cards shown while content loads. */
+export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isMotionReduced = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(1));
+
+  useEffect(() => {
+    if (isMotionReduced) return undefined;
+    const steps = [0.5, 1].map((toValue) =>
+      Animated.timing(opacity, {
+        toValue,
+        duration: PULSE_DURATION_MS,
+        useNativeDriver: USE_NATIVE_DRIVER,
+      }),
+    );
+    const pulse = Animated.loop(Animated.sequence(steps));
+    pulse.start();
+    return () => pulse.stop();
+  }, [isMotionReduced, opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[styles.list, { opacity }]}
+    >
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Card key={index}>
+          <Row gap="sm">
+            <View style={styles.tile} />
+            <Column fill gap="xs">
+              <View style={styles.line} />
+              <View style={[styles.line, styles.shortLine]} />
+            </Column>
+          </Row>
+        </Card>
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  list: { gap: SPACING.sm },
+  tile: { width: 44, height: 44, borderRadius: RADIUS.sm, backgroundColor: colors.surfaceMuted },
+  line: {
+    width: '70%',
+    height: 12,
+    borderRadius: RADIUS.capsule,
+    backgroundColor: colors.surfaceMuted,
+  },
+  shortLine: { width: '40%' },
+}));

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode, RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+
+import { COLUMN_STYLE, SPACING, type SpacingName } from '../../theme';
+import { FormScrollView } from './FormScrollView';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+export interface ScreenProps extends ScreenFrameProps {
+  /** The space between children. */
+  gap?: SpacingName;
+  scrollRef?: RefObject<ScrollView | null>;
+  isScrollEnabled?: boolean;
+  children?: ReactNode;
+}
+
+/** A scrolling screen whose children sit in one centered column. */
+export function Screen({
+  gap = 'sm',
+  scrollRef,
+  isScrollEnabled,
+  children,
+  ...frameProps
+}: ScreenProps): ReactElement {
+  return (
+    <ScreenFrame {...frameProps}>
+      {({ scrollProps, heroElement, bottomPadding }) => (
+        <FormScrollView
+          {...scrollProps}
+          scrollRef={scrollRef}
+          scrollEnabled={isScrollEnabled}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {heroElement}
+          <View style={[styles.column, { gap: SPACING[gap], paddingBottom: bottomPadding }]}>
+            {children}
+          </View>
+        </FormScrollView>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
+  column: {
+    ...COLUMN_STYLE,
+    flexGrow: 1,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+});

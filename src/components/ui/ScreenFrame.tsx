@@ -1,0 +1,150 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import { setStatusBarStyle } from 'expo-status-bar';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  RefreshControl,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { COLUMN_STYLE, createStyles, SPACING } from '../../theme';
+import { USE_NATIVE_DRIVER } from './animation';
+import { Hero } from './Hero';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+/** The height of the offline strip above the screen, which keyboard avoidance must add. */
+export const ScreenTopOffsetContext = createContext(0);
+
+export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
+  /** Shown under the header of a screen without a hero, and does not scroll. */
+  toolbar?: ReactNode;
+  /** Content of the dark green hero, which then holds the header and scrolls with the page. */
+  hero?: ReactNode;
+  /** How far the content reaches up over the hero, in points. The content must start with a card. */
+  heroOverlap?: number;
+  /** The main actions. They stay above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. The indicator shows until the returned promise settles. */
+  onRefresh?: () => unknown;
+}
+
+export interface ScrollSlots {
+  scrollProps: Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'refreshControl'>;
+  heroElement: ReactNode;
+  bottomPadding: number;
+}
+
+function useRefreshControl(
+  onRefresh: ScreenFrameProps['onRefresh'],
+): ScrollViewProps['refreshControl'] {
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  async function refreshContent(): Promise<void> {
+    setIsRefreshing(true);
+    await Promise.allSettled([onRefresh?.()]);
+    setIsRefreshing(false);
+  }
+  return onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />;
+}
+
+/** The header, hero, footer and insets that `Screen` and `ListScreen` put around their scroller. */
+export function ScreenFrame({
+  title,
+  toolbar,
+  hero,
+  heroOverlap = 0,
+  footer,
+  onRefresh,
+  children: renderScroller,
+  ...headerProps
+}: ScreenFrameProps & { children: (slots: ScrollSlots) => ReactNode }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const topOffset = useContext(ScreenTopOffsetContext);
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const hasHero = Boolean(hero);
+  const refreshControl = useRefreshControl(onRefresh);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
+        useNativeDriver: USE_NATIVE_DRIVER,
+      }),
+    [scrollOffset],
+  );
+  const statusBarStyle = hasHero || topOffset > 0 ? 'light' : 'auto';
+  useFocusEffect(useCallback(() => setStatusBarStyle(statusBarStyle), [statusBarStyle]));
+
+  const header = title !== undefined && (
+    <ScreenHeader {...headerProps} title={title} isOnHero={hasHero} />
+  );
+  const statusBarOpacity = scrollOffset.interpolate({
+    inputRange: [0, SPACING.md],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={topOffset}
+      style={styles.screen}
+    >
+      {!hasHero && (
+        <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
+          {header}
+          {toolbar}
+        </View>
+      )}
+      {renderScroller({
+        scrollProps: { onScroll, scrollEventThrottle: 16, refreshControl },
+        heroElement: hasHero && (
+          <Hero overlap={heroOverlap} scrollOffset={scrollOffset}>
+            {header}
+            {hero}
+          </Hero>
+        ),
+        bottomPadding: SPACING.md + (footer ? 0 : bottomInset),
+      })}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+          {footer}
+        </View>
+      ) : null}
+      {hasHero && insets.top > 0 && (
+        <Animated.View
+          style={[styles.statusBarScrim, { height: insets.top, opacity: statusBarOpacity }]}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    ...COLUMN_STYLE,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.xs,
+  },
+  footer: {
+    ...COLUMN_STYLE,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+  },
+  statusBarScrim: { position: 'absolute', top: 0, width: '100%', backgroundColor: colors.heroTop },
+}));

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { goBackOrHome } from '../../navigation/goBackOrHome';
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** `none` gives a tab's large title at the start edge. */
+  leading?: 'back' | 'close' | 'none';
+  /** Replaces going back. */
+  onLeadingPress?: () => void;
+  actions?: readonly IconButtonProps[];
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  leading = 'back',
+  onLeadingPress,
+  actions = [],
+  isOnHero,
+}: ScreenHeaderProps & { isOnHero: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const buttonVariant = isOnHero ? 'hero' : 'outline';
+  const align = leading === 'none' ? 'start' : 'center';
+  return (
+    <Row gap="xs">
+      {leading !== 'none' && (
+        <IconButton
+          variant={buttonVariant}
+          icon={leading === 'back' ? ChevronLeft : X}
+          label={t(leading === 'back' ? 'common.goBack' : 'common.close')}
+          onPress={onLeadingPress ?? (() => goBackOrHome(navigation))}
+        />
+      )}
+      <Column fill>
+        <Text
+          role="heading"
+          variant={leading === 'none' ? 'display' : 'subtitle'}
+          color={isOnHero ? 'onHero' : 'text'}
+          align={align}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={isOnHero ? 'onHeroAccent' : 'textMuted'} align={align}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <Row gap="xs" style={styles.actions}>
+        {actions.map((action) => (
+          <IconButton key={action.label} variant={buttonVariant} {...action} />
+        ))}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Balances the leading button, so that the title is centered.
+  actions: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+});

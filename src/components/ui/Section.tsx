@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { Button, type ButtonProps } from './Button';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface SectionProps {
+  title: string;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'accessibilityLabel'>;
+  children?: ReactNode;
+}
+
+export function Section({ title, action, children }: SectionProps): ReactElement {
+  return (
+    <Column>
+      <Row wrap justify="space-between" style={styles.header}>
+        <Text role="heading" variant="subtitle" style={styles.title}>
+          {title}
+        </Text>
+        {action && <Button variant="link" {...action} />}
+      </Row>
+      <Column gap="sm">{children}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, alignContent: 'center' },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+
+import {
+  detectDirection,
+  getOppositeDirection,
+  hasLetters,
+  hasUthmaniSigns,
+  splitDirectionalRuns,
+  type Direction,
+} from '../../../domain/text/direction';
+import { getTextAlign, getTextDirectionProps, isolateRun, markParagraph } from '../../i18n/bidi';
+import { useLocale } from '../../i18n/locale';
+import {
+  FONT_FAMILIES,
+  LINE_HEIGHT_RATIOS,
+  TEXT_VARIANTS,
+  useColors,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '../../theme';
+
+export interface TextProps extends Omit<NativeTextProps, 'children'> {
+  children: string;
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  /** For a paragraph that a user wrote: direction and alignment follow its own language. */
+  autoDirection?: boolean;
+}
+
+function getBaseDirection(text: string, layoutDirection: Direction): Direction {
+  const opposite = getOppositeDirection(layoutDirection);
+  const isForeign = hasLetters(text, opposite) && !hasLetters(text, layoutDirection);
+  return isForeign ? opposite : layoutDirection;
+}
+
+function getFontFamily(direction: Direction, variant: TextVariant, weight: FontWeight): string {
+  if (direction === 'rtl') return FONT_FAMILIES.arabic[weight];
+  const isItalic = variant === 'italic' || variant === 'italicSmall';
+  return isItalic ? FONT_FAMILIES.italic : FONT_FAMILIES.latin[weight];
+}
+
+function getLineHeightRatio(text: string, direction: Direction): number {
+  if (hasUthmaniSigns(text)) return LINE_HEIGHT_RATIOS.inlineQuran;
+  const hasArabic = direction === 'rtl' || hasLetters(text, 'rtl');
+  return hasArabic ? LINE_HEIGHT_RATIOS.arabic : LINE_HEIGHT_RATIOS.latin;
+}
+
+/** Sets each word that has an Uthmani sign in the Qur'an font. */
+function renderWords(text: string): (string | ReactElement)[] {
+  if (!hasUthmaniSigns(text)) return [text];
+  return text.split(/( )/).map((word, index) =>
+    hasUthmaniSigns(word) ? (
+      <NativeText key={index} style={styles.quran}>
+        {word}
+      </NativeText>
+    ) : (
+      word
+    ),
+  );
+}
+
+/** Draws each script of a string in its own font, with embedded phrases bidi-isolated. */
+export function Text({
+  children: text,
+  variant = 'body',
+  weight = TEXT_VARIANTS[variant].weight,
+  color = 'text',
+  align,
+  autoDirection = false,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const colors = useColors();
+  const layoutDirection = useLocale().direction;
+  const direction = autoDirection
+    ? detectDirection(text, layoutDirection)
+    : getBaseDirection(text, layoutDirection);
+  const edge = align ?? (autoDirection && direction !== layoutDirection ? 'end' : 'start');
+  const { fontSize } = TEXT_VARIANTS[variant];
+  const textStyle = {
+    color: colors[color],
+    fontFamily: getFontFamily(direction, variant, weight),
+    fontSize,
+    lineHeight: Math.round(fontSize * getLineHeightRatio(text, direction)),
+    textAlign: edge === 'center' ? edge : getTextAlign(edge, layoutDirection),
+  };
+
+  return (
+    <NativeText {...textProps} {...getTextDirectionProps(direction)} style={[textStyle, style]}>
+      {splitDirectionalRuns(markParagraph(text, direction), direction).map((run, index) =>
+        run.direction === direction ? (
+          renderWords(run.text)
+        ) : (
+          <NativeText
+            key={index}
+            {...getTextDirectionProps(run.direction)}
+            style={{ fontFamily: getFontFamily(run.direction, variant, weight) }}
+          >
+            {renderWords(isolateRun(run.text, run.direction))}
+          </NativeText>
+        ),
+      )}
+    </NativeText>
+  );
+}
+
+const styles = StyleSheet.create({ quran: { fontFamily: FONT_FAMILIES.quran } });

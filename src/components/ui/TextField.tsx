@@ -1,0 +1,102 @@
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { detectDirection, hasLetters, type Direction } from '../../../domain/text/direction';
+import { getTextDirectionProps } from '../../i18n/bidi';
+import { useLocale } from '../../i18n/locale';
+import { FONT_FAMILIES, SPACING, useColors } from '../../theme';
+import { Field, useFieldStyles, type FieldProps } from './Field';
+import { RevealFocusedInputContext } from './FormScrollView';
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  value: string;
+  /** Fixes the direction, as for an email or a code. By default it follows the typed text. */
+  direction?: Direction;
+  /** A control inside the field's end, such as an `IconButton`. */
+  trailing?: ReactNode;
+  /** Makes the return key move to another field without closing the keyboard. */
+  onNext?: () => void;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  direction: fixedDirection,
+  trailing,
+  onNext,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const fieldStyles = useFieldStyles();
+  const layoutDirection = useLocale().direction;
+  const revealFocusedInput = useContext(RevealFocusedInputContext);
+  const [isFocused, setIsFocused] = useState(false);
+  const direction = fixedDirection ?? detectDirection(inputProps.value, layoutDirection);
+  // An input has one font, and only the Arabic one covers both scripts.
+  const hasArabic = layoutDirection === 'rtl' || hasLetters(inputProps.value, 'rtl');
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View
+        style={[
+          fieldStyles.control,
+          isFocused && fieldStyles.focused,
+          Boolean(error) && fieldStyles.invalid,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.textMuted}
+          {...getTextDirectionProps(direction)}
+          {...(onNext && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: onNext,
+          })}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            revealFocusedInput();
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            {
+              color: colors.text,
+              fontFamily: FONT_FAMILIES[hasArabic ? 'arabic' : 'latin'].regular,
+              writingDirection: direction,
+            },
+            style,
+          ]}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    fontSize: 16,
+    // The surrounding border is the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
+});

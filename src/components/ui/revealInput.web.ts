@@ -1,0 +1,4 @@
+export function revealInput(): void {
+  const element = document.activeElement;
+  if (element?.matches('input, textarea')) element.scrollIntoView({ block: 'nearest' });
+}

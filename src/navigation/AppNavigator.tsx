@@ -1,0 +1,63 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useReducedMotion } from '../components/ui';
+import { useLocale } from '../i18n/locale';
+import { useColors } from '../theme';
+import { deferredScreensResource } from './deferScreen';
+import { createLinking, getInitialState, markInitialStateHandled } from './linking';
+import { ACCOUNT_SCREENS, GUEST_SCREENS, PUBLIC_SCREENS } from './screenTable';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator();
+
+// The first screen of each stack is its home screen.
+const SIGNED_IN_STACK = { Tabs: TabNavigator, ...ACCOUNT_SCREENS, ...PUBLIC_SCREENS };
+const GUEST_STACK = { ...GUEST_SCREENS, ...PUBLIC_SCREENS };
+
+/** Lets the first screen paint before the deferred chunk is evaluated. */
+const PRELOAD_DELAY_MS = 300;
+
+interface AppNavigatorProps {
+  webUrl: string;
+  isSignedIn: boolean;
+}
+
+export function AppNavigator({ webUrl, isSignedIn }: AppNavigatorProps): ReactElement {
+  const { t } = useTranslation();
+  const { direction } = useLocale();
+  const { background } = useColors();
+  const isMotionReduced = useReducedMotion();
+  const [initialState] = useState(() => getInitialState(isSignedIn));
+  const linking = useMemo(() => createLinking(webUrl, isSignedIn), [webUrl, isSignedIn]);
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  function handleReady(): void {
+    markInitialStateHandled(isSignedIn);
+    setTimeout(deferredScreensResource.load, PRELOAD_DELAY_MS);
+  }
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      initialState={initialState}
+      direction={direction}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={handleReady}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        {Object.entries(isSignedIn ? SIGNED_IN_STACK : GUEST_STACK).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

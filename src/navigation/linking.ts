@@ -1,0 +1,57 @@
+import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+
+import { ROUTE_PATHS } from './routePaths';
+import type { RouteParams } from './routes';
+import { GUEST_SCREENS, PUBLIC_SCREENS } from './screenTable';
+
+type LinkedRoute = NonNullable<ReturnType<typeof getStateFromPath>>['routes'][number];
+
+const APP_SCHEME_PREFIX = 'shaddah://';
+
+// The navigator remounts whenever the account changes, so this state lives outside React.
+let isLaunchUrlHandled = false;
+let routeAfterSignIn: LinkedRoute | null = null;
+
+function getHomeRoute(isSignedIn: boolean): LinkedRoute {
+  return { name: isSignedIn ? 'Tabs' : 'Welcome' };
+}
+
+/** The stack for a link: the home screen, then the linked screen if this user may open it. */
+function resolveLinkedRoutes(route: LinkedRoute, isSignedIn: boolean): LinkedRoute[] {
+  const homeRoute = getHomeRoute(isSignedIn);
+  if (route.name === homeRoute.name) return [route];
+  if (route.name in PUBLIC_SCREENS) return [homeRoute, route];
+  if (route.name in GUEST_SCREENS) return isSignedIn ? [homeRoute] : [homeRoute, route];
+  if (isSignedIn) return [homeRoute, route];
+  if (route.name === 'Tabs') return [homeRoute];
+  routeAfterSignIn = route;
+  return [homeRoute, { name: 'SignIn' }];
+}
+
+export function createLinking(webUrl: string, isSignedIn: boolean): LinkingOptions<RouteParams> {
+  return {
+    prefixes: [APP_SCHEME_PREFIX, webUrl],
+    config: { initialRouteName: isSignedIn ? 'Tabs' : 'Welcome', screens: ROUTE_PATHS },
+    getStateFromPath: (path, config) => {
+      const route = getStateFromPath(path, config)?.routes.at(-1);
+      return route && { routes: resolveLinkedRoutes(route, isSignedIn) };
+    },
+  };
+}
+
+/** `undefined` opens the launch URL. After an account change that URL belongs to someone else. */
+export function getInitialState(isSignedIn: boolean): InitialState | undefined {
+  if (!isLaunchUrlHandled) return undefined;
+  const pendingRoutes = isSignedIn && routeAfterSignIn ? [routeAfterSignIn] : [];
+  return { routes: [getHomeRoute(isSignedIn), ...pendingRoutes] };
+}
+
+export function markInitialStateHandled(isSignedIn: boolean): void {
+  isLaunchUrlHandled = true;
+  if (isSignedIn) routeAfterSignIn = null;
+}
+
+/** Whether a guest followed a link that needs an account. */
+export function hasRouteAfterSignIn(): boolean {
+  return routeAfterSignIn !== null;
+}

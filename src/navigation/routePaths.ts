@@ -1,0 +1,64 @@
+import type { PathConfigMap } from '@react-navigation/native';
+
+import type { RouteParams } from './routes';
+
+export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
+  Welcome: 'welcome',
+  SignUp: 'sign-up',
+  SignIn: 'sign-in',
+  ForgotPassword: 'forgot-password',
+
+  SelfQuizSetup: 'practice/setup',
+  PracticeQuiz: 'practice/quiz',
+  PracticeResult: 'practice/results/:attemptId',
+  FlashcardSetup: 'flashcards/setup',
+  Flashcards: 'flashcards',
+  Lesson: 'topics/:topicId',
+  PassagePicker: 'passages',
+  PassageReader: { path: 'passages/:kind/:number', parse: { number: Number } },
+  About: 'about',
+  NotFound: '*',
+
+  Tabs: {
+    screens: {
+      Home: '',
+      Classes: 'classes',
+      Practice: 'practice',
+      Inbox: 'inbox',
+      Profile: 'profile',
+    },
+  },
+
+  Family: 'family',
+  Child: 'family/:childId',
+  DeleteAccount: 'profile/delete',
+
+  CreateClass: 'new-class',
+  JoinClass: 'join/:code?',
+  ClassDetail: 'classes/:classId',
+  ClassMembers: 'classes/:classId/members',
+  ClassSettings: 'classes/:classId/settings',
+  Member: 'classes/:classId/members/:userId',
+  ClassQuiz: 'quizzes/:quizId',
+  ClassQuizResult: 'quizzes/:quizId/result',
+
+  QuizBuilder: 'quizzes/:quizId/edit',
+  AiDraft: 'quizzes/:quizId/draft',
+  WorksheetScan: 'quizzes/:quizId/scan',
+  ImportQuestions: 'quizzes/:quizId/import',
+  BankPicker: 'quizzes/:quizId/bank',
+  DraftReview: 'quizzes/:quizId/review',
+  QuizPreview: 'quizzes/:quizId/preview',
+
+  Submissions: 'quizzes/:quizId/submissions',
+  Grading: 'quizzes/:quizId/grading',
+  QuizAnalysis: 'quizzes/:quizId/analysis',
+
+  ClassInsights: 'classes/:classId/insights',
+  Gradebook: 'classes/:classId/gradebook',
+  StudentReport: 'classes/:classId/members/:userId/report',
+};
+
+export function createJoinLink(webUrl: string, joinCode: string): string {
+  return `${webUrl}/join/${joinCode}`;
+}

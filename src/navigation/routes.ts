@@ -1,0 +1,94 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { Passage } from '../../domain/quran/passage';
+import type { TopicId, TopicOrFamilyId } from '../../domain/tajweed/syllabus';
+
+interface ClassParams {
+  classId: string;
+}
+
+interface QuizParams {
+  quizId: string;
+}
+
+interface MemberParams extends ClassParams {
+  userId: string;
+}
+
+export type TabParams = {
+  Home: undefined;
+  Classes: undefined;
+  Practice: undefined;
+  Inbox: undefined;
+  Profile: undefined;
+};
+
+export type GuestRouteParams = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  ForgotPassword: undefined;
+};
+
+/** Routes that are open with or without an account. */
+export type PublicRouteParams = {
+  SelfQuizSetup: { topicId?: TopicOrFamilyId } | undefined;
+  PracticeQuiz: undefined;
+  PracticeResult: { attemptId: string };
+  FlashcardSetup: undefined;
+  Flashcards: undefined;
+  Lesson: { topicId: TopicId };
+  PassagePicker: undefined;
+  PassageReader: Passage;
+
+  About: undefined;
+  NotFound: undefined;
+};
+
+export type AccountRouteParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Family: undefined;
+  Child: { childId: string };
+  DeleteAccount: undefined;
+
+  CreateClass: undefined;
+  JoinClass: { code?: string } | undefined;
+  ClassDetail: ClassParams;
+  ClassMembers: ClassParams;
+  ClassSettings: ClassParams;
+  Member: MemberParams;
+  ClassQuiz: QuizParams;
+  ClassQuizResult: QuizParams;
+
+  QuizBuilder: QuizParams;
+  AiDraft: QuizParams;
+  WorksheetScan: QuizParams;
+  ImportQuestions: QuizParams;
+  BankPicker: QuizParams;
+  DraftReview: QuizParams;
+  QuizPreview: QuizParams;
+
+  Submissions: QuizParams;
+  Grading: QuizParams & { userId?: string };
+  QuizAnalysis: QuizParams;
+
+  ClassInsights: ClassParams;
+  Gradebook: ClassParams;
+  StudentReport: MemberParams;
+};
+
+/** Params hold only ids, because they must survive in a link. */
+export type RouteParams = GuestRouteParams & PublicRouteParams & AccountRouteParams;
+
+export type RouteName = keyof RouteParams;
+
+export type RouteProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's documented way to type useNavigation.
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,30 @@
+import type { ComponentType } from 'react';
+
+import { WelcomeScreen } from '../screens/guest/WelcomeScreen';
+import { HomeScreen } from '../screens/learner/HomeScreen';
+import { deferScreen } from './deferScreen';
+import type { AccountRouteParams, GuestRouteParams, PublicRouteParams, TabParams } from './routes';
+
+export type ScreenTable<Params> = Partial<Record<keyof Params, ComponentType<object>>>;
+
+export const GUEST_SCREENS: ScreenTable<GuestRouteParams> = {
+  Welcome: WelcomeScreen,
+  SignUp: deferScreen('SignUpScreen'),
+  SignIn: deferScreen('SignInScreen'),
+  ForgotPassword: deferScreen('ForgotPasswordScreen'),
+};
+
+export const PUBLIC_SCREENS: ScreenTable<PublicRouteParams> = {
+  NotFound: deferScreen('NotFoundScreen'),
+};
+
+/** In tab bar order. */
+export const TAB_SCREENS: ScreenTable<TabParams> = {
+  Home: HomeScreen,
+  Classes: deferScreen('NotFoundScreen'),
+  Practice: deferScreen('NotFoundScreen'),
+  Inbox: deferScreen('NotFoundScreen'),
+  Profile: deferScreen('NotFoundScreen'),
+};
+
+export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {};

@@ -1,0 +1,58 @@
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod/v3';
+
+import { emailSchema, passwordSchema } from '../../../domain/account/accountFields';
+import { AuthScreen } from '../../components/auth/AuthScreen';
+import { EmailField } from '../../components/auth/EmailField';
+import { PasswordField } from '../../components/auth/PasswordField';
+import { Button, Column } from '../../components/ui';
+import { useAction } from '../../hooks/useAction';
+import { usePreloadBackend } from '../../hooks/usePreloadBackend';
+import { useSession } from '../../hooks/useSession';
+import { hasRouteAfterSignIn } from '../../navigation/linking';
+import type { RouteProps } from '../../navigation/routes';
+
+const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+
+export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
+  const { t } = useTranslation();
+  const signIn = useAction(useSession().signIn);
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: standardSchemaResolver(signInSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = handleSubmit((credentials) => signIn.run(credentials));
+  usePreloadBackend();
+
+  return (
+    <AuthScreen
+      heading={t('auth.signInTitle')}
+      message={t(hasRouteAfterSignIn() ? 'auth.signInForLink' : 'auth.signInMessage')}
+      error={signIn.error}
+      action={{ label: t('auth.signIn'), isBusy: signIn.isPending, onPress: submitForm }}
+    >
+      <EmailField control={control} name="email" onNext={() => setFocus('password')} />
+      <PasswordField
+        control={control}
+        name="password"
+        enterKeyHint="go"
+        onSubmitEditing={submitForm}
+      />
+      <Column align="center">
+        <Button
+          variant="link"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+        <Button
+          variant="link"
+          label={t('auth.needAccount')}
+          onPress={() => navigation.replace('SignUp')}
+        />
+      </Column>
+    </AuthScreen>
+  );
+}
