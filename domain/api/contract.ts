@@ -3,6 +3,7 @@ import type { z } from 'zod/v3';
 import { ACCOUNT_ENDPOINTS } from './accountEndpoints';
 import type { CommonApiErrorCode } from './apiErrors';
 import { CLASS_ENDPOINTS } from './classEndpoints';
+import type { OutputType } from './endpoint';
 import { GRADING_ENDPOINTS } from './gradingEndpoints';
 import { QUIZ_ENDPOINTS } from './quizEndpoints';
 
@@ -27,7 +28,8 @@ export type FunctionInput<Name extends FunctionName> = z.input<Contract[Name]['i
 /** What the handler receives, after trimming and defaults. */
 export type ParsedInput<Name extends FunctionName> = z.output<Contract[Name]['input']>;
 
-export type FunctionOutput<Name extends FunctionName> = Required<Contract[Name]['output']>['type'];
+export type FunctionOutput<Name extends FunctionName> =
+  Contract[Name]['output'] extends OutputType<infer Output> ? Output : never;
 
 export type FunctionErrorCode<Name extends FunctionName> =
   Contract[Name]['errors'][number] | CommonApiErrorCode;

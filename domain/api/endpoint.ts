@@ -14,7 +14,7 @@ export interface OutputType<Output> {
   readonly type?: Output;
 }
 
-export function declareOutput<Output = null>(): OutputType<NoInfer<Output>> {
+export function declareOutput<Output = void>(): OutputType<NoInfer<Output>> {
   return {};
 }
 

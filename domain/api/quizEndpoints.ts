@@ -51,7 +51,7 @@ export const QUIZ_ENDPOINTS = {
   copyQuiz: {
     input: z.object({ requestId: idSchema, quizId: idSchema, classId: idSchema }),
     output: declareOutput<{ quizId: string }>(),
-    errors: [...TEACHER_QUIZ_ERRORS, 'quiz_limit_reached'],
+    errors: [...TEACHER_QUIZ_ERRORS, 'too_many_questions'],
   },
   remind: {
     input: z.object({ quizId: idSchema }),

@@ -1,5 +1,14 @@
+import { ApiError } from '../api/apiErrors';
 import { DAY_MS, MAX_TIME } from '../api/time';
-import type { HeldReason, QuizDocument, SubmissionDocument } from './documents';
+import type { QuestionResponse } from '../questions/question';
+import { getEmptyResponse, isAnswered, QUESTION_TYPE_RULES } from '../questions/questionTypes';
+import type {
+  HeldReason,
+  PaperQuestion,
+  QuizDocument,
+  SubmissionAnswer,
+  SubmissionDocument,
+} from './documents';
 import { getEffectiveQuizState } from './quizState';
 
 const MAX_ARRIVAL_DELAY_MS = 7 * DAY_MS;
@@ -36,4 +45,27 @@ function getHeldReason({ quiz, retryDueAt, now }: Arrival, submittedAt: number):
   // A teacher who grants a retry knows that the keys are out.
   if (quiz.firstReleasedAt !== null && retryDueAt === null) return 'keys_released';
   return now - closedAt > MAX_ARRIVAL_DELAY_MS ? 'too_late' : null;
+}
+
+/** One unmarked answer for each of `questions`. Throws if a response fits none of them. */
+export function buildAnswers(
+  questions: readonly PaperQuestion[],
+  responses: Record<string, QuestionResponse>,
+): SubmissionAnswer[] {
+  const responsesById = new Map(
+    Object.entries(responses).filter(([, response]) => isAnswered(response)),
+  );
+  for (const [questionId, response] of responsesById) {
+    const question = questions.find(({ id }) => id === questionId);
+    if (!question) throw new ApiError('question_not_found', `Unknown question ${questionId}.`);
+    if (Array.isArray(response) !== QUESTION_TYPE_RULES[question.type].hasListResponse) {
+      throw new ApiError('invalid_input', `Response ${questionId} does not fit ${question.type}.`);
+    }
+  }
+  return questions.map(({ id, type }) => ({
+    questionId: id,
+    response: responsesById.get(id) ?? getEmptyResponse(type),
+    autoCorrect: null,
+    teacherMark: null,
+  }));
 }

@@ -23,6 +23,8 @@ export interface Caller {
   signedInAt: number;
   /** Whether the account is under a guardian. */
   isChild: boolean;
+  /** Whether the account's deletion has begun. Only `deleteAccount` accepts such a caller. */
+  hasTombstone: boolean;
 }
 
 export interface CallContext extends ServerContext {

@@ -2,11 +2,14 @@ import {
   Timestamp,
   type DocumentReference,
   type Query,
-  type Transaction,
+  type DocumentData,
+  type DocumentSnapshot,
 } from 'firebase-admin/firestore';
 
 /** A `Transaction` or the `Firestore` instance. */
-export type Reader = Pick<Transaction, 'getAll'>;
+export interface Reader {
+  getAll(...refs: DocumentReference[]): Promise<DocumentSnapshot[]>;
+}
 
 type InMillis<Value> = Value extends Timestamp
   ? number
@@ -26,16 +29,16 @@ export function convertTimestamps(value: unknown): unknown {
 }
 
 /** Reads `refs` in one request. A missing document gives `undefined`. */
-export async function readDocuments<Document>(
+export async function readDocuments<Document extends DocumentData>(
   reader: Reader,
   refs: readonly DocumentReference<Document>[],
 ): Promise<(Document | undefined)[]> {
   if (refs.length === 0) return [];
   const snapshots = await reader.getAll(...refs);
-  return snapshots.map((snapshot) => snapshot.data());
+  return snapshots.map((snapshot) => snapshot.data() as Document | undefined);
 }
 
-export async function readDocument<Document>(
+export async function readDocument<Document extends DocumentData>(
   reader: Reader,
   ref: DocumentReference<Document>,
 ): Promise<Document | undefined> {
