@@ -16,6 +16,7 @@ import type { Unsubscribe } from '../queries/fetched';
 import { callFunction } from './callFunction';
 import { closeConnection, openConnection, type AccountConnection } from './connection';
 import { authPersistence } from './persistence';
+import { findProfile } from './profile';
 import { readDocument } from './reads';
 
 export type AccountStatus = 'active' | 'revoked' | 'deleted';
@@ -55,14 +56,16 @@ export async function hasTombstone(connection: AccountConnection): Promise<boole
 }
 
 export async function fetchAccountStatus(connection: AccountConnection): Promise<AccountStatus> {
-  // The rules deny this read to a revoked sign-in, which `reload` then reports.
-  if (await hasTombstone(connection).catch(() => false)) return 'deleted';
   try {
-    await reload(getCurrentUser(connection));
+    if (await hasTombstone(connection)) return 'deleted';
+    // The rules deny a child their own profile once the guardianship has ended.
+    await Promise.all([reload(getCurrentUser(connection)), findProfile(connection)]);
     return 'active';
   } catch (error) {
     const code = toErrorCode(error);
-    if (code === 'session_ended' || code === 'account_disabled') return 'revoked';
+    if (code === 'session_ended' || code === 'account_disabled' || code === 'forbidden') {
+      return 'revoked';
+    }
     throw error;
   }
 }

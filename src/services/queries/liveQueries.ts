@@ -1,5 +1,4 @@
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
-import { AppError } from '../errors';
 import type { Fetched, Unsubscribe, ValueListener } from './fetched';
 
 type Subscribe<Value> = (listener: ValueListener<Value>) => Unsubscribe;
@@ -15,7 +14,8 @@ export interface LiveQueries {
 
 interface Subscription {
   latestValue: Promise<unknown>;
-  cancel: () => void;
+  hasValue: boolean;
+  unsubscribe: Unsubscribe;
 }
 
 export function createLiveQueries(queryClient: QueryClient): LiveQueries {
@@ -23,47 +23,44 @@ export function createLiveQueries(queryClient: QueryClient): LiveQueries {
   const subscriptions = new Map<string, Subscription>();
 
   function cancelSubscription(queryHash: string): void {
-    subscriptions.get(queryHash)?.cancel();
+    subscriptions.get(queryHash)?.unsubscribe();
     subscriptions.delete(queryHash);
   }
 
-  function cancelIfUnobserved(queryHash: string): void {
-    if (!queryCache.get(queryHash)?.getObserversCount()) cancelSubscription(queryHash);
+  /** A listener stays until its first value, which a pending request is waiting for. */
+  function cancelIfUnused(queryHash: string): void {
+    const isObserved = Boolean(queryCache.get(queryHash)?.getObserversCount());
+    if (!isObserved && subscriptions.get(queryHash)?.hasValue) cancelSubscription(queryHash);
   }
 
   function startSubscription<Value>(queryKey: QueryKey, subscribe: Subscribe<Value>): Subscription {
     const queryHash = hashKey(queryKey);
-    let hasValue = false;
-    let cancel = (): void => undefined;
+    let unsubscribe: Unsubscribe = () => undefined;
     const firstValue = new Promise<Value>((resolve, reject) => {
-      const unsubscribe = subscribe({
+      unsubscribe = subscribe({
         onValue(value) {
           subscription.latestValue = Promise.resolve(value);
+          subscription.hasValue = true;
           // The first value is cached here too, since the request for it may have timed out.
           queryClient.setQueryData<Fetched<Value>>(queryKey, { value, fetchedAt: Date.now() });
-          hasValue = true;
           resolve(value);
-          cancelIfUnobserved(queryHash);
+          cancelIfUnused(queryHash);
         },
         onError(error) {
           reject(error);
           cancelSubscription(queryHash);
           // The refetch starts a new listener, whose failure becomes the query's error.
-          if (hasValue) void queryClient.invalidateQueries({ queryKey, exact: true });
+          if (subscription.hasValue) void queryClient.invalidateQueries({ queryKey, exact: true });
         },
       });
-      cancel = () => {
-        unsubscribe();
-        reject(new AppError('unknown', new Error(`Listener ${queryHash} was cancelled`)));
-      };
     });
-    const subscription: Subscription = { latestValue: firstValue, cancel };
+    const subscription: Subscription = { latestValue: firstValue, hasValue: false, unsubscribe };
     subscriptions.set(queryHash, subscription);
     return subscription;
   }
 
   const unsubscribeFromCache = queryCache.subscribe(({ type, query }) => {
-    if (type === 'observerRemoved') cancelIfUnobserved(query.queryHash);
+    if (type === 'observerRemoved') cancelIfUnused(query.queryHash);
   });
 
   return {
