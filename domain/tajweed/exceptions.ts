@@ -55,3 +55,10 @@ export const KASRAH_NOUN_PATTERN = /^ٱ(سم|بن|مرء)/;
 
 /** The skeleton of al-layl, whose article and first letter are written as one lam. */
 export const SINGLE_LAM_NOUN_PATTERN = /ٱليل$/;
+
+export function isRaEitherWhenStopping(word: { ref: string; index: number }): boolean {
+  return (
+    isListedWord(RA_EITHER_AFTER_HEAVY_LETTER, word) ||
+    isListedWord(RA_EITHER_BEFORE_OMITTED_YA, word)
+  );
+}

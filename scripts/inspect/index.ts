@@ -9,6 +9,8 @@ const COMMAND_LOADERS: Record<string, () => Promise<CommandModule>> = {
   import: () => import('./import'),
   match: () => import('./match'),
   rules: () => import('./rules'),
+  bank: () => import('./bank'),
+  draft: () => import('./draft'),
 };
 
 async function main(): Promise<void> {

@@ -1,0 +1,45 @@
+import type { Language } from '../../language';
+import { TOPIC_IDS, type TopicId } from '../../tajweed/syllabus';
+import type { Passage } from '../../quran/passage';
+import type { BankQuestion } from '../question';
+import { findCandidate, generateCandidate, toBankQuestion, type Candidate } from './candidate';
+import { QUESTION_FORMS } from './forms';
+import { claimForm } from './forms/recognitionForms';
+import { listNeighbours } from './neighbours';
+import { listSourceOccurrences, listSourceRefs, type QuestionBank } from './questionBank';
+
+/** `undefined` if `id` is unknown or withdrawn, or if its ayah is not in the bank's text. */
+export function findQuestion(
+  bank: QuestionBank,
+  id: string,
+  language: Language,
+): BankQuestion | undefined {
+  const candidate = findCandidate(bank, id);
+  return candidate && toBankQuestion(candidate, language);
+}
+
+function listGenerated(bank: QuestionBank, topicId: TopicId, passage?: Passage): Candidate[] {
+  return listSourceRefs(topicId, passage)
+    .flatMap((ref) => listSourceOccurrences(bank, ref, topicId, passage))
+    .flatMap((occurrence) => [
+      ...QUESTION_FORMS.map((form) => generateCandidate(form, occurrence, topicId)),
+      ...listNeighbours(topicId).map((claimed) =>
+        generateCandidate(claimForm, occurrence, claimed),
+      ),
+    ])
+    .filter((candidate) => candidate !== undefined);
+}
+
+/**
+ * Expands the whole default bank, or a passage: for inspection and tests, not for a phone. Apart
+ * from false claims, a counter-example repeats a question of another topic and is not listed again.
+ */
+export function listQuestions(
+  bank: QuestionBank,
+  language: Language,
+  passage?: Passage,
+): BankQuestion[] {
+  const written = passage ? [] : bank.writtenQuestions.map((question) => ({ question }));
+  const generated = TOPIC_IDS.flatMap((topicId) => listGenerated(bank, topicId, passage));
+  return [...written, ...generated].map((candidate) => toBankQuestion(candidate, language));
+}

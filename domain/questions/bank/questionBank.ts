@@ -1,0 +1,71 @@
+import { EXCLUDED_REFS, LISTED_REFS_BY_TOPIC } from '../../../content/listedAyat';
+import { WRITTEN_QUESTIONS } from '../../../content/questions';
+import type { WrittenQuestion } from '../../../content/questions/writtenQuestion';
+import { listPassageRefs, type Passage } from '../../quran/passage';
+import { coreQuranText, requireAyahText, type QuranText } from '../../quran/quranText';
+import type { TopicId } from '../../tajweed/syllabus';
+import { analyzeAyah, type AyahAnalysis } from './ayahAnalysis';
+import { listOccurrences, type Occurrence } from './occurrence';
+
+export interface QuestionBankSources {
+  /** Defaults to `coreQuranText`. A passage needs a text that contains it. */
+  quranText?: QuranText;
+  /** Each list replaces all the bundled written questions of its topic. */
+  correctedQuestions?: Partial<Record<TopicId, readonly WrittenQuestion[]>>;
+}
+
+/** Cheap to create: ayat are analysed when a question first needs them, then cached here. */
+export interface QuestionBank {
+  quranText: QuranText;
+  writtenQuestions: readonly WrittenQuestion[];
+  analysisByRef: Map<string, AyahAnalysis>;
+}
+
+/** Ayat are quoted whole, so longer ones, counted in words, yield no questions. */
+const MAX_DEFAULT_AYAH_LENGTH = 12;
+const MAX_AYAH_LENGTH = 30;
+
+let defaultRefs: readonly string[] | undefined;
+
+export function createQuestionBank(sources: QuestionBankSources = {}): QuestionBank {
+  const { quranText = coreQuranText, correctedQuestions = {} } = sources;
+  const writtenQuestions = [
+    ...WRITTEN_QUESTIONS.filter(({ topicId }) => !correctedQuestions[topicId]),
+    ...Object.values(correctedQuestions).flatMap((questions) => questions ?? []),
+  ];
+  return { quranText, writtenQuestions, analysisByRef: new Map() };
+}
+
+/** The ayat to search for a topic: those of `passage`, or of the default bank. */
+export function listSourceRefs(topicId: TopicId, passage?: Passage): string[] {
+  if (passage) return listPassageRefs(passage);
+  defaultRefs ??= [
+    ...listPassageRefs({ kind: 'surah', number: 1 }),
+    ...listPassageRefs({ kind: 'juz', number: 30 }),
+  ];
+  return [...defaultRefs, ...(LISTED_REFS_BY_TOPIC[topicId] ?? [])];
+}
+
+/** Throws a `RangeError` if the bank's text does not contain `ref`. */
+export function getAyahAnalysis(bank: QuestionBank, ref: string): AyahAnalysis {
+  let analysis = bank.analysisByRef.get(ref);
+  if (!analysis) {
+    analysis = analyzeAyah(ref, requireAyahText(bank.quranText, ref));
+    bank.analysisByRef.set(ref, analysis);
+  }
+  return analysis;
+}
+
+/** The occurrences in one of `listSourceRefs` that new questions may use. */
+export function listSourceOccurrences(
+  bank: QuestionBank,
+  ref: string,
+  topicId: TopicId,
+  passage?: Passage,
+): Occurrence[] {
+  if (EXCLUDED_REFS.has(ref)) return [];
+  const analysis = getAyahAnalysis(bank, ref);
+  const isChosenAyah = passage !== undefined || LISTED_REFS_BY_TOPIC[topicId]?.includes(ref);
+  const maxLength = isChosenAyah ? MAX_AYAH_LENGTH : MAX_DEFAULT_AYAH_LENGTH;
+  return analysis.words.length <= maxLength ? listOccurrences(analysis, topicId) : [];
+}
