@@ -1,0 +1,104 @@
+import { collection, query, where } from 'firebase/firestore';
+import { expect, test } from 'vitest';
+import { readPage } from '../../../src/services/backend/reads';
+import { readServerDocument } from './adminServices';
+import { startSignedInDevice } from './testDevice';
+
+function sendOperation(device, operation) {
+  return device
+    .getRuntime()
+    .runRequest((backend, connection) => backend.sendOperation(connection, operation));
+}
+
+function createSelfAttempt(takenAt) {
+  const attempt = { topicIds: ['madd'], questionIds: ['a'], correct: 1, total: 1, takenAt };
+  return { kind: 'selfAttempt', id: crypto.randomUUID(), attempt };
+}
+
+function createFlashcardSession() {
+  const session = { topicIds: ['madd'], total: 1, withoutHelp: 1, endedAt: 1000 };
+  return { kind: 'flashcardSession', id: crypto.randomUUID(), session };
+}
+
+function createReview(reviewedAt, dueDay) {
+  const review = {
+    kind: 'card',
+    topicId: 'iqlab',
+    questionId: null,
+    schedule: {},
+    dueDay,
+    reviewedAt,
+  };
+  return { kind: 'review', itemId: 'item', review };
+}
+
+test.each([
+  ['selfAttempts', createSelfAttempt(1000)],
+  ['flashcardSessions', createFlashcardSession()],
+])('a write to %s succeeds when it is sent again', async (collectionName, operation) => {
+  const { device, userId } = await startSignedInDevice();
+  await sendOperation(device, operation);
+  await sendOperation(device, operation);
+  expect(await readServerDocument(`${collectionName}/${operation.id}`)).toMatchObject({ userId });
+});
+
+test('a stale review counts as delivered, and the newer one stays', async () => {
+  const { device, userId } = await startSignedInDevice();
+  await sendOperation(device, createReview(2000, '2027-02-01'));
+  await sendOperation(device, createReview(1000, '2027-01-09'));
+  const review = await readServerDocument(`users/${userId}/reviews/item`);
+  expect(review.dueDay).toBe('2027-02-01');
+});
+
+test('practice days sent out of order and twice give the right streak fields', async () => {
+  const { device } = await startSignedInDevice();
+  for (const day of ['2027-01-08', '2027-01-06', '2027-01-07', '2027-01-07']) {
+    await sendOperation(device, { kind: 'practiceDay', day });
+  }
+  expect(await device.fetchProfile()).toMatchObject({
+    streakDays: 3,
+    lastPracticeDate: '2027-01-08',
+  });
+});
+
+test("resending the profile's creation keeps later changes", async () => {
+  const { device, credentials } = await startSignedInDevice();
+  const changes = { homeCardOrder: ['flashcards'], inboxClearedAt: 1_799_000_000_123 };
+  const user = { email: credentials.email, name: 'Maryam', institutionName: null, language: 'en' };
+  await sendOperation(device, { kind: 'profileChange', changes });
+  await sendOperation(device, { kind: 'profileCreation', user, createdAt: 0 });
+  expect(await device.fetchProfile()).toMatchObject(changes);
+});
+
+test('marking a deleted notification read counts as delivered', async () => {
+  const { device } = await startSignedInDevice();
+  const operation = { kind: 'notificationRead', notificationId: 'deleted' };
+  await expect(sendOperation(device, operation)).resolves.toBeUndefined();
+});
+
+test('a stored cursor continues a page that ends within equal values', async () => {
+  const { device, userId } = await startSignedInDevice();
+  for (const takenAt of [1000, 2000, 2000, 2000, 3000]) {
+    await sendOperation(device, createSelfAttempt(takenAt));
+  }
+  function fetchPage(cursor) {
+    return device.getRuntime().runRequest((_backend, connection) => {
+      const attempts = query(
+        collection(connection.db, 'selfAttempts'),
+        where('userId', '==', userId),
+      );
+      return readPage(connection, attempts, {
+        orderField: 'takenAt',
+        direction: 'desc',
+        pageSize: 3,
+        cursor,
+      });
+    });
+  }
+  const firstPage = await fetchPage(null);
+  const secondPage = await fetchPage(JSON.parse(JSON.stringify(firstPage.nextCursor)));
+  expect(secondPage).toMatchObject({
+    items: [{ takenAt: 2000 }, { takenAt: 1000 }],
+    nextCursor: null,
+  });
+});
