@@ -162,7 +162,7 @@ export const MADD_TOPICS: readonly TopicData[] = [
     },
     clue: {
       en: 'A word ends in a full alif, waw or ya that is stretched for the hamzah opening the next',
-      ar: 'إطالة ألف أو واو أو ياء من أصل الكلمة بسبب همزة في أول الكلمة التالية',
+      ar: 'إطالة الألف أو الواو أو الياء المرسومة في آخر الكلمة لهمزة في أول التالية',
     },
     ruleTextEn:
       'When a word ends in a madd letter and the next word begins with a hamzah, hold the madd for four or five counts, by way of ash-Shatibiyyah. If you stop on the first word, it goes back to two counts. The “ya” of calling and the “ha” of drawing attention are words of their own, even when the mushaf joins them to the next word.',
