@@ -1,5 +1,7 @@
 // Draws the app's icons, a shaddah inside an eight-pointed star, and writes them to src/assets.
 import sharp from 'sharp';
+import { SHADDAH_PATH } from '../src/assets/shaddahPath';
+import { createStarPath } from '../src/assets/starPath';
 import { runScript } from './support/lifecycle';
 import { resolveFromRoot } from './support/paths';
 
@@ -13,30 +15,12 @@ interface Icon {
 
 const GOLD = '#D4A64A';
 const WHITE = '#FFFFFF';
-const STAR_POINT_COUNT = 8;
-const STAR_RADIUS = 400;
-// The inner radius at which the outline is that of two overlapping squares.
-const STAR_INNER_RATIO = Math.cos(Math.PI / 4) / Math.cos(Math.PI / 8);
-
-const SHADDAH_PATH = `
-  M -150 -52 C -186 10 -190 128 -98 128 C -50 128 -18 100 0 56 C 16 78 42 88 72 88
-  C 170 88 190 -20 160 -122 Q 156 -132 146 -126 L 122 -110 Q 114 -104 117 -94
-  C 136 -26 128 26 78 26 C 38 26 26 -14 20 -76 Q 18 -88 8 -84 L -18 -72 Q -26 -68 -26 -58
-  C -24 14 -42 66 -90 66 C -134 66 -134 14 -116 -46 Q -114 -60 -126 -60 Q -144 -62 -150 -52 Z`;
-
-function drawStar(radius: number, color: string, strokeWidth: number): string {
-  const points = Array.from({ length: STAR_POINT_COUNT * 2 }, (_, index) => {
-    const angle = (index * Math.PI) / STAR_POINT_COUNT;
-    const distance = index % 2 === 0 ? radius : radius * STAR_INNER_RATIO;
-    return `${distance * Math.cos(angle)},${distance * Math.sin(angle)}`;
-  });
-  return `<polygon points="${points.join(' ')}" fill="none" stroke="${color}"
-    stroke-width="${strokeWidth}" stroke-linejoin="round"/>`;
-}
+const STAR_PATH = createStarPath({ x: 0, y: 0 }, 400);
 
 function drawLogo(color: string, scale: number, strokeWidth: number = 26): string {
   return `<g transform="scale(${scale})">
-    ${drawStar(STAR_RADIUS, color, strokeWidth)}
+    <path d="${STAR_PATH}" fill="none" stroke="${color}" stroke-width="${strokeWidth}"
+      stroke-linejoin="round"/>
     <path d="${SHADDAH_PATH}" fill="${color}" transform="scale(1.08)"/>
   </g>`;
 }

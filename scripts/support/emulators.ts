@@ -4,7 +4,6 @@ import path from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import firebaseConfig from '../../firebase.dev.json';
 import { PROJECT_ID } from './environment';
-import { buildFunctions } from './functionsBundle';
 import { registerCleanup, ScriptError } from './lifecycle';
 import { resolveFromRoot } from './paths';
 import { LOOPBACK_HOST, type Ports } from './ports';
@@ -28,10 +27,11 @@ const READY_PATTERN = /All emulators ready/;
 // The CLI reports these and then starts without any function.
 const LOAD_FAILURE_PATTERN = /Failed to (load function definition|start functions)/;
 
-/** Resolves once the Auth, Firestore and Functions emulators are ready. They stop with the script. */
-export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
-  await buildFunctions('dev');
-
+/**
+ * Resolves once the Auth, Firestore and Functions emulators are ready. They stop with the script.
+ * The dev functions must already be built.
+ */
+export function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
   return new Promise((resolve, reject) => {
     const startupLines: string[] = [];
     let isReady = false;
@@ -108,7 +108,7 @@ function createCliEnvironment(ports: Ports): Environment {
     NODE_OPTIONS: `--require "${path.join(__dirname, 'disableKeepAlive.cjs')}"`,
     // Discovery by file opens no extra port.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
     // The CLI posts its status to an editor extension's port; keep that request on a port of ours.
     VSCODE_WEBHOOK_PORT: String(ports.hub),
   };

@@ -28,7 +28,9 @@ export async function buildFunctions(entry: FunctionsEntry): Promise<string[]> {
   return Object.keys(metafile.inputs);
 }
 
+/** Resolves after the first build. The emulator reloads the bundle after each later one. */
 export async function watchDevFunctions(): Promise<void> {
   const buildContext = await context(getBuildOptions('dev'));
+  await buildContext.rebuild();
   await buildContext.watch();
 }

@@ -1,5 +1,7 @@
 import type { Browser, BrowserContext, Page, ViewportSize } from '@playwright/test';
 import type { Language } from '../../../domain/language';
+import { auth as arabicAuthStrings } from '../../../src/i18n/ar/auth';
+import { auth as englishAuthStrings } from '../../../src/i18n/en/auth';
 import { startNetworkProxy, type NetworkProxy, type NetworkState } from './networkProxy';
 
 export interface DeviceOptions {
@@ -19,15 +21,9 @@ const PHONE_VIEWPORT = { width: 390, height: 844 };
 const LOCALES = { en: 'en-GB', ar: 'ar-SA' };
 const OFFLINE_COOKIE_NAME = 'deviceOffline';
 
-const SIGN_IN_LABELS = {
-  en: { email: 'Email', password: 'Password', submit: 'Sign in', homeTab: 'Home' },
-  ar: {
-    email: 'البريد الإلكتروني',
-    password: 'كلمة المرور',
-    submit: 'تسجيل الدخول',
-    homeTab: 'الرئيسية',
-  },
-};
+const AUTH_STRINGS = { en: englishAuthStrings, ar: arabicAuthStrings };
+// The account's language replaces the device's once it is signed in.
+const HOME_TAB_NAME = /^(Home|الرئيسية)$/;
 
 /** One phone: a browser context with its own storage and its own network. */
 export class Device {
@@ -43,14 +39,12 @@ export class Device {
 
   async signIn({ email, password }: Credentials): Promise<void> {
     const { page } = this;
-    const labels = SIGN_IN_LABELS[this.language];
+    const labels = AUTH_STRINGS[this.language];
     await page.goto('/sign-in');
     await page.getByRole('textbox', { name: labels.email, exact: true }).fill(email);
     await page.getByRole('textbox', { name: labels.password, exact: true }).fill(password);
-    await page.getByRole('button', { name: labels.submit, exact: true }).click();
-    // The account's language replaces the device's once it is signed in.
-    const homeTabName = new RegExp(`^(${SIGN_IN_LABELS.en.homeTab}|${SIGN_IN_LABELS.ar.homeTab})$`);
-    await page.getByRole('tab', { name: homeTabName }).waitFor();
+    await page.getByRole('button', { name: labels.signIn, exact: true }).click();
+    await page.getByRole('tab', { name: HOME_TAB_NAME }).waitFor();
   }
 
   /** Backend requests fail at once and the device reports no connection, also after a restart. */
@@ -90,7 +84,7 @@ export class Device {
       await context.clearCookies({ name: OFFLINE_COOKIE_NAME });
     }
     const appPages = context.pages().filter((page) => page.url().startsWith('http'));
-    await Promise.all(appPages.map((page) => dispatchConnectionEvents(page, state !== 'offline')));
+    await Promise.all(appPages.map((page) => dispatchConnectionEvent(page, state !== 'offline')));
   }
 }
 
@@ -132,12 +126,10 @@ async function overrideOnlineStatus(context: BrowserContext): Promise<void> {
   }, OFFLINE_COOKIE_NAME);
 }
 
-async function dispatchConnectionEvents(page: Page, isOnline: boolean): Promise<void> {
+async function dispatchConnectionEvent(page: Page, isOnline: boolean): Promise<void> {
   await page.waitForFunction((expected) => navigator.onLine === expected, isOnline);
   await page.evaluate(() => {
     window.dispatchEvent(new Event(navigator.onLine ? 'online' : 'offline'));
-    const { connection } = navigator as Navigator & { connection: EventTarget };
-    connection.dispatchEvent(new Event('change'));
   });
 }
 

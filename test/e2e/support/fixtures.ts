@@ -1,5 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { Driver } from '../../../dev/driver/driver';
 import { createDevice, type Device, type DeviceOptions } from './device';
+import { createSchool, type School } from './school';
 
 interface Fixtures {
   /** The options of the `device` fixture. Set them with `test.use({ deviceOptions })`. */
@@ -8,6 +10,10 @@ interface Fixtures {
   device: Device;
   /** Opens another device, with empty storage, on a blank page. */
   openDevice: (options?: DeviceOptions) => Promise<Device>;
+  /** A class with a teacher and a student, whose accounts no other test uses. */
+  school: School;
+  /** Arranges data through the real handlers. */
+  driver: Driver;
 }
 
 export const test = baseTest.extend<Fixtures>({
@@ -33,6 +39,15 @@ export const test = baseTest.extend<Fixtures>({
     provide(await openDevice(deviceOptions)),
   context: ({ device }, provide) => provide(device.page.context()),
   page: ({ device }, provide) => provide(device.page),
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+  driver: async ({}, provide) => {
+    const driver = new Driver();
+    await provide(driver);
+    await driver.close();
+  },
+
+  school: async ({ driver }, provide) => provide(await createSchool(driver)),
 });
 
 export { expect };
