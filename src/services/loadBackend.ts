@@ -5,8 +5,10 @@ import { AppError } from './errors';
 export type Backend = typeof BackendModule;
 
 /** The app's only import of Firebase. A second one would move the SDK into the first bundle. */
-export const loadBackend = memoizeAsync<Backend>(() =>
-  import('./backend').catch((cause: unknown) => {
+export const loadBackend = memoizeAsync<Backend>(async () => {
+  // Evaluating the SDK blocks the JavaScript thread, so a pending render goes first.
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  return import('./backend').catch((cause: unknown) => {
     throw new AppError('unavailable', cause);
-  }),
-);
+  });
+});
