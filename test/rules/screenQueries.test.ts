@@ -1,0 +1,81 @@
+import { collection, getDocs, orderBy, query, where } from 'firebase/firestore';
+import { describe, expect, it } from 'vitest';
+
+import { fieldOverrides, indexes } from '../../firestore.indexes.json';
+import { setUpRules } from './environment';
+
+const { getClient } = setUpRules('queries');
+
+const classId = 'year3';
+const userId = 'student';
+const quizId = 'open';
+
+type Filters = Record<string, unknown>;
+type Order = [field: string, direction: 'asc' | 'desc'];
+
+/** The queries in docs/data.md. A range filter on the ordered field needs no other index. */
+const QUERIES: [screen: string, caller: string, path: string, filters: Filters, order?: Order][] = [
+  ['Classes', 'student', 'memberships', { userId, status: 'active' }],
+  ['Assigned quizzes', 'student', 'quizzes', { classId, state: 'published' }, ['closesAt', 'asc']],
+  [
+    'Student quizzes',
+    'child-a',
+    'quizzes',
+    { classId, state: ['published', 'closed'] },
+    ['publishedAt', 'desc'],
+  ],
+  ['Teacher quizzes', 'teacher', 'quizzes', { classId }, ['createdAt', 'desc']],
+  ['Roster', 'teacher', 'memberships', { classId, status: 'active' }, ['name', 'asc']],
+  ['Result', 'student', 'submissions', { userId, quizId }],
+  ['Builder', 'teacher', 'quizzes/draft/questions', {}, ['order', 'asc']],
+  ['Submissions', 'teacher', 'submissions', { classId, quizId }],
+  ['Grading', 'teacher', 'marks', { classId, quizId }],
+  ['Waiting count', 'teacher', 'submissions', { classId, state: 'submitted' }],
+  ['Member Page', 'teacher', 'memberships', { classId, userId }],
+  ['Member activity', 'teacher', 'submissions', { classId, userId }, ['submittedAt', 'desc']],
+  ['Own activity', 'student', 'submissions', { classId, userId }, ['submittedAt', 'desc']],
+  ['Inbox', 'student', 'notifications', { userId }, ['createdAt', 'desc']],
+  ['Unread badge', 'student', 'notifications', { userId, read: false }, ['createdAt', 'desc']],
+  ['Review', 'student', 'users/student/reviews', {}, ['dueDay', 'asc']],
+  ['Past attempts', 'student', 'selfAttempts', { userId }, ['takenAt', 'desc']],
+  ['Past flashcards', 'student', 'flashcardSessions', { userId }, ['endedAt', 'desc']],
+  ['Corrected topics', 'student', 'topics', {}, ['revision', 'asc']],
+  ['Family', 'guardian', 'guardianships', { guardianId: 'guardian' }],
+];
+
+function isIndexed(collectionId: string, equalityFields: string[], order?: Order) {
+  const needsComposite = order && equalityFields.length > 0;
+  if (!needsComposite) {
+    const usedFields = order ? [order[0]] : equalityFields;
+    return !fieldOverrides.some(
+      (override) =>
+        override.collectionGroup === collectionId && usedFields.includes(override.fieldPath),
+    );
+  }
+  const expectedFields = [
+    ...equalityFields.map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
+    { fieldPath: order[0], order: order[1] === 'asc' ? 'ASCENDING' : 'DESCENDING' },
+  ];
+  return indexes.some(
+    (index) =>
+      index.collectionGroup === collectionId &&
+      JSON.stringify(index.fields) === JSON.stringify(expectedFields),
+  );
+}
+
+describe.for(QUERIES)('%s', ([, caller, path, filters, order]) => {
+  it('is allowed by the rules', async () => {
+    const constraints = Object.entries(filters).map(([field, value]) =>
+      where(field, Array.isArray(value) ? 'in' : '==', value),
+    );
+    const ordering = order ? [orderBy(...order)] : [];
+    const snapshot = await getDocs(
+      query(collection(getClient(caller), path), ...constraints, ...ordering),
+    );
+    expect(snapshot.size).toBeGreaterThan(0);
+  });
+
+  it('has an index', () => {
+    expect(isIndexed(path.split('/').at(-1)!, Object.keys(filters), order)).toBe(true);
+  });
+});
