@@ -9,6 +9,7 @@ import { regenerateCode, updateClass } from './classes/updateClass';
 import { withAccount, withSignIn, type RequestContext } from './core/authentication';
 import { reportCrash } from './crashes/reportCrash';
 import { deleteAccount } from './deletion/deleteAccount';
+import { draftQuiz } from './drafting/draftQuiz';
 import { addChild } from './family/addChild';
 import { getChildProgress } from './family/getChildProgress';
 import { handOverChildAccount } from './family/handOverChildAccount';
@@ -22,6 +23,7 @@ import { copyQuiz } from './quizzes/copyQuiz';
 import { publishQuiz } from './quizzes/publishQuiz';
 import { sendReminders } from './quizzes/sendReminders';
 import { updateQuiz } from './quizzes/updateQuiz';
+import { extractWorksheet } from './worksheets/extractWorksheet';
 
 type Handlers = {
   [Name in FunctionName]: (
@@ -54,6 +56,8 @@ export const HANDLERS: Handlers = {
   updateQuiz: withAccount(updateQuiz),
   copyQuiz: withAccount(copyQuiz),
   remind: withAccount(sendReminders),
+  draftQuiz: withAccount(draftQuiz),
+  extractWorksheet: withAccount(extractWorksheet),
 
   submitQuiz: withAccount(submitQuiz),
   gradeSubmissions: withAccount(gradeSubmissions),

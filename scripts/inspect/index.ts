@@ -7,6 +7,7 @@ interface CommandModule {
 
 const COMMAND_LOADERS: Record<string, () => Promise<CommandModule>> = {
   import: () => import('./import'),
+  scan: () => import('./scan'),
   match: () => import('./match'),
   rules: () => import('./rules'),
   bank: () => import('./bank'),

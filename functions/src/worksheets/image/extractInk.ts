@@ -1,0 +1,46 @@
+import { createImage, scaleImage, toGrayImage, toSharp, type GrayImage } from './grayImage';
+
+const BACKGROUND_SCALE = 1 / 4;
+/** In background pixels. It exceeds half the stroke width of a bold title. */
+const CLOSING_RADIUS = 4;
+
+/** Applies `select` over a horizontal window and transposes, so two passes cover a square. */
+function filterAndTranspose(image: GrayImage, select: (a: number, b: number) => number): GrayImage {
+  const { pixels, width, height } = image;
+  const output = createImage(height, width);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      let value = pixels[y * width + x] ?? 0;
+      const endX = Math.min(width - 1, x + CLOSING_RADIUS);
+      for (let windowX = Math.max(0, x - CLOSING_RADIUS); windowX <= endX; windowX++) {
+        value = select(value, pixels[y * width + windowX] ?? 0);
+      }
+      output.pixels[x * height + y] = value;
+    }
+  }
+  return output;
+}
+
+/** A morphological closing removes the text but keeps the edges of shadows and of the page. */
+async function estimateBackground(photo: GrayImage): Promise<GrayImage> {
+  let background = await scaleImage(photo, BACKGROUND_SCALE);
+  for (const select of [Math.max, Math.max, Math.min, Math.min]) {
+    background = filterAndTranspose(background, select);
+  }
+  return toGrayImage(
+    toSharp(background).resize(photo.width, photo.height, { fit: 'fill', kernel: 'linear' }),
+  );
+}
+
+/** Each pixel's darkness relative to the paper around it: 0 is paper and 255 is black. */
+export async function extractInk(photo: GrayImage): Promise<GrayImage> {
+  const background = await estimateBackground(photo);
+  const ink = createImage(photo.width, photo.height);
+  for (let index = 0; index < ink.pixels.length; index++) {
+    const paper = background.pixels[index] ?? 0;
+    // The lower bound on the divisor keeps sensor noise in dark areas from becoming ink.
+    const darkness = (paper - (photo.pixels[index] ?? 0)) / Math.max(paper, 64);
+    ink.pixels[index] = Math.max(0, 255 * darkness);
+  }
+  return ink;
+}

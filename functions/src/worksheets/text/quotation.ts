@@ -1,0 +1,72 @@
+import { distance } from 'fastest-levenshtein';
+import type { OcrWord } from '../recognition/ocrEngine';
+import { getMeanConfidence } from '../recognition/readComponents';
+import { findMaxBy, sumBy } from '../statistics';
+import type { ScannedWord } from './correctWord';
+import type { Lexicon } from './lexicon';
+import { findQuotations } from '../../quran/quranIndex';
+import { getArabicSkeleton } from './spelling';
+
+/** Below this, one misread letter too often produces another Qur'anic word. */
+const MIN_SURE_LETTER_COUNT = 5;
+const MIN_SURE_CONFIDENCE = 75;
+const MIN_SURE_READING_COUNT = 2;
+
+function toPhrase(reading: OcrWord[]): string {
+  return reading
+    .map((word) => word.text.replace(/[^ء-ي]/g, ''))
+    .filter((text) => text !== '')
+    .join(' ');
+}
+
+/** The Qur'anic phrases, or the single terms, that differ from `phrase` only by dots. */
+function findSameShapePhrases(phrase: string, { wordsBySkeleton, quran }: Lexicon): string[] {
+  let phrases: string[][] = [[]];
+  for (const word of phrase.split(' ')) {
+    const candidates = wordsBySkeleton.get(getArabicSkeleton(word)) ?? [];
+    phrases = phrases
+      .flatMap((words) => candidates.map((candidate) => [...words, candidate]))
+      .filter((words) => words.length === 1 || findQuotations(quran, words).length > 0);
+  }
+  return phrases.map((words) => words.join(' '));
+}
+
+/**
+ * The verbatim text of `phrase`, provided that several readings agree on its letters, one of them
+ * confidently, and that the Qur'an vowels it the same way wherever it occurs.
+ */
+function findSureQuotation(phrase: string, readings: OcrWord[][], lexicon: Lexicon): string | null {
+  const exactReadings = readings.filter((reading) => toPhrase(reading) === phrase);
+  const [quotation, ...variants] = findQuotations(lexicon.quran, phrase.split(' '));
+  const isSure =
+    variants.length === 0 &&
+    phrase.replace(/ /g, '').length >= MIN_SURE_LETTER_COUNT &&
+    exactReadings.length >= MIN_SURE_READING_COUNT &&
+    exactReadings.some((reading) => getMeanConfidence(reading) >= MIN_SURE_CONFIDENCE);
+  return quotation && isSure ? quotation : null;
+}
+
+/**
+ * Merges several readings of one Arabic quotation. Short of a sure match, the result is unvowelled
+ * and uncertain, so it never looks like checked Qur'anic text.
+ */
+export function resolveQuotation(readings: OcrWord[][], lexicon: Lexicon): ScannedWord[] {
+  const phrases = readings.map(toPhrase).filter((phrase) => phrase !== '');
+  const knownPhrases = new Set(
+    [...phrases, ...phrases.map((phrase) => phrase.replace(/ /g, ''))].flatMap((phrase) =>
+      findSameShapePhrases(phrase, lexicon),
+    ),
+  );
+  const getWeight = (reading: OcrWord[]): number => getMeanConfidence(reading) + 20;
+  const getMeanDistance = (phrase: string): number =>
+    sumBy(readings, (reading) => getWeight(reading) * distance(phrase, toPhrase(reading))) /
+    sumBy(readings, getWeight);
+  const phrase = findMaxBy(
+    [...knownPhrases, ...phrases],
+    (candidate) =>
+      (knownPhrases.has(candidate) ? 0.4 * candidate.length : 0) - getMeanDistance(candidate),
+  );
+  if (!phrase) return [];
+  const quotation = findSureQuotation(phrase, readings, lexicon);
+  return (quotation ?? phrase).split(' ').map((text) => ({ text, isUncertain: !quotation }));
+}

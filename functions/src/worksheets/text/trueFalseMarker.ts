@@ -1,0 +1,25 @@
+import { distance } from 'fastest-levenshtein';
+
+export const TRUE_FALSE_MARKER = '(True / False)';
+
+/** OCR reads the slash as a letter or a digit, and a checkbox as a symbol. */
+const LATIN_MARKER =
+  /(?:^| )(?:[([{]|[O0o©[\]|]{1,2} )?(?:True ?\S{0,2} ?False|TRUE ?\S{0,2} ?FALSE|T ?[/Il1|7]{1,2} ?F)[)\]}]?$/;
+const ARABIC_MARKER = /(?:^| )[()]?صح ?\S{0,2} ?خط[أاإ]?[()]{0,2}$/;
+const EMPTY_BRACKETS = /(?: ?[()])? ?\( \)$/;
+
+function isMisreadArabicMarker(segment: string): boolean {
+  const letters = segment.replace(/[^ء-ي]/g, '').replace(/[أإآ]/g, 'ا');
+  return distance(letters, 'صحخطا') <= (/[/()]/.test(segment) && letters.length > 2 ? 3 : 1);
+}
+
+/** Joins the segments of a prompt line, restoring a misread true/false marker at its end. */
+export function joinPromptSegments(segments: string[]): string {
+  const text = segments.join(' ');
+  const marker = [LATIN_MARKER, ARABIC_MARKER, EMPTY_BRACKETS].find((pattern) =>
+    pattern.test(text),
+  );
+  if (marker) return `${text.replace(marker, '')} ${TRUE_FALSE_MARKER}`.trim();
+  if (!isMisreadArabicMarker(segments.at(-1) ?? '')) return text;
+  return [...segments.slice(0, -1), TRUE_FALSE_MARKER].join(' ');
+}
