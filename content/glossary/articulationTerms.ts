@@ -5,7 +5,8 @@ export const ARTICULATION_TERMS: GlossaryTerms = {
   makharij: {
     en: 'articulation point, articulation points, point of articulation, points of articulation',
     latin: 'makhraj, makharij',
-    ar: 'مخرج، مخارج',
+    ar: 'مخرج، مخرجا، مخارج',
+    compounds: 'makharij letter',
   },
   jawf: { en: 'cavity, oral cavity, empty space, open space', latin: 'jawf, jauf, jof', ar: 'جوف' },
   halq: { en: 'throat', latin: 'halq, halaq', ar: 'حلق' },
@@ -34,6 +35,7 @@ export const ARTICULATION_TERMS: GlossaryTerms = {
     en: 'quality, qualities, characteristic, characteristics',
     latin: 'sifat, sifah',
     ar: 'صفة، صفات',
+    compounds: 'sifat letter',
   },
   hams: { en: 'whisper, whispering', latin: 'hams', ar: 'همس، مهموس، مهموسة' },
   jahr: { latin: 'jahr, jahar', ar: 'جهر، مجهور، مجهورة' },

@@ -8,10 +8,11 @@ export const FUNCTION_WORDS = {
     'جواب, إجابة, حكم, حكمه, حكمها, يسمى, تسمى, سورة',
   /** Ignored only among glossary words, because it can carry meaning in free text. */
   filler:
-    'of, for, from, in, with, by, only, long, held, hold, read, said, pronounced, sound, part, type, ' +
-    'ash, as, at, ad, ar, az, e, i, bi, be, bil, ma, maa, maal, li, lis, lil, ' +
+    'of, for, from, in, with, by, only, long, held, hold, read, said, pronounced, sound, part, ' +
+    'type, types, kinds, rules, أحكام, أنواع, ' +
+    'either, ash, as, at, ad, ar, az, ush, us, ut, e, i, bi, be, bil, ma, maa, maal, li, lis, lil, ' +
     'هو, هي, هما, هذا, هذه, إنه, إنها, من, في, مع, مقدار, مقداره, مقدارها, فقط, يمد, تمد, نوع, نوعه, عددها',
   and: 'and, wa, dan, aur, اور',
   or: 'or, aw, atau, أو',
-  range: 'to, إلى',
+  range: 'to, between, إلى, بين',
 } as const;

@@ -4,7 +4,7 @@ export interface Spellings {
   en?: string;
   /** Transliterations. Doubled letters, long vowels and apostrophes need no entry of their own. */
   latin?: string;
-  /** Arabic script, without the article or harakat. */
+  /** Arabic script without harakat. A single word needs no entry with the article. */
   ar?: string;
 }
 

@@ -7,7 +7,7 @@ export const READING_TERMS: GlossaryTerms = {
   kasrah: { latin: 'kasrah, kasr, zer, zair', ar: 'كسرة، كسر، مكسور، مكسورة، زير' },
   sukoon: { latin: 'sukoon, sakin, sakinah, jazm, mati', ar: 'سكون، ساكن، ساكنة، جزم' },
   // The sign shaddah and the quality shiddah have one spelling in Arabic.
-  shaddah: { latin: 'shaddah, shiddah, shiddat, tashdid', ar: 'شدة، تشديد' },
+  shaddah: { latin: 'shaddah, shadd, shiddah, shiddat, tashdid', ar: 'شدة، تشديد' },
   mushaddad: {
     en: 'doubled',
     latin: 'mushaddad, mushaddadah',
@@ -27,10 +27,10 @@ export const READING_TERMS: GlossaryTerms = {
     compounds: 'ه ha-damir',
   },
   wasl: { en: 'continue, continuing, joining, connecting', latin: 'wasl, wasal', ar: 'وصل' },
-  qat: { en: 'cutting', latin: "qat', qata', qath", ar: 'قطع' },
+  qat: { en: 'cutting', latin: "qat', qat'i, qata', qath", ar: 'قطع' },
   'hamzat-wasl': { compounds: 'ء wasl' },
   'hamzat-qat': { compounds: 'ء qat' },
-  waqf: { en: 'stop, stopping, pause', latin: 'waqf, waqaf, wuquf', ar: 'وقف، وقوف' },
+  waqf: { en: 'stop, stopping, pause', latin: 'waqf, waqfi, waqaf, wuquf', ar: 'وقف، وقوف' },
   ibtida: { en: 'start, starting', latin: 'ibtida', ar: 'ابتداء' },
   'waqf-signs': { compounds: 'waqf sign' },
   'waqf-lazim': { compounds: 'waqf lazim' },

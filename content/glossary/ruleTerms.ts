@@ -21,9 +21,9 @@ export const RULE_TERMS: GlossaryTerms = {
   ghunnah: {
     en: 'nasal, nasal sound, nasalisation, nasalization, nasality',
     latin: 'ghunnah, ghunnat, dengung',
-    ar: 'غنة',
+    ar: 'غنة، النون والميم المشددتان، النون والميم المشددتين',
   },
-  halqi: { latin: 'halqi, halaqi', ar: 'حلقي، حلقية' },
+  halqi: { latin: 'halqi, halaqi, khalqi', ar: 'حلقي، حلقية' },
   shafawi: {
     en: 'labial',
     latin: 'shafawi, shafwi, shafahi, shafawiyyah',
@@ -98,7 +98,7 @@ export const RULE_TERMS: GlossaryTerms = {
     ar: 'جلالة، لفظ الجلالة',
   },
   wajhayn: {
-    en: 'both, both ways, either, either way',
+    en: 'both, both ways, either way',
     latin: 'wajhayn, wajhan',
     ar: 'وجهين، وجهان، كلاهما',
     compounds: 'jaiz wajhayn',

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { matchesAnswer } from '../../domain/questions/matching/matchesAnswer';
-import { coreQuranText } from '../../domain/quran/quranText';
+import { coreQuranText, loadFullQuranText } from '../../domain/quran/quranText';
 import { splitWords } from '../../domain/quran/words';
 import { findWordRules } from '../../domain/tajweed/ruleFinder';
 import { TOPIC_IDS } from '../../domain/tajweed/syllabus';
@@ -9,18 +9,27 @@ import { topicSchema } from '../schemas';
 import { getTopicOrFamilyName, TOPICS } from './index';
 
 const TOPIC_IDS_WITHOUT_FINDER = ['makharij', 'sifat'];
+/** The rule text of these topics says whether to stop on an example or continue. */
+const TOPIC_IDS_WITH_STATED_READING = ['ra-either', 'saktah'];
 const MAX_SUMMARY_LENGTH = 90;
+
+const fullQuranText = await loadFullQuranText();
 
 function getWordCount(ref) {
   return splitWords(coreQuranText.getAyahText(ref)).length;
 }
 
-/** Whether the rule starts in the word when its ayah is read through and stopped at its end. */
+/** How an example is read: from the start of its ayah to a stop at the end. */
+function getExampleReadings(topicId, ref, wordIndex) {
+  if (TOPIC_IDS_WITH_STATED_READING.includes(topicId)) return ['continue', 'stop'];
+  if (wordIndex === getWordCount(ref) - 1) return ['stop'];
+  return wordIndex === 0 ? ['start'] : ['continue'];
+}
+
 function hasRule(topicId, ref, wordIndex) {
-  const reading = wordIndex === getWordCount(ref) - 1 && topicId !== 'saktah' ? 'stop' : 'continue';
-  return findWordRules(coreQuranText, ref, wordIndex, reading).some(
-    (finding) => finding.topicId === topicId,
-  );
+  return getExampleReadings(topicId, ref, wordIndex)
+    .flatMap((reading) => findWordRules(fullQuranText, ref, wordIndex, reading))
+    .some((finding) => finding.topicId === topicId);
 }
 
 it('lists the topics of the syllabus in teaching order', () => {

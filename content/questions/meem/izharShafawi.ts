@@ -112,17 +112,21 @@ export const IZHAR_SHAFAWI_QUESTIONS: readonly WrittenQuestion[] = [
     difficulty: 'hard',
     type: 'mcq',
     prompt: {
-      en: "Meem sakinah comes before the throat letter 'ayn. What is the rule called?",
-      ar: 'جاءت العين، وهي حرف حلقي، بعد ميم ساكنة. ما اسم الحكم؟',
+      en: "Meem sakinah is clear before the throat letter 'ayn. Why is this still called shafawi?",
+      ar: 'تظهر الميم الساكنة قبل العين، وهي حرف حلقي. فلماذا يسمى هذا الإظهار شفويًّا؟',
     },
-    answer: { en: 'Izhar shafawi', ar: 'الإظهار الشفوي' },
+    answer: { en: 'The meem comes from the lips', ar: 'لأن الميم تخرج من الشفتين' },
     distractors: {
-      en: ['Izhar halqi', 'Izhar mutlaq', 'Ikhfa shafawi'],
-      ar: ['الإظهار الحلقي', 'الإظهار المطلق', 'الإخفاء الشفوي'],
+      en: [
+        "The 'ayn comes from the lips",
+        'The lips stay apart for both',
+        'The lips are rounded after it',
+      ],
+      ar: ['لأن العين تخرج من الشفتين', 'لأن الشفتين تنفتحان في الحرفين', 'لأن الشفتين تُضمان بعده'],
     },
     explanation: {
-      en: "The izhar of meem is always called shafawi, after the meem's own makhraj. Izhar halqi belongs to noon.",
-      ar: 'إظهار الميم يسمى شفويًّا دائمًا نسبة إلى مخرجها، أما الحلقي فللنون والتنوين.',
+      en: "The rule is named after the meem's own makhraj, whichever letter follows it.",
+      ar: 'يُنسب هذا الإظهار إلى مخرج الميم نفسها، أيًّا كان الحرف الذي بعدها.',
     },
   },
 ];

@@ -15,8 +15,8 @@ const NUMBER_RANGE_DASH = /(\d) ?[-‐–—~] ?(?=\d)/g;
 const HYPHENATED_ARTICLE = /(^|[ -])(?:[aeu]?l-|[aeu](sh|th|dh|sy|[tdrzsn])-(?=\2))/g;
 const LIST_PUNCTUATION = /[,،;؛&+\n]/g;
 const ALTERNATIVE_PUNCTUATION = /[/\\|]/g;
-/** A decimal or an ayah reference, or a run of characters without whitespace or punctuation. */
-const WORD = /\d{1,9}[.:]\d+|[^\s.:!?؟۔…"“”«»()[\]{}﴾﴿_*•·\u200C‐–—-]+/g;
+/** A negative number, a decimal, an ayah reference, or a run without spaces or punctuation. */
+const WORD = /^-\d+|\d{1,9}[.:]\d+|[^\s.:!?؟۔…"“”«»()[\]{}﴾﴿_*•·\u200C‐–—-]+/g;
 
 export function createWord(raw: string): Word {
   return { raw, normalized: normalizeSpelling(raw) };

@@ -1,27 +1,29 @@
 import { getGlossaryIndex, getSortedKey } from './glossaryIndex';
 import { getPrimaryValue, type Token } from './token';
 
+/** The letters that each name can add. A name repeated for each of its letters adds them all. */
+function getLetterChoices(tokens: readonly Token[]): string[][] {
+  const useCounts = new Map<string, number>();
+  for (const { value } of tokens) useCounts.set(value, (useCounts.get(value) ?? 0) + 1);
+  return [...useCounts].flatMap(([letters, useCount]) =>
+    useCount >= letters.length ? [[letters]] : Array.from({ length: useCount }, () => [...letters]),
+  );
+}
+
 /** Every set of letters that `tokens` can name, largest first. */
 function expandLetterSets(tokens: readonly Token[]): string[] {
   // "ha" is ه or ح. Other letters in a list show which; a lone name has only its usual meaning.
   const primaryLetters = new Set(tokens.map(getPrimaryValue));
   if (primaryLetters.size <= 1) return [...primaryLetters];
 
-  const useCountByName = new Map<string, number>();
   let letterSets = [''];
-  for (const { value: letters } of tokens) {
-    const useCount = useCountByName.get(letters) ?? 0;
-    // Further repetitions cannot add a letter, so skipping them bounds the work.
-    if (useCount === letters.length) continue;
-    useCountByName.set(letters, useCount + 1);
-    const extendedSets = letterSets.flatMap((letterSet) =>
-      [...letters].map((letter) => [...new Set(letterSet + letter)].sort().join('')),
-    );
-    letterSets = [...new Set(extendedSets)];
+  for (const choices of getLetterChoices(tokens)) {
+    letterSets = letterSets.flatMap((letterSet) => choices.map((choice) => letterSet + choice));
   }
   return letterSets
-    .filter((letterSet) => letterSet.length > 1)
-    .sort((first, second) => second.length - first.length)
+    .map((letterSet) => new Set(letterSet))
+    .filter((letterSet) => letterSet.size > 1)
+    .sort((first, second) => second.size - first.size)
     .map(getSortedKey);
 }
 

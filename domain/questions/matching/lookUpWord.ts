@@ -15,9 +15,11 @@ const MIN_PART_LENGTH = 3;
 
 /** The article and the prepositions that are written joined to the next word. */
 const ARABIC_PREFIXES = ['ال', 'بال', 'لل', 'ب'];
-const LATIN_PREFIXES = ['al', 'el', 'bi', 'bil', 'lis', 'lil'];
+const LATIN_PREFIXES = ['al', 'el', 'bi', 'bil', 'li', 'lis', 'lil'];
 /** Case endings and linking vowels, as in "maddun", "maddul" and "madde". */
 const LATIN_SUFFIX = /(?:u[lnt]?|e)$/;
+/** A missing space after one of these letters is invisible, so people omit it. */
+const NON_JOINING_LETTERS = /[ادذرزو]/g;
 /** Fathatan with its alif, typed in either order. */
 const ACCUSATIVE_ENDING = /(?:\u064B\u0651?ا|ا\u064B)$/;
 
@@ -52,15 +54,19 @@ function lookUpPrefixedArabicWord(spelling: string): Token[] | undefined {
   return findFirstResult(getStems(spelling, ARABIC_PREFIXES), lookUpSpelling);
 }
 
-/** Dal does not join to the next letter, so people omit the space after "مد". */
-function lookUpJoinedMadd(spelling: string): Token[] | undefined {
-  if (!spelling.startsWith('مد')) return undefined;
-  const tokens = lookUpPrefixedArabicWord(spelling.slice(2));
-  return tokens?.[0]?.kind === 'term' ? [{ kind: 'term', value: 'madd' }, ...tokens] : undefined;
+/** Splits two terms typed without a space, such as "مدلازم". */
+function lookUpJoinedArabicTerms(spelling: string): Token[] | undefined {
+  if (spelling.length > MAX_JOINED_WORD_LENGTH) return undefined;
+  for (const { index } of spelling.matchAll(NON_JOINING_LETTERS)) {
+    const parts = [spelling.slice(0, index + 1), spelling.slice(index + 1)];
+    const [head, tail] = parts.map((part) => lookUpPrefixedArabicWord(part)?.[0]);
+    if (head?.kind === 'term' && tail?.kind === 'term') return [head, tail];
+  }
+  return undefined;
 }
 
 function lookUpArabicWord(spelling: string, isFirstWord: boolean): Token[] | undefined {
-  const tokens = lookUpPrefixedArabicWord(spelling) ?? lookUpJoinedMadd(spelling);
+  const tokens = lookUpPrefixedArabicWord(spelling) ?? lookUpJoinedArabicTerms(spelling);
   if (tokens || isFirstWord || !spelling.startsWith('و')) return tokens;
   const conjoined = lookUpPrefixedArabicWord(spelling.slice(1));
   return conjoined && [AND_TOKEN, ...conjoined];
@@ -72,13 +78,13 @@ function lookUpAffixedTransliteration(spelling: string): Token[] | undefined {
 }
 
 /** Splits words typed without a space, such as "maddlazim" or "idghambilaghunnah". */
-function lookUpJoinedWords(spelling: string): Token[] | undefined {
+function lookUpJoinedLatinWords(spelling: string): Token[] | undefined {
   if (spelling.length > MAX_JOINED_WORD_LENGTH) return undefined;
   for (let index = spelling.length - MIN_PART_LENGTH; index >= MIN_PART_LENGTH; index--) {
     const [head, tail] = [spelling.slice(0, index), spelling.slice(index)];
     const headTokens = lookUpSpelling(head) ?? lookUpAffixedTransliteration(head);
     const tailTokens =
-      headTokens && (lookUpAffixedTransliteration(tail) ?? lookUpJoinedWords(tail));
+      headTokens && (lookUpAffixedTransliteration(tail) ?? lookUpJoinedLatinWords(tail));
     if (headTokens && tailTokens) return [...headTokens, ...tailTokens];
   }
   return undefined;
@@ -90,7 +96,7 @@ function lookUpLatinWord(spelling: string): Token[] | undefined {
     lookUpSpelling(spelling) ??
     findFirstResult(getPhoneticKeyCandidates(spelling), (key) => tokensByPhoneticKey.get(key)) ??
     lookUpAffixedTransliteration(spelling) ??
-    lookUpJoinedWords(spelling) ??
+    lookUpJoinedLatinWords(spelling) ??
     tokensBySkeleton.get(getConsonantSkeleton(spelling) ?? '') ??
     undefined
   );

@@ -15,7 +15,7 @@ const ACCEPTED_CASES = {
       'izhaar | idhaar | ithhar | ith-haar | idzhar | Iẓhār | ezhar | idh-har | izh har | ithaar',
     ],
     ['ikhfa', "ikhfaa | ikhfaa' | ikhfa2 | i5fa2 | ekhfa | Ikhfa’ | ikfa | ikhfah"],
-    ['iqlab', 'iklab | eqlab | qalb | iqlāb | al-iqlaab | aliqlab'],
+    ['iqlab', 'iklab | i9lab | eqlab | qalb | iqlāb | al-iqlaab | aliqlab'],
     ['qalqalah', 'qalqala | qolqolah | kalkala | qal-qalah | qalqaleh | qalqlah'],
     ['ghunnah', 'ghunna | gunnah | guna | ghonna | ghounna'],
     [
@@ -62,7 +62,10 @@ const ACCEPTED_CASES = {
   ],
   'Arabic spellings': [
     ['izhar halqi', 'إظهار حلقي | الاظهار الحلقى | اظہار حلقی | اظھار حلقي | الإِظْهَارُ الحَلْقِيُّ'],
-    ['الإدغام بغير غنة', 'ادغام بلا غنه | إدغام بدون غنة | ادغام من غير غنة | ادغام بلا غنہ'],
+    [
+      'الإدغام بغير غنة',
+      'ادغام بلا غنه | ادغام بلاغنة | إدغام بدون غنة | ادغام من غير غنة | ادغام بلا غنہ',
+    ],
     ['الإدغام بغنة', 'ادغام مع الغنة | إدغام بالغنة | ادغام ب غنة'],
     ['المد العارض للسكون', 'مد عارض | عارض للسکون | مد عارض للسكون.'],
     ['مَدٌّ لَازِمٌ', 'مَدًّا لَازِمَ | ﻣﺪ ﻻﺯﻡ | مــد لازم | \u200Fمد لازم\u200E | مدلازم'],
@@ -84,11 +87,11 @@ const ACCEPTED_CASES = {
       'two counts | 2 harakat | حركتان | بمقدار حركتين | ٢ حركة | 2counts | harakatain | اثنان',
     ],
     ['6 counts', '6 | six | ست حركات | ستة | ۶ | ٦حركات | 6 beats | hold it for six counts'],
-    ['15', 'fifteen | خمسة عشر | خمسة عشر حرفًا | 15 letters | ١٥'],
+    ['15', 'fifteen | خمسة عشر | خمسة عشر حرفًا | 15 letters | fifteen rules | ١٥'],
     ['26', 'twenty-six | ستة وعشرون | ست و عشرين'],
     [
       '4 or 5',
-      '4-5 | 4–5 counts | 5 or 4 | 4/5 | four to five | أربع أو خمس حركات | ٤ و ٥ | 4,5 | 4or5 | أربع حركات أو خمسًا',
+      '4-5 | 4–5 counts | 5 or 4 | 4/5 | four to five | أربع أو خمس حركات | ٤ و ٥ | 4,5 | 4or5 | between 4 and 5 | either 4 or 5 | أربع حركات أو خمسًا',
     ],
     [
       '2, 4 or 6',
@@ -152,7 +155,7 @@ const REJECTED_CASES = {
     ],
     ['idgham without ghunnah', 'idgham bil ghunnah | idgham bilghunnah | إدغام بالغنة'],
     ['hams', 'hamz | hamza | khams | jahr'],
-    ['kasrah', 'qasr | fathah'],
+    ['kasrah', 'qasr | fathah | kathrah'],
     ['madd arid', 'madd iwad'],
     ['istila', 'istitalah | istifal'],
     ['tarqiq', 'tahqiq | takrir | tafkhim'],
@@ -174,12 +177,12 @@ const REJECTED_CASES = {
     ],
     ['ghunnah', 'without ghunnah | بلا غنة | bilaghunnah | noghunnah'],
     ['idgham with ghunnah', 'idgham or ghunnah'],
-    ['2', 'not 2 | 2 or 4 | 2or 4 | more than 2 | >2'],
+    ['2', 'not 2 | 2 or 4 | 2or 4 | more than 2 | >2 | -2'],
   ],
   'a different number': [
     ['4 or 5', '4 | 5 | 45 | 4.5 | 4, 5 or 6 | 4-6'],
     ['2, 4 or 6', '2-6 | 246 | 2 or 4'],
-    ['4 or 6', '4-6 | 4 to 6'],
+    ['4 or 6', '4-6 | 4 to 6 | between 4 and 6'],
     ['15', '1 5 | خمسة | عشر | fifty | 5 10'],
     ['6 counts', '6 letters | 6 alifs | 16'],
     ['4', '2or 4 | 3or 4'],

@@ -21,7 +21,8 @@ function replaceChatDigits(word: string): string {
 /** Reduces a normalized transliteration to a key that its usual spellings share. */
 export function getPhoneticKey(word: string): string {
   return replaceChatDigits(word)
-    .replace(/(?:dz|[dtzs])h+|dz|ts|sy|z/g, 's')
+    .replace(/(?:dz|[dtz])h+|dz|ts/g, 'z')
+    .replace(/sh+|sy/g, 's')
     .replace(/([kg])h/g, '$1')
     .replace(/v/g, 'w')
     .replace(/[ey]/g, 'i')
@@ -30,12 +31,13 @@ export function getPhoneticKey(word: string): string {
     .replace(/(.)\1+/g, '$1');
 }
 
-/** The phonetic keys of `word`, then those where o or e stands for a, or k for q. */
+/** The phonetic key of `word`, then those where o or e stands for a, s for th, or k or 9 for q. */
 export function getPhoneticKeyCandidates(word: string): string[] {
   const vowelVariants = [word, word.replace(/o/g, 'a'), word.replace(/e/g, 'a')];
   const variants = [
     ...vowelVariants,
-    ...vowelVariants.map((variant) => variant.replace(/k(?!h)/g, 'q')),
+    word.replace(/s/g, 'th'),
+    ...vowelVariants.map((variant) => variant.replace(/k(?!h)|9/g, 'q')),
   ];
   return [...new Set(variants)].map(getPhoneticKey);
 }
