@@ -39,8 +39,9 @@ function listSurahRefs(surah: Surah): string[] {
 /** The refs of `passage` in mushaf order. Throws a `RangeError` if its number is out of range. */
 export function listPassageRefs({ kind, number }: Passage): string[] {
   if (kind === 'surah') return listSurahRefs(getSurah(number));
-  const refs = SURAHS.flatMap(listSurahRefs);
-  const startIndex = refs.indexOf(getJuzStartRef(number));
-  const endIndex = number === JUZ_COUNT ? refs.length : refs.indexOf(getJuzStartRef(number + 1));
-  return refs.slice(startIndex, endIndex);
+  const startRef = getJuzStartRef(number);
+  const endRef = JUZ_START_REFS[number];
+  const lastSurahNumber = endRef ? parseInt(endRef, 10) : SURAHS.length;
+  const refs = SURAHS.slice(parseInt(startRef, 10) - 1, lastSurahNumber).flatMap(listSurahRefs);
+  return refs.slice(refs.indexOf(startRef), endRef ? refs.indexOf(endRef) : undefined);
 }

@@ -3,7 +3,12 @@
 /** Maps an ayah ref to the index of the listed word in it. */
 export type WordTable = Readonly<Record<string, number>>;
 
-export function isListedWord(table: WordTable, word: { ref: string; index: number }): boolean {
+interface WordLocation {
+  ref: string;
+  index: number;
+}
+
+export function isListedWord(table: WordTable, word: WordLocation): boolean {
   return table[word.ref] === word.index;
 }
 
@@ -19,8 +24,8 @@ export const IWAD_WITHOUT_TANWEEN: WordTable = { '18:1': 10 };
 /** Maliyah, where the reader chooses between a saktah and merging the two ha's. */
 export const OPTIONAL_SAKTAH: WordTable = { '69:28': 3 };
 
-/** Firq, where the heavy letter after the ra has a kasrah. */
-export const RA_EITHER_ALWAYS: WordTable = { '26:63': 10 };
+/** Firq, where the heavy letter after the ra has a kasrah. Stopping removes that kasrah. */
+export const RA_EITHER_WHEN_CONTINUING: WordTable = { '26:63': 10 };
 
 /** Misr and al-qitr, where a vowelless heavy letter separates the ra from a kasrah. */
 export const RA_EITHER_AFTER_HEAVY_LETTER: WordTable = {
@@ -56,9 +61,11 @@ export const KASRAH_NOUN_PATTERN = /^ٱ(سم|بن|مرء)/;
 /** The skeleton of al-layl, whose article and first letter are written as one lam. */
 export const SINGLE_LAM_NOUN_PATTERN = /ٱليل$/;
 
-export function isRaEitherWhenStopping(word: { ref: string; index: number }): boolean {
-  return (
-    isListedWord(RA_EITHER_AFTER_HEAVY_LETTER, word) ||
-    isListedWord(RA_EITHER_BEFORE_OMITTED_YA, word)
-  );
+export function isRaReadBothWays(word: WordLocation): boolean {
+  const tables = [
+    RA_EITHER_WHEN_CONTINUING,
+    RA_EITHER_AFTER_HEAVY_LETTER,
+    RA_EITHER_BEFORE_OMITTED_YA,
+  ];
+  return tables.some((table) => isListedWord(table, word));
 }

@@ -1,4 +1,4 @@
-import { createLetter, getSkeleton, type Letter } from './letter';
+import { createLetter, getSkeleton, HAMZAT_WASL, type Letter } from './letter';
 
 const TATWEEL = '\u0640';
 const ALIF_MAQSURAH = '\u0649';
@@ -7,7 +7,7 @@ const DAGGER_ALIF = '\u0670';
 const ROUND_ZERO = '\u06DF';
 const HAMZAH_FORMS = 'أإؤئ';
 const ALIF_SEATS = `و${ALIF_MAQSURAH}${TATWEEL}`;
-const BASE_LETTER_PATTERN = /[\u0621-\u064A\u0671]/;
+const LAST_BASE_LETTER = '\u064A';
 const VOWEL_PATTERN = /[\u064B-\u0650]/;
 
 const SMALL_LETTERS = new Map([
@@ -65,7 +65,7 @@ function readLetters(text: string): Letter[] {
     const markEffect = MARK_EFFECTS.get(char);
     if (current && markEffect) {
       Object.assign(current, markEffect);
-    } else if (BASE_LETTER_PATTERN.test(char)) {
+    } else if (char <= LAST_BASE_LETTER || char === HAMZAT_WASL) {
       letters.push(createLetter(HAMZAH_FORMS.includes(char) ? 'ء' : char));
     } else if (char === DAGGER_ALIF) {
       if (current && !current.vowel && ALIF_SEATS.includes(current.char)) letters.pop();

@@ -24,7 +24,9 @@ export const READINGS = ['start', 'continue', 'stop'] as const;
 /** `continue` joins a word on both sides; `start` only to the next, `stop` only to the previous. */
 export type Reading = (typeof READINGS)[number];
 
-const RULES: readonly ((context: LetterContext) => Cause | undefined)[] = [
+type Rule = (context: LetterContext) => Cause | undefined;
+
+const RULES: readonly Rule[] = [
   matchHamzatWasl,
   matchArticleLam,
   matchAllahLam,
@@ -42,7 +44,14 @@ const RULES: readonly ((context: LetterContext) => Cause | undefined)[] = [
   matchPauseMark,
 ];
 
+/** Half of all letters are inside a word with one short vowel. Only these rules apply to them. */
+const PLAIN_LETTER_RULES: readonly Rule[] = [matchHeavyLetter, matchRa];
+
 const BASMALA_REF = '1:1';
+
+function isPlainLetter({ letter, isLast }: LetterContext): boolean {
+  return !isLast && letter.vowel !== null && !letter.hasShaddah;
+}
 
 function createFinding(cause: Cause, { word, index }: LetterContext): Finding {
   const words = [word.index];
@@ -56,7 +65,7 @@ function createFinding(cause: Cause, { word, index }: LetterContext): Finding {
 export function findRules(word: AyahWord, joined: JoinedWords): Finding[] {
   const findings: Finding[] = [];
   for (const context of listLetterContexts(word, joined)) {
-    for (const matchRule of RULES) {
+    for (const matchRule of isPlainLetter(context) ? PLAIN_LETTER_RULES : RULES) {
       const cause = matchRule(context);
       if (cause) findings.push(createFinding(cause, context));
     }

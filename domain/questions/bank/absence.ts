@@ -1,3 +1,4 @@
+import { isRaReadBothWays } from '../../tajweed/exceptions';
 import { getSkeleton, isMaddLetter, type Letter } from '../../tajweed/letter';
 import { LEEN_LETTERS, NASAL_LETTERS } from '../../tajweed/letterSets';
 import type { AyahWord } from '../../tajweed/recitation';
@@ -31,6 +32,8 @@ const ARGUABLE_PRESENCE: Partial<Record<TopicId, (word: AyahWord) => boolean>> =
   'idgham-ghunnah': isMergedFromPreviousAyah,
   'idgham-no-ghunnah': isMergedFromPreviousAyah,
   'idgham-mutamathilayn': hasInseparableLam,
+  'ra-heavy': isRaReadBothWays,
+  'ra-light': isRaReadBothWays,
   'ra-either': ({ letters }) => /(ٱلجوار|نذر|يسر)$/.test(getSkeleton(letters)),
   'madd-badal': ({ letters }) =>
     letters.some(

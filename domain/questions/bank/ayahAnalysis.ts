@@ -14,10 +14,10 @@ export interface AyahAnalysis {
 
 /** One word's findings in every reading. */
 export interface WordReadings {
-  /** One entry for each way of reaching the word: starting on it, or joining to it. */
-  byStart: Finding[][];
-  /** One entry for each way of leaving the word. The first is stopping. */
-  byEnding: Finding[][];
+  /** One entry for each way of reaching the word other than the ayah's own. */
+  otherStarts: Finding[][];
+  /** One entry for each way of leaving the word other than the ayah's own. */
+  otherEndings: Finding[][];
   all: Finding[];
 }
 
@@ -36,20 +36,22 @@ export function analyzeAyah(ref: string, ayahText: string): AyahAnalysis {
   return { ref, words, findings, readingsByWord: new Map() };
 }
 
-function findWordReadings(word: AyahWord, joined: JoinedWords): WordReadings {
-  const previousWords = joined.previous ? [joined.previous] : PREVIOUS_AYAH_PROBES;
-  const nextWords = joined.next ? [joined.next] : NEXT_AYAH_PROBES;
-  const byStart = [undefined, ...previousWords].map((previous) =>
-    findRules(word, { ...joined, previous }),
+function findWordReadings({ words, findings }: AyahAnalysis, word: AyahWord): WordReadings {
+  const joined = getJoinedWords(words, word);
+  const asRead = findings.filter((finding) => finding.wordIndex === word.index);
+  const otherStarts = (joined.previous ? [undefined] : PREVIOUS_AYAH_PROBES).map((previous) =>
+    findRules(word, { previous, next: joined.next }),
   );
-  const byEnding = [undefined, ...nextWords].map((next) => findRules(word, { ...joined, next }));
-  return { byStart, byEnding, all: [...byStart, ...byEnding].flat() };
+  const otherEndings = (joined.next ? [undefined] : NEXT_AYAH_PROBES).map((next) =>
+    findRules(word, { previous: joined.previous, next }),
+  );
+  return { otherStarts, otherEndings, all: asRead.concat(...otherStarts, ...otherEndings) };
 }
 
 export function getWordReadings(analysis: AyahAnalysis, word: AyahWord): WordReadings {
   let readings = analysis.readingsByWord.get(word);
   if (!readings) {
-    readings = findWordReadings(word, getJoinedWords(analysis.words, word));
+    readings = findWordReadings(analysis, word);
     analysis.readingsByWord.set(word, readings);
   }
   return readings;

@@ -1,4 +1,4 @@
-import { shuffleItems, type RandomSource } from '../../random';
+import { getRandomIndex, shuffleItems, type RandomSource } from '../../random';
 import type { Passage } from '../../quran/passage';
 import type { TopicId } from '../../tajweed/syllabus';
 import type { Difficulty } from '../question';
@@ -15,8 +15,16 @@ export interface Search {
   random: RandomSource;
   passage?: Passage;
   difficulty?: Difficulty;
+  /** Ends a generated stream after this many occurrences in a row yield nothing. */
+  maxMissCount?: number;
   /** Called just before a candidate is yielded, so it can depend on what was yielded earlier. */
   isAllowed(candidate: Candidate): boolean;
+}
+
+/** A shuffle that costs only as much as is consumed. */
+function* streamInRandomOrder<Item>(items: readonly Item[], random: RandomSource): Generator<Item> {
+  const remaining = items.slice();
+  while (remaining.length > 0) yield* remaining.splice(getRandomIndex(remaining.length, random), 1);
 }
 
 /** In random order, with one occurrence from every ayah before a second from any. */
@@ -25,7 +33,7 @@ export function* streamOccurrences(
   topicId: TopicId,
 ): Generator<Occurrence, undefined> {
   const deferred: Occurrence[] = [];
-  for (const ref of shuffleItems(listSourceRefs(topicId, passage), random)) {
+  for (const ref of streamInRandomOrder(listSourceRefs(topicId, passage), random)) {
     const [first, ...rest] = shuffleItems(
       listSourceOccurrences(bank, ref, topicId, passage),
       random,
@@ -43,9 +51,16 @@ export function* streamGenerated(
   topicId: TopicId,
   foundTopicId: TopicId = topicId,
 ): CandidateStream {
+  let missCount = 0;
   for (const occurrence of streamOccurrences(search, foundTopicId)) {
     const candidate = generateCandidate(form, occurrence, topicId);
-    if (candidate && search.isAllowed(candidate)) yield candidate;
+    if (candidate && search.isAllowed(candidate)) {
+      missCount = 0;
+      yield candidate;
+    } else {
+      missCount += 1;
+      if (missCount === search.maxMissCount) return;
+    }
   }
 }
 

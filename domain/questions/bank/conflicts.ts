@@ -3,6 +3,8 @@ import { getSkeleton } from '../../tajweed/letter';
 import { listAnswerKeys, type Candidate } from './candidate';
 import { getTopicName } from './wording';
 
+const MAX_REPEAT_COUNT = 3;
+
 function isAnsweredByOwnTopic({ question }: Candidate): boolean {
   return listAnswerKeys(question, 'en')[0] === getTopicName(question.topicId).en;
 }
@@ -41,6 +43,15 @@ function revealsAnswer(source: Candidate, target: Candidate): boolean {
   });
 }
 
+/** The same prompt with the same key, on different words. Claims have only two keys. */
+function isRepeat({ question: first }: Candidate, { question: second }: Candidate): boolean {
+  return (
+    first.type !== 'truefalse' &&
+    first.prompt.en === second.prompt.en &&
+    listAnswerKeys(first, 'en')[0] === listAnswerKeys(second, 'en')[0]
+  );
+}
+
 /** The questions already in a quiz, which decide what else it may take. */
 export interface ConflictSet {
   add(candidate: Candidate): void;
@@ -58,6 +69,7 @@ export function createConflictSet(): ConflictSet {
     conflictsWith(candidate: Candidate): boolean {
       return (
         listSubjectKeys(candidate).some((key) => subjectKeys.has(key)) ||
+        members.filter((member) => isRepeat(member, candidate)).length >= MAX_REPEAT_COUNT ||
         members.some(
           (member) => revealsAnswer(member, candidate) || revealsAnswer(candidate, member),
         )

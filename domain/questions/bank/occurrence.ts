@@ -1,6 +1,6 @@
 import type { CauseKind, Finding } from '../../tajweed/finding';
 import type { AyahWord } from '../../tajweed/recitation';
-import { isRaEitherWhenStopping } from '../../tajweed/exceptions';
+import { isRaReadBothWays } from '../../tajweed/exceptions';
 import { findPauseMarkKind } from '../../tajweed/rules/stopping';
 import { getFamilyId, type TopicId } from '../../tajweed/syllabus';
 import { getWordReadings, type AyahAnalysis } from './ayahAnalysis';
@@ -38,12 +38,12 @@ function holdsInAll(finding: Finding, readings: readonly Finding[][]): boolean {
 }
 
 function getCondition(analysis: AyahAnalysis, word: AyahWord, finding: Finding): Condition {
+  if (finding.topicId === 'waqf-signs') return 'always';
   if (finding.words.length > 1) return 'pair';
-  const { byStart, byEnding } = getWordReadings(analysis, word);
-  if (!holdsInAll(finding, byEnding)) {
-    return holdsInAll(finding, byEnding.slice(0, 1)) ? 'stop' : 'continue';
-  }
-  if (!holdsInAll(finding, byStart)) return word.index === 0 ? 'start' : 'join-previous';
+  if (!analysis.findings.includes(finding)) return 'stop';
+  const { otherStarts, otherEndings } = getWordReadings(analysis, word);
+  if (!holdsInAll(finding, otherEndings)) return word.isAyahEnd ? 'stop' : 'continue';
+  if (!holdsInAll(finding, otherStarts)) return word.index === 0 ? 'start' : 'join-previous';
   return 'always';
 }
 
@@ -72,7 +72,7 @@ function isAskable(occurrence: Occurrence): boolean {
 function listFindings(analysis: AyahAnalysis, topicId: TopicId): Finding[] {
   if (topicId !== 'ra-either') return analysis.findings;
   const stoppedFindings = analysis.words
-    .filter(isRaEitherWhenStopping)
+    .filter(isRaReadBothWays)
     .flatMap((word) => getWordReadings(analysis, word).all);
   return [...analysis.findings, ...stoppedFindings];
 }

@@ -5,6 +5,8 @@ import { listPassageRefs, type Passage } from '../../quran/passage';
 import { coreQuranText, requireAyahText, type QuranText } from '../../quran/quranText';
 import type { TopicId } from '../../tajweed/syllabus';
 import { analyzeAyah, type AyahAnalysis } from './ayahAnalysis';
+import { getDefaultRefs } from './defaultRefs';
+import { INDEXED_REFS_BY_TOPIC } from './generated/topicIndex';
 import { listOccurrences, type Occurrence } from './occurrence';
 
 export interface QuestionBankSources {
@@ -21,11 +23,9 @@ export interface QuestionBank {
   analysisByRef: Map<string, AyahAnalysis>;
 }
 
-/** Ayat are quoted whole, so longer ones, counted in words, yield no questions. */
-const MAX_DEFAULT_AYAH_LENGTH = 12;
-const MAX_AYAH_LENGTH = 30;
-
-let defaultRefs: readonly string[] | undefined;
+/** Ayat are quoted whole, so longer ones yield no questions. A word is about 10 characters. */
+const MAX_DEFAULT_AYAH_CHARACTERS = 130;
+const MAX_AYAH_CHARACTERS = 300;
 
 export function createQuestionBank(sources: QuestionBankSources = {}): QuestionBank {
   const { quranText = coreQuranText, correctedQuestions = {} } = sources;
@@ -39,10 +39,7 @@ export function createQuestionBank(sources: QuestionBankSources = {}): QuestionB
 /** The ayat to search for a topic: those of `passage`, or of the default bank. */
 export function listSourceRefs(topicId: TopicId, passage?: Passage): string[] {
   if (passage) return listPassageRefs(passage);
-  defaultRefs ??= [
-    ...listPassageRefs({ kind: 'surah', number: 1 }),
-    ...listPassageRefs({ kind: 'juz', number: 30 }),
-  ];
+  const defaultRefs = INDEXED_REFS_BY_TOPIC[topicId] ?? getDefaultRefs();
   return [...defaultRefs, ...(LISTED_REFS_BY_TOPIC[topicId] ?? [])];
 }
 
@@ -64,8 +61,8 @@ export function listSourceOccurrences(
   passage?: Passage,
 ): Occurrence[] {
   if (EXCLUDED_REFS.has(ref)) return [];
-  const analysis = getAyahAnalysis(bank, ref);
   const isChosenAyah = passage !== undefined || LISTED_REFS_BY_TOPIC[topicId]?.includes(ref);
-  const maxLength = isChosenAyah ? MAX_AYAH_LENGTH : MAX_DEFAULT_AYAH_LENGTH;
-  return analysis.words.length <= maxLength ? listOccurrences(analysis, topicId) : [];
+  const maxLength = isChosenAyah ? MAX_AYAH_CHARACTERS : MAX_DEFAULT_AYAH_CHARACTERS;
+  if (requireAyahText(bank.quranText, ref).length > maxLength) return [];
+  return listOccurrences(getAyahAnalysis(bank, ref), topicId);
 }

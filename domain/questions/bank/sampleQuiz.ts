@@ -19,7 +19,7 @@ const SAMPLE_STEPS: readonly { form: QuestionForm; topicIds: readonly TopicId[] 
   { form: nameForm, topicIds: ['ikhfa-haqiqi', 'izhar-halqi', 'idgham-ghunnah'] },
 ];
 
-const MAX_SAMPLE_AYAH_LENGTH = 6;
+const MAX_SAMPLE_WORD_COUNT = 6;
 
 /** A guest's quiz: five questions in five forms, from five families and five short ayat. */
 export function buildSampleQuiz(
@@ -33,7 +33,7 @@ export function buildSampleQuiz(
     random,
     isAllowed: ({ occurrence }) =>
       occurrence !== undefined &&
-      occurrence.analysis.words.length <= MAX_SAMPLE_AYAH_LENGTH &&
+      occurrence.analysis.words.length <= MAX_SAMPLE_WORD_COUNT &&
       selected.every((other) => other.occurrence?.analysis !== occurrence.analysis),
   };
   for (const { form, topicIds } of SAMPLE_STEPS) {

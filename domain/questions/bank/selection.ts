@@ -13,6 +13,9 @@ import { QUESTION_FORMS } from './forms';
 import type { QuestionForm } from './forms/questionForm';
 import { claimForm } from './forms/recognitionForms';
 
+/** A form whose keys are used up would otherwise try every remaining ayah. */
+const MAX_MISS_COUNT = 20;
+
 function isFormSuitable(form: QuestionForm, topicId: TopicId, { difficulty }: Search): boolean {
   const formDifficulty = form.getDifficulty(topicId);
   return difficulty ? formDifficulty === difficulty : formDifficulty !== undefined;
@@ -76,6 +79,7 @@ export function selectCandidates(
 ): Candidate[] {
   const search: Search = {
     ...scope,
+    maxMissCount: MAX_MISS_COUNT,
     isAllowed: (candidate) => !conflicts.conflictsWith(candidate),
   };
   const stream = interleaveStreams(

@@ -22,7 +22,10 @@ const INSTRUCTIONS: Record<Condition, Localized> = {
 
 const IN_WORD: Localized = { en: 'in it', ar: 'فيها' };
 const BETWEEN_WORDS: Localized = { en: 'where they meet', ar: 'عند التقائهما' };
-const END_OF_FIRST_WORD: Localized = { en: 'at the end of the first', ar: 'في آخر الأولى' };
+const END_OF_FIRST_WORD: Localized = {
+  en: 'at the end of the first word',
+  ar: 'في آخر الكلمة الأولى',
+};
 
 export function localize<Value>(getValue: (language: Language) => Value): Localized<Value> {
   return { en: getValue('en'), ar: getValue('ar') };

@@ -44,8 +44,8 @@ export const LAM_RA_TEMPLATES = {
     ar: 'الراء ساكنة بعد همزة الوصل، فتُفخم مهما كانت الحركة التي قبلها.',
   },
   'ra-before-heavy-letter': {
-    en: 'The ra has a sukoon after a kasrah, but the heavy letter {next} follows in the same word with a fathah, so the ra is heavy.',
-    ar: 'الراء ساكنة بعد كسرة، لكن بعدها في الكلمة نفسها حرف استعلاء مفتوح هو {next}، فتُفخم.',
+    en: 'The ra has a sukoon after a kasrah, but the heavy letter {next} follows in the same word with no kasrah, so the ra is heavy.',
+    ar: 'الراء ساكنة بعد كسرة، لكن بعدها في الكلمة نفسها حرف استعلاء غير مكسور هو {next}، فتُفخم.',
   },
   'ra-kasrah': {
     en: 'The ra is read with a kasrah, so it is light.',

@@ -1,7 +1,7 @@
 import {
   isListedWord,
   RA_EITHER_AFTER_HEAVY_LETTER,
-  RA_EITHER_ALWAYS,
+  RA_EITHER_WHEN_CONTINUING,
   RA_EITHER_BEFORE_OMITTED_YA,
 } from '../exceptions';
 import type { Cause, CauseKind } from '../finding';
@@ -13,8 +13,8 @@ function createRaCause(kind: CauseKind, vowel?: Vowel): Cause {
   return { kind, letter: 'ر', vowel };
 }
 
-function matchRaReadBothWays({ word }: LetterContext): Cause | undefined {
-  if (isListedWord(RA_EITHER_ALWAYS, word))
+function matchRaReadBothWays({ word, joined }: LetterContext): Cause | undefined {
+  if (joined.next && isListedWord(RA_EITHER_WHEN_CONTINUING, word))
     return createRaCause('ra-before-heavy-letter-with-kasrah');
   if (isListedWord(RA_EITHER_AFTER_HEAVY_LETTER, word))
     return createRaCause('ra-after-heavy-letter');

@@ -5,7 +5,7 @@ import type { Difficulty } from '../../question';
 import { writeExplanation, writePrompt } from '../wording';
 import {
   findUnambiguousPrompt,
-  hasPromptForTopic,
+  findPromptForTopic,
   listConfusableInGroup,
   type LetterPrompt,
 } from './letterPrompt';
@@ -26,6 +26,8 @@ interface FixedOption {
 
 export interface FixedChoice extends LetterPrompt {
   options: readonly FixedOption[];
+  /** Overrides the form's difficulty. */
+  difficulty?: Difficulty;
 }
 
 /** A multiple-choice form whose options come from a table and whose key follows from the cause. */
@@ -37,8 +39,10 @@ export function createFixedChoiceForm(
   return {
     id,
     listCounterTopics: (topicId) => listConfusableInGroup(choices, topicId),
-    getDifficulty: (topicId) =>
-      hasPromptForTopic(choices, topicId) ? rateRecognition(topicId, difficulty) : undefined,
+    getDifficulty(topicId) {
+      const choice = findPromptForTopic(choices, topicId);
+      return choice && rateRecognition(topicId, choice.difficulty ?? difficulty);
+    },
     buildBody(occurrence, topicId, random) {
       const { kind } = occurrence.finding.cause;
       const choice = findUnambiguousPrompt(choices, occurrence, topicId);

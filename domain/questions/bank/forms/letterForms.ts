@@ -5,7 +5,7 @@ import type { AyahQuote } from '../../question';
 import { getWordReadings } from '../ayahAnalysis';
 import type { Occurrence } from '../occurrence';
 import { localize, writeExplanation, writePrompt } from '../wording';
-import { findUnambiguousPrompt, hasPromptForTopic, type LetterPrompt } from './letterPrompt';
+import { findUnambiguousPrompt, findPromptForTopic, type LetterPrompt } from './letterPrompt';
 import { buildMultipleChoice, quoteOccurrence, type QuestionForm } from './questionForm';
 import { ARTICLE_TOPIC_IDS, MEEM_TOPIC_IDS, NOON_TOPIC_IDS } from './topicGroups';
 
@@ -66,6 +66,8 @@ const PROMPTS: readonly KeyedLetterPrompt[] = [
 
 /** Shapes that stand for more than one sound, or for none. */
 const UNCLEAR_OPTION_LETTERS = 'اٱةء';
+/** On a Latin keyboard these have the same name as another letter. */
+const UNTYPABLE_LETTERS = 'حطظ';
 const HAMZAH_KEYS = ['ء', 'أ', 'إ'];
 
 function buildLetterQuestion(occurrence: Occurrence, topicId: TopicId): LetterQuestion | undefined {
@@ -103,7 +105,7 @@ function listUninvolvedLetters({ analysis, words, finding }: Occurrence): string
 export const letterForm: QuestionForm = {
   id: 'letter',
   listCounterTopics: () => [],
-  getDifficulty: (topicId) => (hasPromptForTopic(PROMPTS, topicId) ? 'medium' : undefined),
+  getDifficulty: (topicId) => (findPromptForTopic(PROMPTS, topicId) ? 'medium' : undefined),
   buildBody(occurrence, topicId, random) {
     const question = buildLetterQuestion(occurrence, topicId);
     if (!question) return undefined;
@@ -118,10 +120,10 @@ export const letterForm: QuestionForm = {
 export const typedLetterForm: QuestionForm = {
   id: 'typed-letter',
   listCounterTopics: () => [],
-  getDifficulty: (topicId) => (hasPromptForTopic(PROMPTS, topicId) ? 'hard' : undefined),
+  getDifficulty: (topicId) => (findPromptForTopic(PROMPTS, topicId) ? 'hard' : undefined),
   buildBody(occurrence, topicId) {
     const question = buildLetterQuestion(occurrence, topicId);
-    if (!question) return undefined;
+    if (!question || UNTYPABLE_LETTERS.includes(question.key)) return undefined;
     const answerKeys = localize(() => (question.key === 'ء' ? HAMZAH_KEYS : [question.key]));
     return { type: 'short', ...question.fields, answerKeys };
   },

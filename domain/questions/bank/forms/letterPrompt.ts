@@ -10,8 +10,11 @@ export interface LetterPrompt {
   prompt: Localized;
 }
 
-export function hasPromptForTopic(prompts: readonly LetterPrompt[], topicId: TopicId): boolean {
-  return prompts.some(({ topicIds }) => topicIds.includes(topicId));
+export function findPromptForTopic<Prompt extends LetterPrompt>(
+  prompts: readonly Prompt[],
+  topicId: TopicId,
+): Prompt | undefined {
+  return prompts.find(({ topicIds }) => topicIds.includes(topicId));
 }
 
 /** The rules that are confused with `topicId` and share its prompt. */
@@ -19,7 +22,7 @@ export function listConfusableInGroup(
   prompts: readonly LetterPrompt[],
   topicId: TopicId,
 ): TopicId[] {
-  const group = prompts.find(({ topicIds }) => topicIds.includes(topicId))?.topicIds ?? [];
+  const group = findPromptForTopic(prompts, topicId)?.topicIds ?? [];
   const confusableTopicIds = [...listNeighbours(topicId), ...listTopicsMistakenFor(topicId)];
   return group.filter((other) => confusableTopicIds.includes(other));
 }

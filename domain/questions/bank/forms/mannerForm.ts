@@ -113,6 +113,7 @@ const RA_CHOICE: FixedChoice = {
 
 const HAMZAT_WASL_CHOICE: FixedChoice = {
   topicIds: ['hamzat-wasl'],
+  difficulty: 'hard',
   prompt: { en: 'How do you read its hamzat al-wasl?', ar: 'كيف تقرأ همزة الوصل فيها؟' },
   options: [
     { label: { en: 'With a fathah', ar: 'بالفتح' }, keyFor: ['wasl-article'] },

@@ -31,7 +31,7 @@ export interface QuestionForm {
   ): QuestionBody | undefined;
 }
 
-const MIN_DISTRACTOR_COUNT = 2;
+export const MIN_DISTRACTOR_COUNT = 2;
 export const MAX_DISTRACTOR_COUNT = 3;
 
 /** A mark in the script reveals these rules, so recognising one is always an easy question. */
@@ -40,6 +40,8 @@ const REVEALED_TOPIC_IDS: readonly TopicId[] = [
   'izhar-mutlaq',
   'iqlab',
   'izhar-shafawi',
+  'lam-qamariyyah',
+  'lam-shamsiyyah',
   'saktah',
 ];
 
@@ -55,8 +57,9 @@ export function quoteOccurrence({ analysis, finding }: Occurrence): AyahQuote {
 export function buildMultipleChoice(
   fields: { prompt: Localized; ayah: AyahQuote; explanation: Localized; answer: Localized },
   candidates: readonly Localized[],
+  minDistractorCount: number = MIN_DISTRACTOR_COUNT,
 ): QuestionBody | undefined {
-  if (candidates.length < MIN_DISTRACTOR_COUNT) return undefined;
+  if (candidates.length < minDistractorCount) return undefined;
   const distractors = localize((language) =>
     candidates.slice(0, MAX_DISTRACTOR_COUNT).map((candidate) => candidate[language]),
   );

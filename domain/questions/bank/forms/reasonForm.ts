@@ -3,6 +3,7 @@ import { ALLAH_LAM_TOPIC_IDS, MADD_TOPIC_IDS, MERGER_TOPIC_IDS, RA_TOPIC_IDS } f
 
 const MADD_CHOICE: FixedChoice = {
   topicIds: MADD_TOPIC_IDS,
+  difficulty: 'medium',
   prompt: {
     en: 'What is true of the madd {letterLocation}?',
     ar: 'أيّ وصف ينطبق على المد {letterLocation}؟',
@@ -19,7 +20,7 @@ const MADD_CHOICE: FixedChoice = {
     {
       label: { en: 'A hamzah comes right before it', ar: 'قبله همزة مباشرة' },
       keyFor: ['badal'],
-      omitFor: ['muttasil', 'munfasil', 'arid', 'iwad', 'lazim-shaddah'],
+      omitFor: ['muttasil', 'munfasil', 'arid', 'leen', 'iwad', 'lazim-shaddah'],
     },
     {
       label: { en: 'It replaces a tanween of fathah', ar: 'هو عوض عن تنوين الفتح' },
@@ -31,6 +32,7 @@ const MADD_CHOICE: FixedChoice = {
         ar: 'بعده همزة مباشرة في الكلمة نفسها',
       },
       keyFor: ['muttasil'],
+      omitFor: ['leen'],
     },
     {
       label: {
@@ -144,8 +146,8 @@ const ALLAH_LAM_CHOICE: FixedChoice = {
 const MERGER_CHOICE: FixedChoice = {
   topicIds: MERGER_TOPIC_IDS,
   prompt: {
-    en: 'Why does the {letter} {letterLocation} merge into the next letter?',
-    ar: 'لماذا تُدغم {letter} {letterLocation} في الحرف التالي؟',
+    en: 'Why does the {letter} with no vowel merge into the next letter?',
+    ar: 'ما سبب إدغام {letter} الساكنة في الحرف الذي بعدها؟',
   },
   options: [
     {

@@ -10,6 +10,7 @@ import { fillPrompt, getTopicName, localize, writeExplanation, writePrompt } fro
 import {
   buildMultipleChoice,
   MAX_DISTRACTOR_COUNT,
+  MIN_DISTRACTOR_COUNT,
   quoteOccurrence,
   rateRecognition,
   type QuestionForm,
@@ -61,13 +62,6 @@ function listWrongTopics({ analysis, word, words, finding }: Occurrence): TopicI
   return wrongTopicIds.slice(0, MAX_DISTRACTOR_COUNT);
 }
 
-/** A rule of the name Allah is too plainly wrong for any other word to teach anything. */
-function listPlausibleWrongTopics(occurrence: Occurrence): TopicId[] {
-  return listWrongTopics(occurrence).filter(
-    (topicId) => ALLAH_LAM_TOPIC_IDS.includes(topicId) === occurrence.word.allahLamIndex >= 0,
-  );
-}
-
 /** Which of these rules is in the highlighted words? */
 export const nameForm: QuestionForm = {
   id: 'name',
@@ -76,8 +70,8 @@ export const nameForm: QuestionForm = {
     hasNeighbours(topicId) ? rateRecognition(topicId, 'medium') : undefined,
   buildBody(occurrence, topicId) {
     const ownTopicId = occurrence.finding.topicId;
-    if (topicId !== ownTopicId && !listPlausibleWrongTopics(occurrence).includes(topicId))
-      return undefined;
+    const wrongTopicIds = listWrongTopics(occurrence);
+    if (topicId !== ownTopicId && !wrongTopicIds.includes(topicId)) return undefined;
     return buildMultipleChoice(
       {
         prompt: writePrompt(NAME_PROMPT, occurrence),
@@ -85,7 +79,8 @@ export const nameForm: QuestionForm = {
         explanation: writeExplanation(occurrence),
         answer: getTopicName(ownTopicId),
       },
-      listWrongTopics(occurrence).map(getTopicName),
+      wrongTopicIds.map(getTopicName),
+      Math.min(MIN_DISTRACTOR_COUNT, listNeighbours(ownTopicId).length),
     );
   },
 };
@@ -97,7 +92,7 @@ export const claimForm: QuestionForm = {
   getDifficulty: (topicId) => (hasNeighbours(topicId) ? 'easy' : undefined),
   buildBody(occurrence, topicId) {
     const isTrue = topicId === occurrence.finding.topicId;
-    if (!isTrue && listPlausibleWrongTopics(occurrence)[0] !== topicId) return undefined;
+    if (!isTrue && listWrongTopics(occurrence)[0] !== topicId) return undefined;
     return {
       type: 'truefalse',
       prompt: writePrompt(CLAIM_PROMPT, occurrence, topicId),
@@ -119,9 +114,7 @@ export const wordForm: QuestionForm = {
   id: 'word',
   listCounterTopics: () => [],
   getDifficulty: (topicId) =>
-    hasNeighbours(topicId) && !ALLAH_LAM_TOPIC_IDS.includes(topicId)
-      ? rateRecognition(topicId, 'medium')
-      : undefined,
+    hasNeighbours(topicId) && !ALLAH_LAM_TOPIC_IDS.includes(topicId) ? 'easy' : undefined,
   buildBody(occurrence, topicId, random) {
     const { analysis, word, condition } = occurrence;
     if (!isDistinctInAyah(word, analysis.words)) return undefined;

@@ -1,8 +1,9 @@
+import type { Localized } from '../../../language';
 import type { TopicId } from '../../../tajweed/syllabus';
 import { getTopicName, localize, writeExplanation, writePrompt } from '../wording';
 import {
   findUnambiguousPrompt,
-  hasPromptForTopic,
+  findPromptForTopic,
   listConfusableInGroup,
   type LetterPrompt,
 } from './letterPrompt';
@@ -50,9 +51,24 @@ const PROMPTS: readonly LetterPrompt[] = [
   },
 ];
 
-/** A second name that textbooks give to exactly the same case. */
-const ALTERNATIVE_TOPIC_IDS: Partial<Record<TopicId, readonly TopicId[]>> = {
-  'idgham-shafawi': ['idgham-mutamathilayn'],
+/** Names that are also right, given that the prompt says which letter it means. */
+const ALTERNATIVE_NAMES: Partial<Record<TopicId, Localized<readonly string[]>>> = {
+  'izhar-halqi': { en: ['Izhar'], ar: ['الإظهار'] },
+  'ikhfa-haqiqi': { en: ['Ikhfa'], ar: ['الإخفاء'] },
+  'izhar-shafawi': { en: ['Izhar'], ar: ['الإظهار'] },
+  'ikhfa-shafawi': { en: ['Ikhfa'], ar: ['الإخفاء'] },
+  'idgham-shafawi': {
+    en: ['Idgham', 'Idgham mutamathilayn', 'Idgham mutamathilayn saghir'],
+    ar: ['الإدغام', 'إدغام المتماثلين', 'إدغام المتماثلين الصغير'],
+  },
+  'madd-lazim-kalimi': {
+    en: ['Madd lazim', 'Madd lazim kalimi muthaqqal'],
+    ar: ['المد اللازم', 'المد اللازم الكلمي المثقل'],
+  },
+  'madd-lazim-harfi': {
+    en: ['Madd lazim', 'Madd lazim harfi mukhaffaf'],
+    ar: ['المد اللازم', 'المد اللازم الحرفي المخفف'],
+  },
 };
 
 /** Name the rule from memory, with no options to choose from. */
@@ -60,18 +76,20 @@ export const typedNameForm: QuestionForm = {
   id: 'typed-name',
   listCounterTopics: (topicId) => listConfusableInGroup(PROMPTS, topicId),
   getDifficulty: (topicId) =>
-    hasPromptForTopic(PROMPTS, topicId) ? rateRecognition(topicId, 'hard') : undefined,
+    findPromptForTopic(PROMPTS, topicId) ? rateRecognition(topicId, 'hard') : undefined,
   buildBody(occurrence, topicId) {
     const letterPrompt = findUnambiguousPrompt(PROMPTS, occurrence, topicId);
     if (!letterPrompt) return undefined;
     const ownTopicId = occurrence.finding.topicId;
-    const names = [ownTopicId, ...(ALTERNATIVE_TOPIC_IDS[ownTopicId] ?? [])].map(getTopicName);
     return {
       type: 'short',
       prompt: writePrompt(letterPrompt.prompt, occurrence),
       ayah: quoteOccurrence(occurrence),
       explanation: writeExplanation(occurrence),
-      answerKeys: localize((language) => names.map((name) => name[language])),
+      answerKeys: localize((language) => [
+        getTopicName(ownTopicId)[language],
+        ...(ALTERNATIVE_NAMES[ownTopicId]?.[language] ?? []),
+      ]),
     };
   },
 };
