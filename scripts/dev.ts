@@ -70,14 +70,15 @@ runScript(async () => {
   }
 
   console.log('Starting the Firebase emulators…');
-  await watchDevFunctions();
   const emulators = await startEmulators({
     ports: DEV_PORTS,
     isLanEnabled: values.lan,
+    isReloadEnabled: true,
     dataDirectory: DATA_DIRECTORY,
     onLine: printEmulatorLine,
   });
   if (isFirstStart) await seedSampleSchool();
+  await watchDevFunctions();
 
   console.log(`\n${formatSampleLogins()}`);
   console.log(`\nOpen http://${values.lan ? host : 'localhost'}:${DEV_PORTS.app}`);

@@ -1,9 +1,10 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 import firebaseConfig from '../../firebase.dev.json';
 import { PROJECT_ID } from './environment';
+import { buildFunctions } from './functionsBundle';
 import { registerCleanup, ScriptError } from './lifecycle';
 import { resolveFromRoot } from './paths';
 import { LOOPBACK_HOST, type Ports } from './ports';
@@ -13,6 +14,8 @@ export interface EmulatorOptions {
   ports: Ports;
   /** Lets other devices on the network reach Auth, Firestore and Functions. */
   isLanEnabled?: boolean;
+  /** Reloads the functions whenever their bundle is rebuilt. */
+  isReloadEnabled?: boolean;
   /** Imported at start if it exists, and exported at exit. */
   dataDirectory?: string;
   /** Receives the CLI's output once the emulators are ready. */
@@ -27,11 +30,10 @@ const READY_PATTERN = /All emulators ready/;
 // The CLI reports these and then starts without any function.
 const LOAD_FAILURE_PATTERN = /Failed to (load function definition|start functions)/;
 
-/**
- * Resolves once the Auth, Firestore and Functions emulators are ready. They stop with the script.
- * The dev functions must already be built.
- */
-export function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
+/** Resolves once Auth, Firestore and Functions are ready. They stop when the script ends. */
+export async function startEmulators(options: EmulatorOptions): Promise<RunningEmulators> {
+  await buildFunctions('dev');
+
   return new Promise((resolve, reject) => {
     const startupLines: string[] = [];
     let isReady = false;
@@ -73,7 +75,9 @@ function createCliCommand(options: EmulatorOptions): Command {
 }
 
 /** The CLI takes hosts and ports only from a config file, which must be in the project's root. */
-function writeCliConfig({ ports, isLanEnabled }: EmulatorOptions): string {
+function writeCliConfig({ ports, isLanEnabled, isReloadEnabled }: EmulatorOptions): string {
+  const source = isReloadEnabled ? firebaseConfig.functions.source : copyFunctionsBundle(ports);
+  const functions = { ...firebaseConfig.functions, source };
   const host = isLanEnabled ? '0.0.0.0' : LOOPBACK_HOST;
   const emulators = {
     ...firebaseConfig.emulators,
@@ -86,9 +90,19 @@ function writeCliConfig({ ports, isLanEnabled }: EmulatorOptions): string {
     logging: { host: LOOPBACK_HOST, port: ports.logging },
   };
   const configPath = resolveFromRoot(`firebase.${ports.hub}.local.json`);
-  writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
+  writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, functions, emulators }));
   registerCleanup(() => rmSync(configPath, { force: true }));
   return configPath;
+}
+
+/** Returns the directory of a copy that a running dev server's rebuilds do not change. */
+function copyFunctionsBundle(ports: Ports): string {
+  const copyDirectory = `.cache/functions-${ports.functions}`;
+  for (const fileName of ['package.json', 'lib/index.js']) {
+    const sourcePath = resolveFromRoot(firebaseConfig.functions.source, fileName);
+    cpSync(sourcePath, resolveFromRoot(copyDirectory, fileName));
+  }
+  return copyDirectory;
 }
 
 function createCliEnvironment(ports: Ports): Environment {
@@ -108,7 +122,7 @@ function createCliEnvironment(ports: Ports): Environment {
     NODE_OPTIONS: `--require "${path.join(__dirname, 'disableKeepAlive.cjs')}"`,
     // Discovery by file opens no extra port.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
-    FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    FUNCTIONS_DISCOVERY_TIMEOUT: '30',
     // The CLI posts its status to an editor extension's port; keep that request on a port of ours.
     VSCODE_WEBHOOK_PORT: String(ports.hub),
   };

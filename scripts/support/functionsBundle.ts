@@ -1,4 +1,6 @@
-import { build, context, type BuildOptions } from 'esbuild';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { build, context, type BuildOptions, type BuildResult } from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import { ROOT_DIRECTORY } from './paths';
 
@@ -8,6 +10,18 @@ const ENTRIES = {
 };
 
 export type FunctionsEntry = keyof typeof ENTRIES;
+
+/**
+ * esbuild's own writer deletes the bundle when a rebuild fails. This one keeps the last good bundle
+ * and skips an identical one, because each write restarts the emulator's running functions.
+ */
+function writeChangedFiles({ outputFiles = [] }: BuildResult): void {
+  for (const { path, contents } of outputFiles) {
+    if (existsSync(path) && readFileSync(path).equals(contents)) continue;
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, contents);
+  }
+}
 
 function getBuildOptions(entry: FunctionsEntry): BuildOptions {
   return {
@@ -19,6 +33,8 @@ function getBuildOptions(entry: FunctionsEntry): BuildOptions {
     charset: 'utf8',
     // Cloud Functions installs these from functions/package.json; all else is bundled.
     external: Object.keys(functionsPackage.dependencies),
+    write: false,
+    plugins: [{ name: 'write-changed-files', setup: ({ onEnd }) => onEnd(writeChangedFiles) }],
   };
 }
 
@@ -28,9 +44,7 @@ export async function buildFunctions(entry: FunctionsEntry): Promise<string[]> {
   return Object.keys(metafile.inputs);
 }
 
-/** Resolves after the first build. The emulator reloads the bundle after each later one. */
 export async function watchDevFunctions(): Promise<void> {
   const buildContext = await context(getBuildOptions('dev'));
-  await buildContext.rebuild();
   await buildContext.watch();
 }

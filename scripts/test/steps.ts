@@ -1,7 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { startEmulators } from '../support/emulators';
 import { getNodeEnvironment } from '../support/environment';
-import { buildFunctions } from '../support/functionsBundle';
 import { resolveFromRoot } from '../support/paths';
 import { TEST_PORTS } from '../support/ports';
 import { serveDevWebBuild } from '../support/webBuild';
@@ -11,7 +10,6 @@ import type { Step } from './stepRunner';
 export const EMULATORS_STEP: Step = {
   name: 'emulators',
   run: async () => {
-    await buildFunctions('dev');
     const logStream = createWriteStream(resolveFromRoot('functions-debug.log'));
     await startEmulators({ ports: TEST_PORTS, onLine: (line) => logStream.write(`${line}\n`) });
   },

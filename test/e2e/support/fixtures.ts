@@ -10,7 +10,7 @@ interface Fixtures {
   device: Device;
   /** Opens another device, with empty storage, on a blank page. */
   openDevice: (options?: DeviceOptions) => Promise<Device>;
-  /** A class with a teacher and a student, whose accounts no other test uses. */
+  /** A class with a teacher and a student: new accounts in the language of `deviceOptions`. */
   school: School;
   /** Arranges data through the real handlers. */
   driver: Driver;
@@ -47,7 +47,8 @@ export const test = baseTest.extend<Fixtures>({
     await driver.close();
   },
 
-  school: async ({ driver }, provide) => provide(await createSchool(driver)),
+  school: async ({ driver, deviceOptions }, provide) =>
+    provide(await createSchool(driver, deviceOptions.language)),
 });
 
 export { expect };

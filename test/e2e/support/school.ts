@@ -1,4 +1,5 @@
 import type { Driver, DriverAdult } from '../../../dev/driver/driver';
+import type { Language } from '../../../domain/language';
 
 export interface School {
   teacher: DriverAdult;
@@ -9,10 +10,10 @@ export interface School {
   joinCode: string;
 }
 
-export async function createSchool(driver: Driver): Promise<School> {
+export async function createSchool(driver: Driver, language?: Language): Promise<School> {
   const [teacher, student] = await Promise.all([
-    driver.createUser('Ustadha Khadijah'),
-    driver.createUser('Yusra Karim'),
+    driver.createUser('Ustadha Khadijah', { language }),
+    driver.createUser('Yusra Karim', { language }),
   ]);
   const className = 'Year 3';
   const { classId, joinCode } = await driver.createClass(teacher, className, [student]);
