@@ -14,9 +14,22 @@ type Filters = Record<string, unknown>;
 type Order = [field: string, direction: 'asc' | 'desc'];
 
 /** The queries in docs/data.md. A range filter on the ordered field needs no other index. */
-const QUERIES: [screen: string, caller: string, path: string, filters: Filters, order?: Order][] = [
+const QUERIES: [
+  screen: string,
+  caller: string,
+  path: string,
+  filters: Filters,
+  ...orders: Order[],
+][] = [
   ['Classes', 'student', 'memberships', { userId, status: 'active' }],
-  ['Assigned quizzes', 'student', 'quizzes', { classId, state: 'published' }, ['closesAt', 'asc']],
+  [
+    'Assigned quizzes',
+    'student',
+    'quizzes',
+    { classId, state: 'published' },
+    ['closesAt', 'asc'],
+    ['publishedAt', 'desc'],
+  ],
   [
     'Student quizzes',
     'child-a',
@@ -43,10 +56,10 @@ const QUERIES: [screen: string, caller: string, path: string, filters: Filters, 
   ['Family', 'guardian', 'guardianships', { guardianId: 'guardian' }],
 ];
 
-function isIndexed(collectionId: string, equalityFields: string[], order?: Order) {
-  const needsComposite = order && equalityFields.length > 0;
+function isIndexed(collectionId: string, equalityFields: string[], orders: Order[]) {
+  const needsComposite = orders.length > 0 && equalityFields.length > 0;
   if (!needsComposite) {
-    const usedFields = order ? [order[0]] : equalityFields;
+    const usedFields = [...equalityFields, ...orders.map(([field]) => field)];
     return !fieldOverrides.some(
       (override) =>
         override.collectionGroup === collectionId && usedFields.includes(override.fieldPath),
@@ -54,7 +67,10 @@ function isIndexed(collectionId: string, equalityFields: string[], order?: Order
   }
   const expectedFields = [
     ...equalityFields.map((fieldPath) => ({ fieldPath, order: 'ASCENDING' })),
-    { fieldPath: order[0], order: order[1] === 'asc' ? 'ASCENDING' : 'DESCENDING' },
+    ...orders.map(([fieldPath, direction]) => ({
+      fieldPath,
+      order: direction === 'asc' ? 'ASCENDING' : 'DESCENDING',
+    })),
   ];
   return indexes.some(
     (index) =>
@@ -63,12 +79,12 @@ function isIndexed(collectionId: string, equalityFields: string[], order?: Order
   );
 }
 
-describe.for(QUERIES)('%s', ([, caller, path, filters, order]) => {
+describe.for(QUERIES)('%s', ([, caller, path, filters, ...orders]) => {
   it('is allowed by the rules', async () => {
     const constraints = Object.entries(filters).map(([field, value]) =>
       where(field, Array.isArray(value) ? 'in' : '==', value),
     );
-    const ordering = order ? [orderBy(...order)] : [];
+    const ordering = orders.map((order) => orderBy(...order));
     const snapshot = await getDocs(
       query(collection(getClient(caller), path), ...constraints, ...ordering),
     );
@@ -76,6 +92,6 @@ describe.for(QUERIES)('%s', ([, caller, path, filters, order]) => {
   });
 
   it('has an index', () => {
-    expect(isIndexed(path.split('/').at(-1)!, Object.keys(filters), order)).toBe(true);
+    expect(isIndexed(path.split('/').at(-1)!, Object.keys(filters), orders)).toBe(true);
   });
 });

@@ -7,3 +7,8 @@ export * from './memberships';
 export * from './profile';
 export * from './sendOperation';
 export * from './signIn';
+export * from './assignments';
+export * from './classes';
+export * from './classMembers';
+export * from './memberSubmissions';
+export * from './quizzes';
