@@ -1,14 +1,19 @@
-import { doc, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
-import type {
-  FlashcardSessionDocument,
-  ReviewDocument,
-  SelfAttemptDocument,
-} from '../../../domain/account/documents';
+import {
+  doc,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+  type FieldValue,
+} from 'firebase/firestore';
+import type { FlashcardSessionDocument, ReviewDocument } from '../../../domain/account/documents';
 import { COLLECTIONS, SCHEMA_VERSION } from '../../../domain/api/collections';
 import { isAccessLost, toErrorCode } from '../errors';
 import type { Operation, OperationOf } from '../outbox/operations';
 import { callFunction } from './callFunction';
 import type { AccountConnection } from './connection';
+import { saveSelfAttempt } from './practice';
+import { saveDraftChanges } from './drafts';
 import { addPracticeDay, changeProfile, createProfile } from './profile';
 import { readDocument } from './reads';
 
@@ -18,18 +23,6 @@ async function submitQuiz(
 ): Promise<void> {
   const input = { quizId, userId: connection.userId, attemptId, submittedAt, responses };
   await callFunction(connection, 'submitQuiz', input);
-}
-
-function saveSelfAttempt(
-  { db, userId }: AccountConnection,
-  { id, attempt }: OperationOf<'selfAttempt'>,
-): Promise<void> {
-  return setDoc(doc(db, COLLECTIONS.selfAttempts, id), {
-    ...attempt,
-    schemaVersion: SCHEMA_VERSION,
-    userId,
-    takenAt: Timestamp.fromMillis(attempt.takenAt),
-  } satisfies SelfAttemptDocument<Timestamp>);
 }
 
 function saveFlashcardSession(
@@ -55,7 +48,8 @@ async function saveReview(
       ...review,
       schemaVersion: SCHEMA_VERSION,
       reviewedAt: Timestamp.fromMillis(review.reviewedAt),
-    } satisfies ReviewDocument<Timestamp>);
+      syncedAt: serverTimestamp(),
+    } satisfies ReviewDocument<Timestamp | FieldValue>);
   } catch (error) {
     if (toErrorCode(error) !== 'forbidden') throw error;
     // The rules deny a review that is older than the stored one, which counts as delivered.
@@ -95,5 +89,7 @@ export function sendOperation(connection: AccountConnection, operation: Operatio
       return saveReview(connection, operation);
     case 'notificationRead':
       return markNotificationRead(connection, operation.notificationId);
+    case 'draftChanges':
+      return saveDraftChanges(connection, operation);
   }
 }

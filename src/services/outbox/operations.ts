@@ -1,11 +1,13 @@
 import { z } from 'zod/v3';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { idSchema, timeSchema, topicIdSchema } from '../../../domain/api/commonFields';
+import { draftChangesSchema } from '../../../domain/classroom/draftChanges';
 import { LANGUAGES } from '../../../domain/language';
 import { isTopicId, type TopicId } from '../../../domain/tajweed/syllabus';
 
 const daySchema = z.string().date();
 const countSchema = z.number().int().min(0);
+const singleTopicIdSchema = z.custom<TopicId>(isTopicId);
 
 /** This is a stored format: a later release may add kinds and optional fields only. */
 export const operationSchema = z.discriminatedUnion('kind', [
@@ -47,10 +49,16 @@ export const operationSchema = z.discriminatedUnion('kind', [
     attempt: z.object({
       topicIds: z.array(topicIdSchema),
       questionIds: z.array(z.string()),
+      responses: z.array(z.string()),
+      language: z.enum(LANGUAGES),
       correct: countSchema,
       total: countSchema,
       takenAt: timeSchema,
     }),
+    topicTallies: z.record(
+      singleTopicIdSchema,
+      z.object({ correct: countSchema, total: countSchema }),
+    ),
   }),
   z.object({
     kind: z.literal('flashcardSession'),
@@ -67,7 +75,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
     itemId: z.string().regex(/^[^/]+$/),
     review: z.object({
       kind: z.enum(['card', 'mistake']),
-      topicId: z.custom<TopicId>(isTopicId),
+      topicId: singleTopicIdSchema,
       questionId: z.string().nullable(),
       schedule: z.record(z.number().finite().nullable()),
       dueDay: daySchema,
@@ -75,6 +83,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
     }),
   }),
   z.object({ kind: z.literal('notificationRead'), notificationId: z.string() }),
+  z.object({ kind: z.literal('draftChanges'), quizId: idSchema, changes: draftChangesSchema }),
 ]);
 
 export type Operation = z.infer<typeof operationSchema>;
@@ -87,10 +96,12 @@ export const COLLECTIONS_BY_OPERATION_KIND: Record<OperationKind, string[]> = {
   profileChange: [COLLECTIONS.users],
   practiceDay: [COLLECTIONS.users],
   submission: [COLLECTIONS.submissions, COLLECTIONS.memberships],
-  selfAttempt: [COLLECTIONS.selfAttempts],
+  selfAttempt: [COLLECTIONS.selfAttempts, COLLECTIONS.users],
   flashcardSession: [COLLECTIONS.flashcardSessions],
   review: [COLLECTIONS.reviews],
   notificationRead: [COLLECTIONS.notifications],
+  // `cacheDraftDelivery` updates the cached draft instead.
+  draftChanges: [],
 };
 
 function getSubjectId(operation: Operation): string {
@@ -110,6 +121,8 @@ function getSubjectId(operation: Operation): string {
       return operation.itemId;
     case 'notificationRead':
       return operation.notificationId;
+    case 'draftChanges':
+      return operation.quizId;
   }
 }
 

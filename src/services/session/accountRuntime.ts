@@ -2,6 +2,7 @@ import type { User } from 'firebase/auth';
 import type { AccountConnection, AccountStatus } from '../backend';
 import { deduplicateCalls, memoizeAsync } from '../concurrency';
 import type { RequestOptions } from '../connectivity/connectivity';
+import { cacheDraftDelivery } from '../drafts/draftCache';
 import { AppError, isPossibleSessionError, logError, toErrorCode } from '../errors';
 import { appendDelivery, DELIVERIES_STORE } from '../outbox/deliveries';
 import {
@@ -72,6 +73,7 @@ export function createAccountRuntime(
   }
 
   async function recordDelivery(operation: Operation): Promise<void> {
+    if (operation.kind === 'draftChanges') return cacheDraftDelivery(source.queryClient, operation);
     await deliveries
       .update((current) => appendDelivery(current, { operation, deliveredAt: Date.now() }))
       .catch((error: unknown) => logError('Failed to record a delivery', error));
