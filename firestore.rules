@@ -92,7 +92,7 @@ service cloud.firestore {
       function isValidProfile(user) {
         return hasFields(user, ['email', 'name', 'institutionName', 'language', 'homeCardOrder',
             'practiceDays', 'streakDays', 'lastPracticeDate', 'notificationsEnabled',
-            'inboxClearedAt', 'createdAt'])
+            'inboxClearedAt', 'createdAt'].concat('topicResults' in user ? ['topicResults'] : []))
           && isText(user.name, 60) && user.name.trim() != ''
           && isOptionalText(user.institutionName, 80)
           && user.language in ['en', 'ar']
@@ -100,6 +100,7 @@ service cloud.firestore {
           && isTextList(user.practiceDays, 4000, 10)
           && isCount(user.streakDays, 4000)
           && (user.lastPracticeDate == null || isDay(user.lastPracticeDate))
+          && user.get('topicResults', {}) is map && user.get('topicResults', {}).size() <= 100
           && user.notificationsEnabled is bool
           && isOptionalTime(user.inboxClearedAt)
           && user.createdAt is timestamp;
@@ -112,18 +113,20 @@ service cloud.firestore {
       allow update: if canWriteAs(userId)
         && isValidProfile(request.resource.data)
         && changesOnly(['institutionName', 'language', 'homeCardOrder', 'practiceDays',
-          'streakDays', 'lastPracticeDate', 'notificationsEnabled', 'inboxClearedAt']);
+          'streakDays', 'lastPracticeDate', 'topicResults', 'notificationsEnabled',
+          'inboxClearedAt']);
 
       match /reviews/{itemId} {
         function isValidReview(review) {
           return hasFields(review, ['kind', 'topicId', 'questionId', 'schedule', 'dueDay',
-              'reviewedAt'])
+              'reviewedAt', 'syncedAt'])
             && review.kind in ['card', 'mistake']
             && isText(review.topicId, 40)
             && isOptionalText(review.questionId, 200)
             && review.schedule is map && review.schedule.size() <= 16
             && isDay(review.dueDay)
-            && review.reviewedAt is timestamp;
+            && review.reviewedAt is timestamp
+            && review.syncedAt is timestamp;
         }
 
         allow read, delete: if isUser(userId);
@@ -136,10 +139,12 @@ service cloud.firestore {
 
     match /selfAttempts/{attemptId} {
       function isValidAttempt(attempt) {
-        return hasFields(attempt, ['userId', 'topicIds', 'questionIds', 'correct', 'total',
-            'takenAt'])
+        return hasFields(attempt, ['userId', 'topicIds', 'questionIds', 'responses', 'language',
+            'correct', 'total', 'takenAt'])
           && isTextList(attempt.topicIds, 100, 40)
           && isTextList(attempt.questionIds, 100, 200)
+          && isTextList(attempt.responses, 100, 1000)
+          && attempt.language in ['en', 'ar']
           && isCount(attempt.total, 100)
           && isCount(attempt.correct, attempt.total)
           && attempt.takenAt is timestamp;

@@ -1,5 +1,6 @@
 import { SCHEMA_VERSION, type VersionedDocument } from '../api/collections';
 import type { Language } from '../language';
+import type { TopicResults } from '../practice/mastery';
 import type { TopicId, TopicOrFamilyId } from '../tajweed/syllabus';
 
 export const DEVICE_PLATFORMS = ['ios', 'android', 'web'] as const;
@@ -19,6 +20,8 @@ export interface UserDocument<Time = number> extends VersionedDocument {
   /** Derived from `practiceDays` when last written. Compute the current streak from those. */
   streakDays: number;
   lastPracticeDate: string | null;
+  /** The source of each topic's mastery. Absent until the first self-quiz. */
+  topicResults?: TopicResults;
   notificationsEnabled: boolean;
   /** The inbox shows notifications created after this time. */
   inboxClearedAt: Time | null;
@@ -38,6 +41,8 @@ export interface ReviewDocument<
   /** Local date, `YYYY-MM-DD`. */
   dueDay: string;
   reviewedAt: Time;
+  /** The server's time of the write. A device reads only what changed since its last read. */
+  syncedAt: Time;
 }
 
 /** `selfAttempts/{id}`. Immutable; resending identical data succeeds. */
@@ -45,6 +50,9 @@ export interface SelfAttemptDocument<Time = number> extends VersionedDocument {
   userId: string;
   topicIds: TopicOrFamilyId[];
   questionIds: string[];
+  /** One for each of `questionIds`, in `language`. Empty means unanswered. */
+  responses: string[];
+  language: Language;
   correct: number;
   total: number;
   takenAt: Time;

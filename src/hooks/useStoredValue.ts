@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 import type { ErrorCode } from '../services/errors';
 import { GUEST_ID } from '../services/storage/keys';
-import type { StoreDefinition } from '../services/storage/store';
+import type { Store, StoreDefinition } from '../services/storage/store';
 import { captureResult, type ActionResult } from './actionResult';
 import { useObservable } from './useObservable';
 import { useAccountRuntime, useServices } from './useServices';
@@ -22,10 +22,15 @@ export interface StoredValue<Value> extends StoreActions<Value> {
   error: ErrorCode | null;
 }
 
+/** The active account's store. Unlike `useStoredValue`, it does not subscribe to changes. */
+export function useStore<Value>(definition: StoreDefinition<Value>): Store<Value> {
+  const ownerId = useAccountRuntime()?.userId ?? GUEST_ID;
+  return useServices().storage.getStore(definition, ownerId);
+}
+
 /** A value stored for the active account. A guest's values are discarded at sign-in. */
 export function useStoredValue<Value>(definition: StoreDefinition<Value>): StoredValue<Value> {
-  const ownerId = useAccountRuntime()?.userId ?? GUEST_ID;
-  const store = useServices().storage.getStore(definition, ownerId);
+  const store = useStore(definition);
   const { status, value } = useObservable(store);
   useEffect(() => void store.load(), [store]);
 

@@ -46,6 +46,7 @@ describe('profiles', () => {
   it.each([
     ['plan', 'premium'],
     ['name', 'Renamed'],
+    ['topicResults', 'mastered'],
     ['email', 'other@shaddah.test'],
     ['practiceDays', Array(ACCOUNT_LIMITS.practiceDayCount + 1).fill('2027-01-01')],
   ])('denies an invalid update of %s', async (field, value) => {
@@ -62,6 +63,14 @@ describe('profiles', () => {
   it('accepts the maximum number of practice days', async () => {
     const practiceDays = Array(ACCOUNT_LIMITS.practiceDayCount).fill('2027-01-01');
     await assertSucceeds(updateDoc(getRef('child-a', 'users/child-a'), { practiceDays }));
+  });
+
+  it.each([
+    ['student', assertSucceeds],
+    ['teacher', assertFails],
+  ])('lets only the owner store topic results, tried as %s', async (callerId, assertOutcome) => {
+    const topicResults = { iqlab: [{ takenAt: 1000, correct: 4, total: 5 }] };
+    await assertOutcome(updateDoc(getRef(callerId, 'users/student'), { topicResults }));
   });
 
   it('lets the owner change their settings', async () => {

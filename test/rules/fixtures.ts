@@ -39,6 +39,8 @@ export function buildAttempt(userId: string) {
     userId,
     topicIds: ['iqlab'],
     questionIds: ['iqlab-01'],
+    responses: ['true'],
+    language: 'en',
     correct: 1,
     total: 1,
     takenAt: NOW,
@@ -57,6 +59,7 @@ export const REVIEW = {
   schedule: { stability: 1.5 },
   dueDay: '2027-01-17',
   reviewedAt: NOW,
+  syncedAt: NOW,
 };
 
 function buildMembershipEntry(classId: string, userId: string, role: string, overrides = {}) {

@@ -49,7 +49,7 @@ const QUERIES: [
   ['Own activity', 'student', 'submissions', { classId, userId }, ['submittedAt', 'desc']],
   ['Inbox', 'student', 'notifications', { userId }, ['createdAt', 'desc']],
   ['Unread badge', 'student', 'notifications', { userId, read: false }, ['createdAt', 'desc']],
-  ['Review', 'student', 'users/student/reviews', {}, ['dueDay', 'asc']],
+  ['Review', 'student', 'users/student/reviews', {}, ['syncedAt', 'asc']],
   ['Past attempts', 'student', 'selfAttempts', { userId }, ['takenAt', 'desc']],
   ['Past flashcards', 'student', 'flashcardSessions', { userId }, ['endedAt', 'desc']],
   ['Corrected topics', 'student', 'topics', {}, ['revision', 'asc']],

@@ -1,7 +1,13 @@
 import { buildUserDocument, type UserDocument } from '../../../domain/account/documents';
+import { addTopicResults } from '../../../domain/practice/mastery';
 import type { OperationOf } from './operations';
 
-export const PROFILE_OPERATION_KINDS = ['profileCreation', 'profileChange', 'practiceDay'] as const;
+export const PROFILE_OPERATION_KINDS = [
+  'profileCreation',
+  'profileChange',
+  'practiceDay',
+  'selfAttempt',
+] as const;
 
 type ProfileOperation = OperationOf<(typeof PROFILE_OPERATION_KINDS)[number]>;
 
@@ -17,6 +23,16 @@ function applyOperation(
     case 'practiceDay':
       if (!profile || profile.practiceDays.includes(operation.day)) return profile;
       return { ...profile, practiceDays: [...profile.practiceDays, operation.day] };
+    case 'selfAttempt': {
+      if (!profile) return profile;
+      const { topicTallies, attempt } = operation;
+      const topicResults = addTopicResults(
+        profile.topicResults ?? {},
+        topicTallies,
+        attempt.takenAt,
+      );
+      return { ...profile, topicResults };
+    }
   }
 }
 

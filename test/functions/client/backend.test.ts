@@ -11,8 +11,21 @@ function sendOperation(device, operation) {
 }
 
 function createSelfAttempt(takenAt) {
-  const attempt = { topicIds: ['madd'], questionIds: ['a'], correct: 1, total: 1, takenAt };
-  return { kind: 'selfAttempt', id: crypto.randomUUID(), attempt };
+  const attempt = {
+    topicIds: ['madd'],
+    questionIds: ['a'],
+    responses: ['true'],
+    language: 'en',
+    correct: 1,
+    total: 1,
+    takenAt,
+  };
+  return {
+    kind: 'selfAttempt',
+    id: crypto.randomUUID(),
+    attempt,
+    topicTallies: { iqlab: { correct: 1, total: 1 } },
+  };
 }
 
 function createFlashcardSession() {
@@ -40,6 +53,17 @@ test.each([
   await sendOperation(device, operation);
   await sendOperation(device, operation);
   expect(await readServerDocument(`${collectionName}/${operation.id}`)).toMatchObject({ userId });
+});
+
+test('attempts sent out of order and twice count once each towards mastery', async () => {
+  const { device } = await startSignedInDevice();
+  const laterAttempt = createSelfAttempt(2000);
+  for (const operation of [laterAttempt, createSelfAttempt(1000), laterAttempt]) {
+    await sendOperation(device, operation);
+  }
+  expect((await device.fetchProfile()).topicResults).toMatchObject({
+    iqlab: [{ takenAt: 2000 }, { takenAt: 1000 }],
+  });
 });
 
 test('a stale review counts as delivered, and the newer one stays', async () => {

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+
+import { createQuestionBank, type QuestionBank } from '../../../domain/questions/bank';
+import type { QuranText } from '../../../domain/quran/quranText';
+import { useCorrectedTopics } from './useCorrectedTopics';
+
+/** The bank with published corrections applied. `quranText` defaults to the core text. */
+export function useQuestionBank(quranText?: QuranText): QuestionBank {
+  const correctedTopics = useCorrectedTopics();
+  return useMemo(() => {
+    const correctedQuestions = Object.fromEntries(
+      correctedTopics.map(({ id, questions }) => [id, questions]),
+    );
+    return createQuestionBank({ quranText, correctedQuestions });
+  }, [quranText, correctedTopics]);
+}
