@@ -82,6 +82,10 @@ runScript(async () => {
 
   console.log(`\n${formatSampleLogins()}`);
   console.log(`\nOpen http://${values.lan ? host : 'localhost'}:${DEV_PORTS.app}`);
+  if (values.lan) {
+    console.log(`In Expo Go, open exp://${host}:${DEV_PORTS.app}`);
+    console.log('Every device on this network can read and write the emulator data.');
+  }
   console.log(
     'Ctrl-C saves the data in .emulator-data and stops. Delete that directory to reset it.\n',
   );
