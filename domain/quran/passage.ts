@@ -36,6 +36,10 @@ function listSurahRefs(surah: Surah): string[] {
   );
 }
 
+export function listAllRefs(): string[] {
+  return SURAHS.flatMap(listSurahRefs);
+}
+
 /** The refs of `passage` in mushaf order. Throws a `RangeError` if its number is out of range. */
 export function listPassageRefs({ kind, number }: Passage): string[] {
   if (kind === 'surah') return listSurahRefs(getSurah(number));

@@ -1,14 +1,13 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { listPassageRefs } from './passage';
+import { listAllRefs, listPassageRefs } from './passage';
 import { coreQuranText, loadFullQuranText, loadQuranTextFor } from './quranText';
-import { SURAHS } from './surahs';
 import { splitDisplayWords, splitWords } from './words';
 
 const TANZIL_UTHMANI_SHA256 = '92ef7bfb984e137143a09b676bac22fc17c6247e24704b599f824528e6484549';
 
 const fullText = await loadFullQuranText();
-const allRefs = SURAHS.flatMap(({ number }) => listPassageRefs({ kind: 'surah', number }));
+const allRefs = listAllRefs();
 const allTexts = allRefs.map((ref) => fullText.getAyahText(ref));
 
 describe('the full text', () => {

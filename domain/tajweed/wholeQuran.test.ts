@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { listPassageRefs } from '../quran/passage';
+import { listAllRefs } from '../quran/passage';
 import { loadFullQuranText } from '../quran/quranText';
-import { SURAHS } from '../quran/surahs';
 import { explainFinding } from './explanations';
 import { parseAyah } from './recitation';
 import { findRules } from './ruleFinder';
@@ -9,7 +8,7 @@ import { findRules } from './ruleFinder';
 const quranText = await loadFullQuranText();
 
 // The marks of an ayah's last word depend on the next ayah, so it is left out.
-const joinedWords = SURAHS.flatMap(({ number }) => listPassageRefs({ kind: 'surah', number }))
+const joinedWords = listAllRefs()
   .map((ref) => parseAyah(ref, quranText.getAyahText(ref)))
   .flatMap((words) =>
     words.slice(0, -1).map((word, index) => {

@@ -30,7 +30,7 @@ const NEIGHBOURS: Partial<Record<TopicId, readonly TopicId[]>> = {
   'madd-munfasil': ['madd-muttasil', 'madd-lazim-kalimi', 'madd-badal', 'madd-silah-sughra'],
   'madd-silah-kubra': ['madd-silah-sughra', 'madd-muttasil', 'madd-badal', 'madd-lazim-kalimi'],
   'madd-arid': ['madd-leen', 'madd-iwad', 'madd-lazim-kalimi', 'madd-muttasil'],
-  'madd-leen': ['madd-tabii', 'madd-iwad', 'madd-lazim-kalimi', 'madd-muttasil'],
+  'madd-leen': ['madd-arid', 'madd-tabii', 'madd-iwad', 'madd-lazim-kalimi', 'madd-muttasil'],
   'madd-lazim-kalimi': ['madd-lazim-harfi', 'madd-muttasil', 'madd-munfasil', 'madd-arid'],
   'madd-lazim-harfi': ['madd-lazim-kalimi', 'madd-muttasil', 'madd-munfasil', 'madd-arid'],
   'idgham-mutamathilayn': ['idgham-mutajanisayn', 'idgham-mutaqaribayn', 'qalqalah'],
@@ -56,9 +56,11 @@ export function listNeighbours(topicId: TopicId): readonly TopicId[] {
   return NEIGHBOURS[topicId] ?? [];
 }
 
-/** The inverse of `listNeighbours`. */
+/** The rules for which `topicId` can be a wrong answer. */
 export function listTopicsMistakenFor(topicId: TopicId): TopicId[] {
-  return TOPIC_IDS.filter((other) => listNeighbours(other).includes(topicId));
+  return TOPIC_IDS.filter(
+    (other) => listNeighbours(other).includes(topicId) && !haveOverlappingNames(other, topicId),
+  );
 }
 
 export function haveOverlappingNames(first: TopicId, second: TopicId): boolean {

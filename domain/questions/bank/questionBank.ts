@@ -6,7 +6,7 @@ import { coreQuranText, requireAyahText, type QuranText } from '../../quran/qura
 import type { TopicId } from '../../tajweed/syllabus';
 import { analyzeAyah, type AyahAnalysis } from './ayahAnalysis';
 import { getDefaultRefs } from './defaultRefs';
-import { INDEXED_REFS_BY_TOPIC } from './generated/topicIndex';
+import { ALL_REFS_BY_TOPIC, DEFAULT_REFS_BY_TOPIC } from './generated/topicIndex';
 import { listOccurrences, type Occurrence } from './occurrence';
 
 export interface QuestionBankSources {
@@ -38,8 +38,11 @@ export function createQuestionBank(sources: QuestionBankSources = {}): QuestionB
 
 /** The ayat to search for a topic: those of `passage`, or of the default bank. */
 export function listSourceRefs(topicId: TopicId, passage?: Passage): string[] {
-  if (passage) return listPassageRefs(passage);
-  const defaultRefs = INDEXED_REFS_BY_TOPIC[topicId] ?? getDefaultRefs();
+  if (passage) {
+    const indexedRefs = ALL_REFS_BY_TOPIC[topicId];
+    return listPassageRefs(passage).filter((ref) => indexedRefs?.includes(ref) ?? true);
+  }
+  const defaultRefs = DEFAULT_REFS_BY_TOPIC[topicId] ?? getDefaultRefs();
   return [...defaultRefs, ...(LISTED_REFS_BY_TOPIC[topicId] ?? [])];
 }
 

@@ -3,7 +3,6 @@ import type { Candidate } from './candidate';
 import {
   interleaveStreams,
   streamGenerated,
-  streamOccurrences,
   streamWritten,
   type CandidateStream,
   type Search,
@@ -12,6 +11,7 @@ import type { ConflictSet } from './conflicts';
 import { QUESTION_FORMS } from './forms';
 import type { QuestionForm } from './forms/questionForm';
 import { claimForm } from './forms/recognitionForms';
+import { listSourceOccurrences, listSourceRefs } from './questionBank';
 
 /** A form whose keys are used up would otherwise try every remaining ayah. */
 const MAX_MISS_COUNT = 20;
@@ -19,6 +19,12 @@ const MAX_MISS_COUNT = 20;
 function isFormSuitable(form: QuestionForm, topicId: TopicId, { difficulty }: Search): boolean {
   const formDifficulty = form.getDifficulty(topicId);
   return difficulty ? formDifficulty === difficulty : formDifficulty !== undefined;
+}
+
+function hasOccurrence({ bank, passage }: Search, topicId: TopicId): boolean {
+  return listSourceRefs(topicId, passage).some(
+    (ref) => listSourceOccurrences(bank, ref, topicId, passage).length > 0,
+  );
 }
 
 /** One stream for each form whose key the chosen topics would otherwise give away. */
@@ -48,8 +54,7 @@ function* streamTopic(
   const forms = QUESTION_FORMS.filter((form) => isFormSuitable(form, topicId, search));
   const exampleStreams = forms.map((form) => streamGenerated(search, form, topicId));
   if (search.passage) {
-    const isInPassage = forms.length > 0 && !streamOccurrences(search, topicId).next().done;
-    if (!isInPassage) return;
+    if (forms.length === 0 || !hasOccurrence(search, topicId)) return;
   } else {
     // Written questions take two turns in each rotation.
     const written = streamWritten(search, topicId);

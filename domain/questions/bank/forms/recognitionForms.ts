@@ -17,12 +17,12 @@ import {
 } from './questionForm';
 import { ALLAH_LAM_TOPIC_IDS } from './topicGroups';
 
-const NAME_PROMPT: Localized = {
+export const NAME_PROMPT: Localized = {
   en: 'Which of these do you find {ruleLocation}?',
   ar: 'أيًّا مما يلي تجد {ruleLocation}؟',
 };
 
-const CLAIM_PROMPT: Localized = {
+export const CLAIM_PROMPT: Localized = {
   en: 'There is an example of {topic} {ruleLocation}.',
   ar: 'يوجد {ruleLocation} مثال على {topic}.',
 };
