@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { OfflineFrame } from './components/OfflineFrame';
 import type { AppDependencies } from './config/dependencies';
+import { AssignmentSync } from './context/AssignmentSync';
 import { DataProviders } from './context/DataProviders';
 import { useIsOnline } from './hooks/useIsOnline';
 import { useLanguagePreference } from './hooks/useLanguagePreference';
@@ -35,6 +36,7 @@ function AppContent({ webUrl }: { webUrl: string }): ReactElement | null {
   if (isLoading) return null;
   return (
     <LocaleView role="main" language={language} style={styles.root}>
+      {status === 'signedIn' && <AssignmentSync />}
       <OfflineFrame isOffline={!isOnline}>
         <AppNavigator webUrl={webUrl} isSignedIn={status === 'signedIn'} />
       </OfflineFrame>

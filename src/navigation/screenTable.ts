@@ -21,10 +21,19 @@ export const PUBLIC_SCREENS: ScreenTable<PublicRouteParams> = {
 /** In tab bar order. */
 export const TAB_SCREENS: ScreenTable<TabParams> = {
   Home: HomeScreen,
-  Classes: deferScreen('NotFoundScreen'),
+  Classes: deferScreen('ClassesScreen'),
   Practice: deferScreen('NotFoundScreen'),
   Inbox: deferScreen('NotFoundScreen'),
   Profile: deferScreen('NotFoundScreen'),
 };
 
-export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {};
+export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
+  CreateClass: deferScreen('CreateClassScreen'),
+  JoinClass: deferScreen('JoinClassScreen'),
+  ClassDetail: deferScreen('ClassDetailScreen'),
+  ClassMembers: deferScreen('ClassMembersScreen'),
+  ClassSettings: deferScreen('ClassSettingsScreen'),
+  Member: deferScreen('MemberScreen'),
+  ClassQuiz: deferScreen('ClassQuizScreen'),
+  ClassQuizResult: deferScreen('ClassQuizResultScreen'),
+};

@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 interface SectionProps {
   title: string;
-  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'accessibilityLabel'>;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'accessibilityLabel' | 'isBusy'>;
   children?: ReactNode;
 }
 

@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { COLLECTIONS, type WithId } from '../../../domain/api/collections';
 import type { QuizDocument } from '../../../domain/classroom/documents';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
@@ -12,10 +13,14 @@ export function useClassQuizzes(classId: string): PagedQueryResult<WithId<QuizDo
   });
 }
 
+export function getPublishedQuizzesKey(classId: string): QueryKey {
+  return [COLLECTIONS.quizzes, 'published', classId];
+}
+
 /** Published and closed quizzes, newest first. */
 export function usePublishedQuizzes(classId: string): PagedQueryResult<WithId<QuizDocument>> {
   return usePagedQuery({
-    key: [COLLECTIONS.quizzes, 'published', classId],
+    key: getPublishedQuizzesKey(classId),
     fetchPage: (backend, connection, cursor) =>
       backend.fetchPublishedQuizPage(connection, classId, cursor),
   });

@@ -1,6 +1,7 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { COLLECTIONS, type WithId } from '../../../domain/api/collections';
 import type { QuizDocument } from '../../../domain/classroom/documents';
+import type { QueryDefinition } from '../../services/queries/queryDefinition';
 import type { QueryResult } from '../queryResult';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServerQuery } from '../useServerQuery';
@@ -9,12 +10,16 @@ export function getQuizQueryKey(quizId: string): QueryKey {
   return [COLLECTIONS.quizzes, quizId];
 }
 
-/** A deleted quiz, or one that the user may not read, gives the error `forbidden`. */
-export function useQuiz(quizId: string): QueryResult<WithId<QuizDocument> | null> {
-  return useServerQuery({
+export function createQuizQuery(quizId: string): QueryDefinition<WithId<QuizDocument> | null> {
+  return {
     key: getQuizQueryKey(quizId),
     fetch: (backend, connection) => backend.fetchQuiz(connection, quizId),
-  });
+  };
+}
+
+/** A deleted quiz, or one that the user may not read, gives the error `forbidden`. */
+export function useQuiz(quizId: string): QueryResult<WithId<QuizDocument> | null> {
+  return useServerQuery(createQuizQuery(quizId));
 }
 
 /** `useQuiz` with a listener. The two share one cached result. */

@@ -10,7 +10,7 @@ export async function fetchAssignedQuizzes(
   retryDeadlines: Record<string, number>,
 ): Promise<WithId<QuizDocument>[]> {
   const now = Date.now();
-  const openQuizzes = await fetchOpenQuizzes(connection, classId, now);
+  const openQuizzes = await fetchOpenQuizzes(connection, classId);
   const openQuizIds = new Set(openQuizzes.map(({ id }) => id));
   const retryQuizzes = await Promise.all(
     Object.entries(retryDeadlines)

@@ -32,6 +32,15 @@ export function fetchClassRoster(
   return readDocuments<MembershipDocument>(connection, rosterQuery);
 }
 
+export function watchClassRoster(
+  connection: AccountConnection,
+  classId: string,
+  listener: ValueListener<Member[]>,
+): Unsubscribe {
+  const rosterQuery = query(queryMembers(connection, classId, 'active'), orderBy('name'));
+  return watchDocuments<MembershipDocument>(connection, rosterQuery, listener);
+}
+
 export function fetchMemberPage(
   connection: AccountConnection,
   classId: string,

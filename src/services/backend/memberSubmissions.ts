@@ -1,6 +1,15 @@
-import { collection, limit, orderBy, query, where } from 'firebase/firestore';
+import {
+  and,
+  collection,
+  getCountFromServer,
+  limit,
+  or,
+  orderBy,
+  query,
+  where,
+} from 'firebase/firestore';
 import { COLLECTIONS } from '../../../domain/api/collections';
-import type { SubmissionDocument } from '../../../domain/classroom/documents';
+import type { MembershipDocument, SubmissionDocument } from '../../../domain/classroom/documents';
 import type { SubmissionSummary } from '../../../domain/classroom/memberActivity';
 import type { Unsubscribe, ValueListener } from '../queries/fetched';
 import type { AccountConnection } from './connection';
@@ -46,4 +55,32 @@ export async function fetchRecentSubmissions(
     submittedAt,
     releasedAt,
   }));
+}
+
+/** Ungraded submissions of active students, counted without reading the roster. */
+export async function countUngradedSubmissions(
+  connection: AccountConnection,
+  classId: string,
+): Promise<number> {
+  const { db } = connection;
+  const classFilter = where('classId', '==', classId);
+  const result = await getCountFromServer(
+    query(collection(db, COLLECTIONS.submissions), classFilter, where('state', '==', 'submitted')),
+  );
+  connection.onDocumentsRead?.(1);
+  const totalCount = result.data().count;
+  if (totalCount === 0) return 0;
+
+  const nonStudentFilter = or(
+    where('status', 'in', ['left', 'removed']),
+    where('role', '==', 'teacher'),
+  );
+  const nonStudents = await readDocuments<MembershipDocument>(
+    connection,
+    query(collection(db, COLLECTIONS.memberships), and(classFilter, nonStudentFilter)),
+  );
+  const excludedCount = nonStudents
+    .flatMap(({ workStatuses }) => Object.values(workStatuses))
+    .filter((status) => status !== 'graded').length;
+  return totalCount - excludedCount;
 }

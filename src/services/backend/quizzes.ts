@@ -15,12 +15,12 @@ import type { PaperDocument, QuizDocument } from '../../../domain/classroom/docu
 import type { Page, PageCursor, Unsubscribe, ValueListener } from '../queries/fetched';
 import type { AccountConnection } from './connection';
 import { getLinkedDocumentRef } from './linkedDocument';
-import { watchDocument } from './listeners';
+import { watchDocument, watchDocuments } from './listeners';
 import { readDocument, readDocuments, readPage } from './reads';
 
 type Quiz = WithId<QuizDocument>;
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 15;
 /** A short first page keeps the members, which follow the quizzes, within reach. */
 const TEACHER_FIRST_PAGE_SIZE = 6;
 const MAX_OPEN_QUIZ_COUNT = 20;
@@ -81,22 +81,28 @@ export function fetchPublishedQuizPage(
 }
 
 /** Soonest due first. Quizzes with no `dueAt` never close, so the newest of them come first. */
-export function fetchOpenQuizzes(
+function queryOpenQuizzes(connection: AccountConnection, classId: string): Query {
+  return query(
+    queryClassQuizzes(connection, classId),
+    where('state', '==', 'published'),
+    where('closesAt', '>=', Timestamp.now()),
+    orderBy('closesAt'),
+    orderBy('publishedAt', 'desc'),
+    limit(MAX_OPEN_QUIZ_COUNT),
+  );
+}
+
+export function fetchOpenQuizzes(connection: AccountConnection, classId: string): Promise<Quiz[]> {
+  return readDocuments<QuizDocument>(connection, queryOpenQuizzes(connection, classId));
+}
+
+/** A quiz whose `closesAt` passes while the listener runs stays in the result. */
+export function watchOpenQuizzes(
   connection: AccountConnection,
   classId: string,
-  now: number,
-): Promise<Quiz[]> {
-  return readDocuments<QuizDocument>(
-    connection,
-    query(
-      queryClassQuizzes(connection, classId),
-      where('state', '==', 'published'),
-      where('closesAt', '>=', Timestamp.fromMillis(now)),
-      orderBy('closesAt'),
-      orderBy('publishedAt', 'desc'),
-      limit(MAX_OPEN_QUIZ_COUNT),
-    ),
-  );
+  listener: ValueListener<Quiz[]>,
+): Unsubscribe {
+  return watchDocuments<QuizDocument>(connection, queryOpenQuizzes(connection, classId), listener);
 }
 
 export async function countPendingQuestions(

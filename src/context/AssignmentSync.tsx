@@ -1,0 +1,25 @@
+import { useEffect, type ReactNode } from 'react';
+import type { WithId } from '../../domain/api/collections';
+import type { QuizDocument } from '../../domain/classroom/documents';
+import { useQuranText } from '../components/quran/useQuranText';
+import { useDueAssignments } from '../hooks/classroom/useAssignments';
+import { useDueReminders } from '../hooks/classroom/useDueReminders';
+import { getQuizQueryKey } from '../hooks/classroom/useQuiz';
+import { useQuizPaper } from '../hooks/classroom/useQuizPaper';
+import { useQueryCache } from '../hooks/useQueryCache';
+
+/** Stores all that the player needs offline. A mounted query is the last to be evicted. */
+function QuizDownload({ quiz }: { quiz: WithId<QuizDocument> }): null {
+  const { setValue } = useQueryCache();
+  useEffect(() => setValue(getQuizQueryKey(quiz.id), quiz), [setValue, quiz]);
+  const questions = useQuizPaper(quiz.id).data?.questions ?? [];
+  useQuranText(questions.flatMap(({ ayah }) => ayah?.ref ?? []));
+  return null;
+}
+
+/** Downloads the active account's due quizzes and schedules their reminders, on every screen. */
+export function AssignmentSync(): ReactNode {
+  const { assignments, isLoading } = useDueAssignments();
+  useDueReminders(isLoading ? undefined : assignments);
+  return assignments.map(({ quiz }) => <QuizDownload key={quiz.id} quiz={quiz} />);
+}

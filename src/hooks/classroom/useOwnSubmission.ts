@@ -1,0 +1,24 @@
+import { COLLECTIONS } from '../../../domain/api/collections';
+import type { SubmissionDocument } from '../../../domain/classroom/documents';
+import type { QueryResult } from '../queryResult';
+import { useLiveQuery } from '../useLiveQuery';
+import { useLocalSubmissions, type LocalSubmission } from './useQueuedSubmissions';
+
+interface OwnSubmission {
+  submissionQuery: QueryResult<SubmissionDocument | null>;
+  /** This device's latest attempt, until `submissionQuery` includes it. */
+  localSubmission: LocalSubmission | undefined;
+}
+
+export function useOwnSubmission(quizId: string): OwnSubmission {
+  const submissionQuery = useLiveQuery<SubmissionDocument | null>({
+    key: [COLLECTIONS.submissions, 'own', quizId],
+    watch: (backend, connection, listener) =>
+      backend.watchOwnSubmission(connection, quizId, listener),
+  });
+  // The listener can lag behind the acknowledgement, so attempts are compared by id, not by time.
+  const localSubmission = useLocalSubmissions(0).get(quizId);
+  const { attemptId, previousAttemptIds = [] } = submissionQuery.data ?? {};
+  const isSynced = [attemptId, ...previousAttemptIds].includes(localSubmission?.attemptId);
+  return { submissionQuery, localSubmission: isSynced ? undefined : localSubmission };
+}
