@@ -62,7 +62,8 @@ export function mergeMarks(
   );
 }
 
-function getAutoMark(
+/** `null` for a response that only the teacher can mark. */
+export function getAutoMark(
   question: { type: QuestionType; answerKeys: string[] },
   response: QuestionResponse,
 ): boolean | null {
@@ -104,26 +105,31 @@ export function gradeAnswers(
   };
 }
 
-/**
- * The teacher's marks for released work after a key correction. A response whose verdict the
- * correction changes follows the new key; every other mark stands.
- */
+/** A response whose verdict a key correction changes follows the new key. Other marks stand. */
+export function getMarkCorrections(
+  questions: readonly KeyedQuestion[],
+  answers: readonly SubmissionAnswer[],
+  previousKeys: QuizKey | null,
+): Record<string, boolean | null> {
+  const responses = indexResponses(answers);
+  const corrections: Record<string, boolean | null> = {};
+  for (const question of questions) {
+    const response = responses.get(question.id);
+    const isCorrect = isResponseCorrect(question, response);
+    const wasCorrect = isResponseCorrect({ ...question, ...previousKeys?.[question.id] }, response);
+    if (isCorrect !== wasCorrect) {
+      const { needsTeacherMark } = QUESTION_TYPE_RULES[question.type];
+      corrections[question.id] = needsTeacherMark ? isCorrect : null;
+    }
+  }
+  return corrections;
+}
+
+/** The teacher's marks for released work after a key correction. */
 export function getCorrectedMarks(
   questions: readonly KeyedQuestion[],
   submission: Pick<SubmissionDocument, 'attempt' | 'answers' | 'comment' | 'keys'>,
 ): TeacherMarks {
-  const responses = indexResponses(submission.answers);
-  const changes: Record<string, boolean | null> = {};
-  for (const question of questions) {
-    const response = responses.get(question.id);
-    const isCorrect = isResponseCorrect(question, response);
-    const wasCorrect = isResponseCorrect(
-      { ...question, ...submission.keys?.[question.id] },
-      response,
-    );
-    if (isCorrect !== wasCorrect) {
-      changes[question.id] = QUESTION_TYPE_RULES[question.type].needsTeacherMark ? isCorrect : null;
-    }
-  }
-  return mergeMarks(getSavedMarking(submission).marks, changes);
+  const corrections = getMarkCorrections(questions, submission.answers, submission.keys);
+  return mergeMarks(getSavedMarking(submission).marks, corrections);
 }

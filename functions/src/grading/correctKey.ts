@@ -14,6 +14,7 @@ import { readDocument, splitIntoChunks } from '../core/firestore';
 import { requirePublishedQuiz, type Quiz } from '../quizzes/access';
 import { readQuizContent, type QuizContent } from '../quizzes/quizContent';
 import { getReleaseChunkSize } from './chunkSize';
+import { correctUnreleasedMarks } from './correctUnreleasedMarks';
 import { releaseGrade } from './releaseGrade';
 import { readStudentRecords, type StudentRecord } from './studentRecords';
 
@@ -94,7 +95,9 @@ export async function correctKey(
 
   const { quiz, keys } = await runCallerTransaction(context, async (transaction) => {
     const quiz = await requirePublishedQuiz(context, transaction, quizId);
-    const keys = applyCorrection(await readQuizContent(db, transaction, quizId), correction);
+    const previous = await readQuizContent(db, transaction, quizId);
+    const keys = applyCorrection(previous, correction);
+    await correctUnreleasedMarks(db, transaction, { quizId, previous, keys });
     transaction.update(keyRef, { keys, regrading: true });
     return { quiz, keys };
   });

@@ -3,6 +3,7 @@ export * from './account';
 export * from './callFunction';
 export * from './connection';
 export * from './drafts';
+export * from './grading';
 export * from './guardianships';
 export * from './memberships';
 export * from './practice';

@@ -28,14 +28,20 @@ export function watchDocuments<Document>(
   { onValue, onError }: ValueListener<WithId<Document>[]>,
 ): Unsubscribe {
   let isFirstSnapshot = true;
+  // Only changed documents are converted again, since a large result takes long to convert.
+  const documentsById = new Map<string, WithId<Document>>();
   return onSnapshot(documentQuery, LISTEN_OPTIONS, {
     next(snapshot) {
+      for (const { type, doc } of snapshot.docChanges()) {
+        if (type === 'removed') documentsById.delete(doc.id);
+        else documentsById.set(doc.id, toDocument<Document>(doc));
+      }
       if (snapshot.metadata.fromCache) return;
       connection.onDocumentsRead?.(
         isFirstSnapshot ? Math.max(snapshot.size, 1) : snapshot.docChanges().length,
       );
       isFirstSnapshot = false;
-      onValue(snapshot.docs.map(toDocument<Document>));
+      onValue(snapshot.docs.flatMap(({ id }) => documentsById.get(id) ?? []));
     },
     error: onError,
   });

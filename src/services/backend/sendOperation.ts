@@ -14,6 +14,7 @@ import { callFunction } from './callFunction';
 import type { AccountConnection } from './connection';
 import { saveSelfAttempt } from './practice';
 import { saveDraftChanges } from './drafts';
+import { saveMarkChanges } from './grading';
 import { addPracticeDay, changeProfile, createProfile } from './profile';
 import { readDocument } from './reads';
 
@@ -91,5 +92,7 @@ export function sendOperation(connection: AccountConnection, operation: Operatio
       return markNotificationRead(connection, operation.notificationId);
     case 'draftChanges':
       return saveDraftChanges(connection, operation);
+    case 'markChanges':
+      return saveMarkChanges(connection, operation);
   }
 }

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { idSchema, timeSchema, topicIdSchema } from '../../../domain/api/commonFields';
 import { draftChangesSchema } from '../../../domain/classroom/draftChanges';
+import { markChangeSchema } from '../../../domain/grading/markChanges';
 import { LANGUAGES } from '../../../domain/language';
 import { isTopicId, type TopicId } from '../../../domain/tajweed/syllabus';
 
@@ -84,6 +85,11 @@ export const operationSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('notificationRead'), notificationId: z.string() }),
   z.object({ kind: z.literal('draftChanges'), quizId: idSchema, changes: draftChangesSchema }),
+  z.object({
+    kind: z.literal('markChanges'),
+    quizId: idSchema,
+    changes: z.array(markChangeSchema),
+  }),
 ]);
 
 export type Operation = z.infer<typeof operationSchema>;
@@ -102,6 +108,8 @@ export const COLLECTIONS_BY_OPERATION_KIND: Record<OperationKind, string[]> = {
   notificationRead: [COLLECTIONS.notifications],
   // `cacheDraftDelivery` updates the cached draft instead.
   draftChanges: [],
+  // `cacheMarksDelivery` updates the cached marks instead.
+  markChanges: [],
 };
 
 function getSubjectId(operation: Operation): string {
@@ -122,6 +130,7 @@ function getSubjectId(operation: Operation): string {
     case 'notificationRead':
       return operation.notificationId;
     case 'draftChanges':
+    case 'markChanges':
       return operation.quizId;
   }
 }

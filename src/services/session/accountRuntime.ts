@@ -4,6 +4,7 @@ import { deduplicateCalls, memoizeAsync } from '../concurrency';
 import type { RequestOptions } from '../connectivity/connectivity';
 import { cacheDraftDelivery } from '../drafts/draftCache';
 import { AppError, isPossibleSessionError, logError, toErrorCode } from '../errors';
+import { cacheMarksDelivery } from '../grading/marksCache';
 import { appendDelivery, DELIVERIES_STORE } from '../outbox/deliveries';
 import {
   COLLECTIONS_BY_OPERATION_KIND,
@@ -74,6 +75,7 @@ export function createAccountRuntime(
 
   async function recordDelivery(operation: Operation): Promise<void> {
     if (operation.kind === 'draftChanges') return cacheDraftDelivery(source.queryClient, operation);
+    if (operation.kind === 'markChanges') return cacheMarksDelivery(source.queryClient, operation);
     await deliveries
       .update((current) => appendDelivery(current, { operation, deliveredAt: Date.now() }))
       .catch((error: unknown) => logError('Failed to record a delivery', error));

@@ -1,0 +1,102 @@
+import type { MembershipDocument, SubmissionDocument } from '../classroom/documents';
+import {
+  getAutoMark,
+  getFinalMark,
+  getSavedMarking,
+  type KeyedQuestion,
+  type Marking,
+  type TeacherMarks,
+} from '../classroom/grading';
+import { isActiveStudent } from '../classroom/quizProgress';
+import type { QuestionResponse } from '../questions/question';
+import type { MarkChange } from './markChanges';
+
+/** One student's submission with the teacher's latest marking, released or not. */
+export interface StudentWork extends Marking {
+  userId: string;
+  name: string;
+  submission: SubmissionDocument;
+}
+
+/** `ready` includes a released grade whose marking has changed since. */
+export type ReleaseStatus = 'held' | 'unmarked' | 'ready' | 'released';
+
+type Member = Pick<MembershipDocument, 'userId' | 'name' | 'role' | 'status'>;
+
+/** The work of each active student who has handed in, as released, in the order of `members`. */
+export function listStudentWork(
+  members: readonly Member[],
+  submissions: readonly SubmissionDocument[],
+): StudentWork[] {
+  const submissionsByUserId = new Map(
+    submissions.map((submission) => [submission.userId, submission]),
+  );
+  return members.filter(isActiveStudent).flatMap(({ userId, name }) => {
+    const submission = submissionsByUserId.get(userId);
+    return submission ? { userId, name, submission, ...getSavedMarking(submission) } : [];
+  });
+}
+
+/** `changes` holds at most one change for each student. One for another attempt is ignored. */
+export function applyMarkChanges(
+  workList: readonly StudentWork[],
+  changes: readonly MarkChange[],
+): StudentWork[] {
+  const changesByUserId = new Map(changes.map((change) => [change.userId, change]));
+  return workList.map((work) => {
+    const change = changesByUserId.get(work.userId);
+    if (change?.attempt !== work.submission.attempt) return work;
+    const marks = { ...work.marks, ...change.marks };
+    return { ...work, marks, comment: change.comment ?? work.comment };
+  });
+}
+
+export function createMarkChange(work: StudentWork, marks: TeacherMarks): MarkChange {
+  return { userId: work.userId, attempt: work.submission.attempt, marks };
+}
+
+export function getResponse(
+  question: KeyedQuestion,
+  submission: SubmissionDocument,
+): QuestionResponse {
+  return submission.answers[question.order]?.response ?? '';
+}
+
+/** The teacher's mark, otherwise the automatic one, or `null` if the answer needs the teacher. */
+export function getCurrentMark(question: KeyedQuestion, work: StudentWork): boolean | null {
+  return work.marks[question.id] ?? getAutoMark(question, getResponse(question, work.submission));
+}
+
+export function isUnmarked(question: KeyedQuestion, work: StudentWork): boolean {
+  return !question.voided && getCurrentMark(question, work) === null;
+}
+
+function hasUnreleasedChanges({ submission, marks, comment }: StudentWork): boolean {
+  const hasChangedMark = submission.answers.some(
+    (answer) => answer.questionId in marks && marks[answer.questionId] !== getFinalMark(answer),
+  );
+  return hasChangedMark || comment !== (submission.comment ?? '');
+}
+
+export function getReleaseStatus(
+  questions: readonly KeyedQuestion[],
+  work: StudentWork,
+): ReleaseStatus {
+  if (work.submission.held) return 'held';
+  if (questions.some((question) => isUnmarked(question, work))) return 'unmarked';
+  return work.submission.state === 'graded' && !hasUnreleasedChanges(work) ? 'released' : 'ready';
+}
+
+export function groupByReleaseStatus(
+  questions: readonly KeyedQuestion[],
+  workList: readonly StudentWork[],
+): Record<ReleaseStatus, StudentWork[]> {
+  const groups: Record<ReleaseStatus, StudentWork[]> = {
+    held: [],
+    unmarked: [],
+    ready: [],
+    released: [],
+  };
+  for (const work of workList) groups[getReleaseStatus(questions, work)].push(work);
+  return groups;
+}
