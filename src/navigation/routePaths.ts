@@ -8,8 +8,13 @@ export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
   SignIn: 'sign-in',
   ForgotPassword: 'forgot-password',
 
+  Syllabus: 'topics',
   SelfQuizSetup: 'practice/setup',
-  PracticeQuiz: 'practice/quiz',
+  PracticeQuiz: {
+    path: 'practice/quiz',
+    parse: { request: () => undefined },
+    stringify: { request: () => 'new' },
+  },
   PracticeResult: 'practice/results/:attemptId',
   FlashcardSetup: 'flashcards/setup',
   Flashcards: 'flashcards',
@@ -28,6 +33,8 @@ export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
       Profile: 'profile',
     },
   },
+
+  PastAttempts: 'practice/results',
 
   Family: 'family',
   Child: 'family/:childId',

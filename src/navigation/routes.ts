@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { QuizRequest } from '../../domain/practice/practiceQuiz';
 import type { Passage } from '../../domain/quran/passage';
 import type { TopicId, TopicOrFamilyId } from '../../domain/tajweed/syllabus';
 
@@ -33,8 +34,10 @@ export type GuestRouteParams = {
 
 /** Routes that are open with or without an account. */
 export type PublicRouteParams = {
+  Syllabus: undefined;
   SelfQuizSetup: { topicId?: TopicOrFamilyId } | undefined;
-  PracticeQuiz: undefined;
+  /** `request` starts a quiz and is then cleared. A link only resumes the stored quiz. */
+  PracticeQuiz: { request?: QuizRequest } | undefined;
   PracticeResult: { attemptId: string };
   FlashcardSetup: undefined;
   Flashcards: undefined;
@@ -48,6 +51,8 @@ export type PublicRouteParams = {
 
 export type AccountRouteParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  PastAttempts: undefined;
 
   Family: undefined;
   Child: { childId: string };

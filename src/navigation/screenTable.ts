@@ -15,6 +15,15 @@ export const GUEST_SCREENS: ScreenTable<GuestRouteParams> = {
 };
 
 export const PUBLIC_SCREENS: ScreenTable<PublicRouteParams> = {
+  Syllabus: deferScreen('PracticeScreen'),
+  SelfQuizSetup: deferScreen('SelfQuizSetupScreen'),
+  PracticeQuiz: deferScreen('PracticeQuizScreen'),
+  PracticeResult: deferScreen('PracticeResultScreen'),
+  FlashcardSetup: deferScreen('FlashcardSetupScreen'),
+  Flashcards: deferScreen('FlashcardsScreen'),
+  Lesson: deferScreen('LessonScreen'),
+  PassagePicker: deferScreen('PassagePickerScreen'),
+  PassageReader: deferScreen('PassageReaderScreen'),
   NotFound: deferScreen('NotFoundScreen'),
 };
 
@@ -22,12 +31,13 @@ export const PUBLIC_SCREENS: ScreenTable<PublicRouteParams> = {
 export const TAB_SCREENS: ScreenTable<TabParams> = {
   Home: HomeScreen,
   Classes: deferScreen('ClassesScreen'),
-  Practice: deferScreen('NotFoundScreen'),
+  Practice: deferScreen('PracticeScreen'),
   Inbox: deferScreen('NotFoundScreen'),
   Profile: deferScreen('NotFoundScreen'),
 };
 
 export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
+  PastAttempts: deferScreen('PastAttemptsScreen'),
   CreateClass: deferScreen('CreateClassScreen'),
   JoinClass: deferScreen('JoinClassScreen'),
   ClassDetail: deferScreen('ClassDetailScreen'),

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { getTopic } from '../../../content/topics';
 import { coreQuranText } from '../../quran/quranText';
 import { createSeededRandom } from '../../random';
 import { findAyahRules } from '../../tajweed/ruleFinder';
@@ -23,7 +24,7 @@ it('reviews a topic without generated questions through another written one', ()
 });
 
 it('picks a flashcard example that has the rule', () => {
-  const { ref, words } = pickTopicExample(bank, 'iqlab', createSeededRandom(1));
+  const { ref, words } = pickTopicExample(bank, getTopic('iqlab'), createSeededRandom(1));
   expect(findAyahRules(ref, coreQuranText.getAyahText(ref))).toContainEqual(
     expect.objectContaining({ topicId: 'iqlab', words }),
   );

@@ -1,4 +1,4 @@
-import { getTopic } from '../../../content/topics';
+import type { Topic } from '../../../content/topics';
 import type { Language } from '../../language';
 import { getRandomIndex, type RandomSource } from '../../random';
 import type { TopicId } from '../../tajweed/syllabus';
@@ -53,12 +53,11 @@ export function findReviewQuestion(
 /** An ayah of the core text with the topic's rule highlighted, for a flashcard. */
 export function pickTopicExample(
   bank: QuestionBank,
-  topicId: TopicId,
+  { id: topicId, examples }: Topic,
   random: RandomSource,
 ): AyahQuote {
   const isDerivable = QUESTION_FORMS.some((form) => form.getDifficulty(topicId));
   const occurrence = isDerivable && streamOccurrences({ bank, random }, topicId).next().value;
   if (occurrence) return { ref: occurrence.analysis.ref, words: [...occurrence.finding.words] };
-  const { examples } = getTopic(topicId);
   return examples[getRandomIndex(examples.length, random)] ?? examples[0];
 }

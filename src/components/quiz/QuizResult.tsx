@@ -1,21 +1,10 @@
-import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { SPACING, useColors } from '../../theme';
-import { Badge, Column, Row, Text } from '../ui';
+import { SPACING } from '../../theme';
 import { ListScreen } from '../ui/ListScreen';
 import { AnswerReview, type ReviewedAnswer } from './AnswerReview';
-import { ScoreRing } from './ScoreRing';
-
-const HIGH_SCORE = 80;
-const MEDIUM_SCORE = 50;
-
-function getScoreBand(score: number): 'high' | 'medium' | 'low' {
-  if (score >= HIGH_SCORE) return 'high';
-  return score >= MEDIUM_SCORE ? 'medium' : 'low';
-}
+import { ScoreSummary } from './ScoreSummary';
 
 interface QuizResultProps {
   quizLabel: string;
@@ -43,10 +32,8 @@ export function QuizResult({
   children,
 }: QuizResultProps): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const correctCount = answers.filter(({ outcome }) => outcome === 'correct').length;
   const total = answers.filter(({ outcome }) => outcome !== 'voided').length;
-  const praise = t(`quiz.praise.${getScoreBand(score)}`);
   return (
     <ListScreen
       leading="close"
@@ -55,26 +42,12 @@ export function QuizResult({
       subtitle={quizLabel}
       heroOverlap={SPACING.xxl + SPACING.gutter}
       hero={
-        <Row wrap gap="gutter">
-          <ScoreRing score={score} />
-          <Column gap="xxs" style={styles.summary}>
-            <Text variant="italicSmall" color="onHeroAccent">
-              {learnerName ? t('quiz.praiseWithName', { praise, name: learnerName }) : praise}
-            </Text>
-            <Text variant="title" color="onHero">
-              {t('quiz.correctCount', { correctCount, total })}
-            </Text>
-            {streakDays > 0 && (
-              <Row>
-                <Badge
-                  icon={Flame}
-                  tone={{ foreground: colors.goldText, background: colors.goldTint }}
-                  label={t('quiz.streak', { count: streakDays })}
-                />
-              </Row>
-            )}
-          </Column>
-        </Row>
+        <ScoreSummary
+          score={score}
+          headline={t('quiz.correctCount', { correctCount, total })}
+          learnerName={learnerName}
+          streakDays={streakDays}
+        />
       }
       items={answers}
       getItemKey={({ question }) => question.id}
@@ -85,5 +58,3 @@ export function QuizResult({
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FAMILIES, getTopicOrFamilyName } from '../../../content/topics';
+import { FAMILIES } from '../../../content/topics';
 import type { TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
-import { useLocale } from '../../i18n/locale';
+import { useTopicName } from '../../hooks/topics/useTopic';
 import { Chip, ChoiceCard, Column, Row, SelectField, Sheet, Text } from '../ui';
 
 interface TopicSelectFieldProps {
@@ -23,7 +23,7 @@ export function TopicSelectField({
   error,
 }: TopicSelectFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const getTopicName = useTopicName();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectTopic(id: TopicOrFamilyId): void {
@@ -36,7 +36,7 @@ export function TopicSelectField({
       <SelectField
         label={label ?? t('quiz.topic')}
         placeholder={placeholder ?? t('quiz.chooseTopic')}
-        valueLabel={value && getTopicOrFamilyName(value, language)}
+        valueLabel={value && getTopicName(value)}
         error={error}
         onPress={() => setIsOpen(true)}
       />
@@ -50,7 +50,7 @@ export function TopicSelectField({
                   isSelected={value === family.id}
                   onPress={() => selectTopic(family.id)}
                 >
-                  <Text variant="subtitle">{getTopicOrFamilyName(family.id, language)}</Text>
+                  <Text variant="subtitle">{getTopicName(family.id)}</Text>
                   <Text variant="caption" color="textBody">
                     {t('quiz.wholeFamily')}
                   </Text>
@@ -60,7 +60,7 @@ export function TopicSelectField({
                     <Chip
                       key={topicId}
                       role="radio"
-                      label={getTopicOrFamilyName(topicId, language)}
+                      label={getTopicName(topicId)}
                       isSelected={value === topicId}
                       onPress={() => selectTopic(topicId)}
                     />

@@ -1,1 +1,35 @@
-export const home = {};
+export const home = {
+  welcome: {
+    headline: 'Learn Tajweed,',
+    headlineAccent: 'one rule a day.',
+    message: 'Short quizzes and flashcards, on your own or with your class.',
+    trySample: 'Try a sample quiz',
+    browseLessons: 'Lessons and flashcards',
+    browseHint: 'Practise without an account',
+    footnote: 'The sample needs no account. No ads.',
+  },
+  cards: {
+    ruleOfTheDay: 'Rule of the day',
+    continuePractice: 'Continue practice',
+    assignedQuizzes: 'Assigned quizzes',
+    flashcards: 'Flashcards',
+    myClasses: 'My classes',
+    teacherTools: 'Teacher tools',
+  },
+  ruleLanguage: 'Language of this card',
+  lastFlashcards: 'Last time: {{withoutHelp}} of {{total}} without help',
+  streak: {
+    start: 'Start a streak',
+    startHint: 'One quiz is enough',
+    keepGoing: 'Keep it up today',
+    doneToday: 'Done for today',
+    week: 'Days practised this week: {{dayCount}}',
+  },
+  order: {
+    title: 'Reorder cards',
+    dragHint: 'Press and hold a card to move it.',
+    moveUp: 'Move up: {{name}}',
+    moveDown: 'Move down: {{name}}',
+    position: '{{name}} is now number {{number}} of {{total}}.',
+  },
+};

@@ -1,32 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row, Screen } from '../../components/ui';
-import { Wordmark } from '../../components/Wordmark';
+import { HomeCard } from '../../components/home/HomeCard';
+import { Button, Row, Screen, Text } from '../../components/ui';
+import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { SPACING } from '../../theme';
+import { RuleOfTheDayCard } from '../learner/home/RuleOfTheDayCard';
+import { UnfinishedQuizCard } from '../learner/practice/UnfinishedQuizCard';
+import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { startQuiz } = useStartPractice();
   return (
     <Screen
-      hero={<Wordmark />}
+      hero={<WelcomeHero />}
+      heroOverlap={SPACING.xxl}
       footer={
-        <Row wrap gap="sm">
+        <>
           <Button
-            grow
-            variant="secondary"
-            label={t('auth.signUp')}
-            onPress={() => navigation.navigate('SignUp')}
+            label={t('home.welcome.trySample')}
+            endIcon={ArrowRight}
+            onPress={() => startQuiz({ kind: 'sample' })}
           />
-          <Button
-            grow
-            variant="secondary"
-            label={t('auth.signIn')}
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Row>
+          <Row wrap gap="sm">
+            <Button
+              grow
+              variant="secondary"
+              label={t('auth.signUp')}
+              onPress={() => navigation.navigate('SignUp')}
+            />
+            <Button
+              grow
+              variant="secondary"
+              label={t('auth.signIn')}
+              onPress={() => navigation.navigate('SignIn')}
+            />
+          </Row>
+        </>
       }
-    />
+    >
+      <UnfinishedQuizCard />
+      <RuleOfTheDayCard />
+      <HomeCard
+        icon={BookOpen}
+        title={t('home.welcome.browseLessons')}
+        subtitle={t('home.welcome.browseHint')}
+        onPress={() => navigation.navigate('Syllabus')}
+      />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('home.welcome.footnote')}
+      </Text>
+    </Screen>
   );
 }

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MovableCardProps } from '../../../components/home/HomeCard';
+import { useNextPractice } from '../../../hooks/practice/useNextPractice';
+import { StartPracticeCard } from '../practice/StartPracticeCard';
+
+export function ContinuePracticeCard({ onLongPress }: MovableCardProps): ReactElement {
+  const { t } = useTranslation();
+  const practice = useNextPractice();
+  return (
+    <StartPracticeCard
+      title={t('home.cards.continuePractice')}
+      practice={practice}
+      onLongPress={onLongPress}
+    />
+  );
+}
