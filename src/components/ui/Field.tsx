@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 export interface FieldProps {
   label: string;
+  /** For one of several controls under a shared heading. `label` remains the accessible name. */
+  isLabelHidden?: boolean;
   hint?: string;
   /** A translated message. It replaces `hint`. */
   error?: string;
@@ -17,13 +19,14 @@ export interface FieldProps {
 /** Puts a label above any control, and its error or hint below. */
 export function Field({
   label,
+  isLabelHidden = false,
   hint,
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <Column style={useFieldStyles().field}>
-      <Text variant="label">{label}</Text>
+      {!isLabelHidden && <Text variant="label">{label}</Text>}
       {children}
       {error ? (
         <Text role="alert" variant="caption" color="danger">

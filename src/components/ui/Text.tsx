@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import {
   detectDirection,
@@ -29,6 +34,8 @@ export interface TextProps extends Omit<NativeTextProps, 'children'> {
   align?: 'start' | 'center' | 'end';
   /** For a paragraph that a user wrote: direction and alignment follow its own language. */
   autoDirection?: boolean;
+  /** Whole words to underline in the warning color. */
+  markedWords?: readonly string[];
 }
 
 function getBaseDirection(text: string, layoutDirection: Direction): Direction {
@@ -49,18 +56,28 @@ function getLineHeightRatio(text: string, direction: Direction): number {
   return hasArabic ? LINE_HEIGHT_RATIOS.arabic : LINE_HEIGHT_RATIOS.latin;
 }
 
-/** Sets each word that has an Uthmani sign in the Qur'an font. */
-function renderWords(text: string): (string | ReactElement)[] {
-  if (!hasUthmaniSigns(text)) return [text];
-  return text.split(/( )/).map((word, index) =>
-    hasUthmaniSigns(word) ? (
-      <NativeText key={index} style={styles.quran}>
+function trimPunctuation(word: string): string {
+  return word.replace(/^\p{P}+|\p{P}+$/gu, '');
+}
+
+/** Sets each word that has an Uthmani sign in the Qur'an font, and `markedWords` in `markStyle`. */
+function renderWords(
+  text: string,
+  markedWords: readonly string[],
+  markStyle: TextStyle,
+): (string | ReactElement)[] {
+  if (markedWords.length === 0 && !hasUthmaniSigns(text)) return [text];
+  return text.split(/( )/).map((word, index) => {
+    const isQuranic = hasUthmaniSigns(word);
+    const isMarked = markedWords.includes(word) || markedWords.includes(trimPunctuation(word));
+    return isQuranic || isMarked ? (
+      <NativeText key={index} style={[isQuranic && styles.quran, isMarked && markStyle]}>
         {word}
       </NativeText>
     ) : (
       word
-    ),
-  );
+    );
+  });
 }
 
 /** Draws each script of a string in its own font, with embedded phrases bidi-isolated. */
@@ -71,6 +88,7 @@ export function Text({
   color = 'text',
   align,
   autoDirection = false,
+  markedWords = [],
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -88,19 +106,24 @@ export function Text({
     lineHeight: Math.round(fontSize * getLineHeightRatio(text, direction)),
     textAlign: edge === 'center' ? edge : getTextAlign(edge, layoutDirection),
   };
+  const markStyle: TextStyle = {
+    color: colors.tones.warning.foreground,
+    backgroundColor: colors.tones.warning.background,
+    textDecorationLine: 'underline',
+  };
 
   return (
     <NativeText {...textProps} {...getTextDirectionProps(direction)} style={[textStyle, style]}>
       {splitDirectionalRuns(markParagraph(text, direction), direction).map((run, index) =>
         run.direction === direction ? (
-          renderWords(run.text)
+          renderWords(run.text, markedWords, markStyle)
         ) : (
           <NativeText
             key={index}
             {...getTextDirectionProps(run.direction)}
             style={{ fontFamily: getFontFamily(run.direction, variant, weight) }}
           >
-            {renderWords(isolateRun(run.text, run.direction))}
+            {renderWords(isolateRun(run.text, run.direction), markedWords, markStyle)}
           </NativeText>
         ),
       )}

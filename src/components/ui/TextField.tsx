@@ -12,6 +12,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
   /** Fixes the direction, as for an email or a code. By default it follows the typed text. */
   direction?: Direction;
+  /** A control inside the field's start. */
+  leading?: ReactNode;
   /** A control inside the field's end, such as an `IconButton`. */
   trailing?: ReactNode;
   /** Makes the return key move to another field without closing the keyboard. */
@@ -21,9 +23,11 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
 
 export function TextField({
   label,
+  isLabelHidden,
   hint,
   error,
   direction: fixedDirection,
+  leading,
   trailing,
   onNext,
   style,
@@ -41,7 +45,7 @@ export function TextField({
   const hasArabic = layoutDirection === 'rtl' || hasLetters(inputProps.value, 'rtl');
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <View
         style={[
           fieldStyles.control,
@@ -49,6 +53,7 @@ export function TextField({
           Boolean(error) && fieldStyles.invalid,
         ]}
       >
+        {leading}
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
