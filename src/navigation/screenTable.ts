@@ -46,4 +46,11 @@ export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
   Member: deferScreen('MemberScreen'),
   ClassQuiz: deferScreen('ClassQuizScreen'),
   ClassQuizResult: deferScreen('ClassQuizResultScreen'),
+  QuizBuilder: deferScreen('QuizBuilderScreen'),
+  AiDraft: deferScreen('AiDraftScreen'),
+  WorksheetScan: deferScreen('WorksheetScanScreen'),
+  ImportQuestions: deferScreen('ImportQuestionsScreen'),
+  BankPicker: deferScreen('BankPickerScreen'),
+  DraftReview: deferScreen('DraftReviewScreen'),
+  QuizPreview: deferScreen('QuizPreviewScreen'),
 };

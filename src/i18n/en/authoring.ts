@@ -82,6 +82,7 @@ export const authoring = {
     pending: '{{number}} left to review',
     pendingHint: 'Decide on each to publish',
     allRejected: 'Approve or add at least one question.',
+    titleTooLong: 'Shorten the title.',
     confirmTitle: 'Publish to {{className}}?',
     confirmMessage_one:
       'Students get this question straight away, and it can’t be edited afterwards.',
@@ -195,7 +196,6 @@ export const authoring = {
     noneFound: 'No questions found. Number each question and try again.',
     overCapacity: 'This quiz has room for {{number}} of them. Choose which to add.',
     chooseFirst: 'Choose the first {{number}}',
-    skipped: 'Couldn’t be used',
     line: 'Line {{line}}: {{reason}}',
     add: 'Add for review',
     startOver: 'Try again',
@@ -225,7 +225,7 @@ export const authoring = {
     chooseTopic: 'Choose a topic to see its questions',
     empty: 'No more questions here',
     emptyHint: 'Try another difficulty or topic.',
-    showMore: 'Show more',
+    showOthers: 'Show other questions',
     add: 'Add to quiz',
   },
 

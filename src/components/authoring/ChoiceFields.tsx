@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LANGUAGES, type Language } from '../../../domain/language';
+import { DIFFICULTIES, type Difficulty } from '../../../domain/questions/question';
+import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { Field, SegmentedControl } from '../ui';
+
+interface ValueProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+interface SegmentedFieldProps<Value> extends ValueProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+}
+
+export function SegmentedField<Value extends string>(
+  props: SegmentedFieldProps<Value>,
+): ReactElement {
+  return (
+    <Field label={props.label}>
+      <SegmentedControl {...props} />
+    </Field>
+  );
+}
+
+export function DifficultyField(props: ValueProps<Difficulty>): ReactElement {
+  const { t } = useTranslation();
+  const options = DIFFICULTIES.map((value) => ({ value, label: t(`quiz.difficulties.${value}`) }));
+  return <SegmentedField {...props} label={t('quiz.difficulty')} options={options} />;
+}
+
+export function QuestionLanguageField(props: ValueProps<Language>): ReactElement {
+  const { t } = useTranslation();
+  const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+  return <SegmentedField {...props} label={t('authoring.questionLanguage')} options={options} />;
+}

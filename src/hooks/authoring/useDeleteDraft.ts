@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { COLLECTIONS } from '../../../domain/api/collections';
+import { isDraftEmpty } from '../../../domain/classroom/draftEdits';
+import { getQuestionEditorStore } from '../../services/drafts/unfinishedInput';
+import { useFunctionMutation, type FunctionMutation } from '../useFunctionMutation';
+import { useStore } from '../useStoredValue';
+import type { OpenDraft } from './useDraft';
+
+export function useDeleteDraft(): FunctionMutation<'updateQuiz'> {
+  return useFunctionMutation('updateQuiz', { invalidates: [[COLLECTIONS.quizzes]] });
+}
+
+/** Deletes a saved draft that is empty again when its author leaves the screen. */
+export function useDeleteEmptyDraftOnExit(draft: OpenDraft): void {
+  const navigation = useNavigation();
+  const deleteDraft = useDeleteDraft();
+  const editorStore = useStore(getQuestionEditorStore(draft.quiz.id));
+  const deleteIfEmpty = useEffectEvent(() => {
+    const isEmpty = isDraftEmpty(draft) && editorStore.getState().value === null;
+    if (draft.readOnlyReason || draft.saveStatus !== 'saved' || !isEmpty) return;
+    void deleteDraft.run({ action: 'deleteDraft', quizId: draft.quiz.id });
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => deleteIfEmpty()), [navigation]);
+}

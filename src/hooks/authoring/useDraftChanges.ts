@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { mergeDraftChanges, type DraftChanges } from '../../../domain/classroom/draftChanges';
+import { UNEDITED_DRAFT_STORE } from '../../services/drafts/uneditedDraft';
+import type { ErrorCode } from '../../services/errors';
+import type { Operation, OperationOf } from '../../services/outbox/operations';
+import type { OutboxEntry } from '../../services/outbox/outbox';
+import { useIsOnline } from '../useIsOnline';
+import { useOutbox } from '../useOutbox';
+import { requireRuntime, useAccountRuntime } from '../useServices';
+import { useStoredValue } from '../useStoredValue';
+
+type DraftEntry = OutboxEntry<OperationOf<'draftChanges'>>;
+
+export type SaveStatus = 'unedited' | 'saving' | 'saved' | 'waiting' | 'refused';
+
+export interface DraftWriter {
+  saveStatus: SaveStatus;
+  /** Why the last `applyChanges` call stored nothing. */
+  storageError: ErrorCode | null;
+  /** Shows `changes` at once and queues them. Resolves to whether they are stored on the device. */
+  applyChanges: (changes: DraftChanges) => Promise<boolean>;
+  retrySave: () => void;
+  discardRefusedChanges: () => void;
+}
+
+interface DraftChangesState {
+  /** False until the device's storage is read. */
+  isLoaded: boolean;
+  /** The changes that the server has not acknowledged. */
+  unsavedChanges: DraftChanges | undefined;
+  writer: DraftWriter;
+}
+
+/** An entry includes the changes of those that it supersedes, so only the last one counts. */
+function findDraftEntry(entries: OutboxEntry<Operation>[], quizId: string): DraftEntry | undefined {
+  return entries
+    .filter((entry): entry is DraftEntry => entry.operation.kind === 'draftChanges')
+    .filter((entry) => entry.operation.quizId === quizId)
+    .at(-1);
+}
+
+function getSaveStatus(entry: DraftEntry | undefined, isOnline: boolean): SaveStatus {
+  if (!entry) return 'saved';
+  if (entry.status === 'refused') return 'refused';
+  return isOnline && !entry.error ? 'saving' : 'waiting';
+}
+
+export function useDraftChanges(quizId: string): DraftChangesState {
+  const { outbox } = requireRuntime(useAccountRuntime());
+  const { entries, enqueue, retry, discard } = useOutbox();
+  const isOnline = useIsOnline();
+  const uneditedStore = useStoredValue(UNEDITED_DRAFT_STORE);
+  const [storageError, setStorageError] = useState<ErrorCode | null>(null);
+  const uneditedDraft = uneditedStore.data?.quizId === quizId ? uneditedStore.data : undefined;
+  const entry = findDraftEntry(entries, quizId);
+
+  async function applyChanges(newChanges: DraftChanges): Promise<boolean> {
+    // Read from the outbox, because `entry` misses a call made since the last render.
+    const queued = findDraftEntry(outbox.getState(), quizId)?.operation ?? uneditedDraft;
+    const changes = mergeDraftChanges(queued?.changes ?? {}, newChanges);
+    // Removed first, so that an interrupted write cannot leave the id available to the next draft.
+    if (uneditedDraft) void uneditedStore.remove();
+    const result = await enqueue({ kind: 'draftChanges', quizId, changes });
+    if (uneditedDraft && !result.ok) void uneditedStore.update(() => uneditedDraft);
+    setStorageError(result.ok ? null : result.error);
+    return result.ok;
+  }
+
+  return {
+    isLoaded: uneditedStore.data !== undefined || uneditedStore.error !== null,
+    unsavedChanges: (entry?.operation ?? uneditedDraft)?.changes,
+    writer: {
+      saveStatus: uneditedDraft ? 'unedited' : getSaveStatus(entry, isOnline),
+      storageError,
+      applyChanges,
+      retrySave() {
+        if (entry) void retry(entry.id);
+      },
+      discardRefusedChanges() {
+        if (entry) void discard(entry.id);
+      },
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Eye from 'lucide-react-native/icons/eye';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { calculateScore } from '../../../../domain/classroom/scores';
+import type { QuestionResponse } from '../../../../domain/questions/question';
+import { isResponseCorrect } from '../../../../domain/questions/questionTypes';
+import type { ReviewedAnswer } from '../../../components/quiz/AnswerReview';
+import { QuizPlayer } from '../../../components/quiz/QuizPlayer';
+import { QuizResult } from '../../../components/quiz/QuizResult';
+import { Button, EmptyMessage, Notice, Screen } from '../../../components/ui';
+import { joinDetails } from '../../../i18n/format';
+import type { RouteProps } from '../../../navigation/routes';
+import { DraftLoader, type DraftProps } from './DraftLoader';
+
+function QuizPreview({ draft }: DraftProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const questions = draft.questions.filter(({ reviewState }) => reviewState === 'approved');
+  const [questionIndex, setQuestionIndex] = useState(0);
+  const [responses, setResponses] = useState<Record<string, QuestionResponse>>({});
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const quizLabel = joinDetails(t('authoring.preview.label'), draft.quiz.title);
+  const finishAction = {
+    label: t('authoring.preview.finish'),
+    onPress: () =>
+      navigation.dispatch(StackActions.popTo('QuizBuilder', { quizId: draft.quiz.id })),
+  };
+
+  if (questions.length === 0) {
+    return (
+      <Screen title={t('authoring.preview.title')}>
+        <EmptyMessage
+          icon={Eye}
+          title={t('authoring.preview.empty')}
+          message={t('authoring.preview.emptyHint')}
+          action={finishAction}
+        />
+      </Screen>
+    );
+  }
+  if (isSubmitted) {
+    const answers = questions.map((question): ReviewedAnswer => {
+      const response = responses[question.id];
+      return {
+        question,
+        response,
+        outcome: isResponseCorrect(question, response) ? 'correct' : 'incorrect',
+      };
+    });
+    const correctCount = answers.filter(({ outcome }) => outcome === 'correct').length;
+    return (
+      <QuizResult
+        quizLabel={quizLabel}
+        score={calculateScore(correctCount, answers.length)}
+        answers={answers}
+        footer={<Button {...finishAction} />}
+      />
+    );
+  }
+  return (
+    <QuizPlayer
+      quizLabel={quizLabel}
+      questions={questions}
+      // The author may delete questions on another device during the preview.
+      questionIndex={Math.min(questionIndex, questions.length - 1)}
+      onQuestionIndexChange={setQuestionIndex}
+      responses={responses}
+      onResponseChange={(questionId, response) =>
+        setResponses({ ...responses, [questionId]: response })
+      }
+      onSubmit={() => setIsSubmitted(true)}
+      notice={questionIndex === 0 && <Notice icon={Eye} message={t('authoring.preview.hint')} />}
+    />
+  );
+}
+
+export function QuizPreviewScreen({ route }: RouteProps<'QuizPreview'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <DraftLoader
+      quizId={route.params.quizId}
+      title={t('authoring.preview.title')}
+      editableView={QuizPreview}
+      readOnlyView={QuizPreview}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+// In a browser, a temporary file is an object URL.
+
+export async function readBase64(uri: string): Promise<string> {
+  const blob = await (await fetch(uri)).blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result).replace(/^data:[^,]*,/, ''));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
+}
+
+export async function readText(uri: string): Promise<string> {
+  return (await fetch(uri)).text();
+}
+
+export function removeTemporaryFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+}
