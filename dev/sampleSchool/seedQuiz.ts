@@ -21,7 +21,6 @@ export interface SeededClass {
 }
 
 const LESSON_HOUR = 18;
-const WRONG_TERMS: Localized<string[]> = { en: ['Saktah', 'Tafkheem'], ar: ['السكت', 'التفخيم'] };
 const PRAISE: Localized = { en: 'Well done, ma sha Allah.', ar: 'ممتاز، ما شاء الله.' };
 const ADVICE: Localized = {
   en: 'Read the ayat you missed aloud, and we will go over them in class.',
@@ -58,7 +57,7 @@ export async function seedQuiz(
 ): Promise<void> {
   const { classId, language, teacher } = classroom;
   const random = createSeededRandom(plan.title);
-  const questions = drawQuestions();
+  const questions = drawQuestions(plan, language, random);
   const createdAt = getLessonTime(-plan.ageInDays);
   const dueAt = getLessonTime(7 - plan.ageInDays);
 
@@ -73,9 +72,7 @@ export async function seedQuiz(
   )) {
     const accuracy =
       (ACCURACY_BY_NAME[student.name] ?? 1) + ACCURACY_OFFSET_BY_DIFFICULTY[plan.difficulty];
-    const responses = questions.map((question) =>
-      simulateResponse(question, accuracy, WRONG_TERMS[language], random),
-    );
+    const responses = questions.map((question) => simulateResponse(question, accuracy, random));
     driver.setNow(
       createdAt + getRandomIndex(2, random) * DAY_MS + getRandomIndex(3 * HOUR_MS, random),
     );

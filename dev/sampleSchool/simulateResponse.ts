@@ -12,17 +12,26 @@ export const ACCURACY_OFFSET_BY_DIFFICULTY: Record<Difficulty, number> = {
   hard: -0.22,
 };
 
-/** `wrongTerms` supplies the wrong responses to a short-answer question. */
+/** Short answers of the same kind as `answerKey`: a number, letters or a term. */
+function listSimilarAnswers(answerKey: string = ''): string[] {
+  if (/^\p{Nd}/u.test(answerKey)) return ['3', '7'];
+  if (/^.( .)*$/.test(answerKey)) return ['ع', 'ق'];
+  return /[a-z]/.test(answerKey) ? ['Iqlab', 'Qalqalah'] : ['الإقلاب', 'القلقلة'];
+}
+
 export function simulateResponse(
   { type, options, answerKeys }: QuestionContent,
   accuracy: number,
-  wrongTerms: readonly string[],
   random: RandomSource,
 ): QuestionResponse {
   const isCorrect = random() < accuracy;
   if (type === 'multi') return isCorrect ? answerKeys : answerKeys.slice(1);
 
-  const candidates = { mcq: options, truefalse: TRUE_FALSE_VALUES, short: wrongTerms }[type];
+  const candidates = {
+    mcq: options,
+    truefalse: TRUE_FALSE_VALUES,
+    short: listSimilarAnswers(answerKeys[0]),
+  }[type];
   const wrongResponses = candidates.filter((candidate) => !answerKeys.includes(candidate));
   const response = isCorrect
     ? answerKeys[0]
