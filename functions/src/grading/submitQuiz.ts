@@ -83,16 +83,16 @@ async function storeSubmission(
   const { db } = context;
   const { quizId, userId } = input;
   const quiz = await requireQuiz(db, db.firestore, quizId);
-  const [membershipSnapshot, submissionSnapshot, paper] = await Promise.all([
+  const [membershipSnapshot, submissionSnapshot] = await Promise.all([
     db.getMembershipRef(quiz.classId, userId).get(),
     db.getSubmissionRef(quizId, userId).get(),
-    readDocument(db.firestore, db.getPaperRef(quizId)),
   ]);
   const membership = membershipSnapshot.data();
   const previous = submissionSnapshot.data();
   if (previous && getAttemptIds(previous).includes(input.attemptId)) return buildReceipt(previous);
-  if (!paper) throw new ApiError('quiz_not_found');
   if (!membership || !isActiveStudent(membership)) throw new ApiError('not_student');
+  const paper = await readDocument(db.firestore, db.getPaperRef(quizId));
+  if (!paper) throw new ApiError('quiz_not_found');
 
   const submission = buildSubmission(input, { quiz, paper, previous }, context.getNow());
   const batch = db.firestore.batch();
