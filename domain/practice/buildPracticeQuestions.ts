@@ -14,7 +14,10 @@ import { SELF_QUIZ_COUNTS, type Mistake, type QuizRequest } from './practiceQuiz
 /** A review asks about each rule twice, so that one guess cannot pass it. */
 const MAX_REVIEW_RULE_COUNT = SELF_QUIZ_COUNTS.default / 2;
 
-/** One question for each mistake: the same rule in another ayah, or the same theory question. */
+/**
+ * One question for each mistake, on the same rule in another ayah. The missed question itself
+ * returns if it quotes no ayah, or if the rule has no other.
+ */
 function buildMistakeQuestions(
   bank: QuestionBank,
   mistakes: readonly Mistake[],
@@ -25,12 +28,13 @@ function buildMistakeQuestions(
   const questions: BankQuestion[] = [];
   for (const { topicId, questionId } of mistakes) {
     const selectedIds = questions.map(({ id }) => id);
-    const missed = questionId === null ? undefined : findQuestion(bank, questionId, language);
-    const isRepeatable = missed && !missed.ayah && !selectedIds.includes(missed.id);
+    const isRepeatable = questionId !== null && !selectedIds.includes(questionId);
+    const missed = isRepeatable ? findQuestion(bank, questionId, language) : undefined;
     const excludedIds = [...missedIds, ...selectedIds];
-    const question = isRepeatable
-      ? missed
-      : findReviewQuestion(bank, { topicId, excludedIds }, language, random);
+    const question =
+      missed && !missed.ayah
+        ? missed
+        : (findReviewQuestion(bank, { topicId, excludedIds }, language, random) ?? missed);
     if (question) questions.push(question);
   }
   return shuffleItems(questions, random);
