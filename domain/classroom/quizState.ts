@@ -18,7 +18,11 @@ export function getEffectiveQuizState(quiz: QuizTiming, now: number): QuizState 
   return quiz.state === 'published' && hasExpired ? 'closed' : quiz.state;
 }
 
-function getActiveRetryDeadline(quizId: string, work: StudentWork, now: number): number | null {
+export function getActiveRetryDeadline(
+  quizId: string,
+  work: StudentWork,
+  now: number,
+): number | null {
   const deadline = work.retryDeadlines[quizId];
   return deadline !== undefined && now <= deadline && !work.classArchived ? deadline : null;
 }

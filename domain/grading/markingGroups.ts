@@ -3,7 +3,13 @@ import type { QuestionResponse } from '../questions/question';
 import { isAnswered, QUESTION_TYPE_RULES } from '../questions/questionTypes';
 import { tallyResponses, type AnswerGroup } from './answerGroups';
 import type { MarkChange } from './markChanges';
-import { createMarkChange, getCurrentMark, getResponse, type StudentWork } from './studentWork';
+import {
+  createMarkChange,
+  getCurrentMark,
+  getResponse,
+  isUnmarked,
+  type StudentWork,
+} from './studentWork';
 
 /** Pending work that one tap marks. */
 export interface MarkingGroup {
@@ -33,6 +39,14 @@ export function listQuestionsToMark(
       !question.voided &&
       pendingWork.some(({ submission }) => isAnswered(getResponse(question, submission))),
   );
+}
+
+export function findFirstUnmarkedQuestion(
+  questions: readonly KeyedQuestion[],
+  workList: readonly StudentWork[],
+): KeyedQuestion | undefined {
+  const pendingWork = workList.filter(isPending);
+  return questions.find((question) => pendingWork.some((work) => isUnmarked(question, work)));
 }
 
 function toMarkingGroups(

@@ -5,6 +5,9 @@ type Member = Pick<MembershipDocument, 'userId' | 'role' | 'status' | 'workStatu
 
 export type RosterStatus = WorkStatus | 'missing';
 
+/** The statuses of work that is handed in. */
+export const WORK_STATUSES: readonly WorkStatus[] = ['submitted', 'held', 'graded'];
+
 /** The active students among `members` whose work for the quiz has one of `statuses`. */
 export function listStudentsByStatus<Student extends Member>(
   quizId: string,

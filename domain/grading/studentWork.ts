@@ -8,6 +8,7 @@ import {
   type TeacherMarks,
 } from '../classroom/grading';
 import { isActiveStudent } from '../classroom/quizProgress';
+import { calculateScore } from '../classroom/scores';
 import type { QuestionResponse } from '../questions/question';
 import type { MarkChange } from './markChanges';
 
@@ -20,6 +21,15 @@ export interface StudentWork extends Marking {
 
 /** `ready` includes a released grade whose marking has changed since. */
 export type ReleaseStatus = 'held' | 'unmarked' | 'ready' | 'released';
+
+/** The counts leave out voided questions. */
+export interface WorkSummary {
+  /** The score that a release would give, or `null` while an answer is unmarked. */
+  score: number | null;
+  correctCount: number;
+  unmarkedCount: number;
+  total: number;
+}
 
 type Member = Pick<MembershipDocument, 'userId' | 'name' | 'role' | 'status'>;
 
@@ -69,6 +79,16 @@ export function getCurrentMark(question: KeyedQuestion, work: StudentWork): bool
 
 export function isUnmarked(question: KeyedQuestion, work: StudentWork): boolean {
   return !question.voided && getCurrentMark(question, work) === null;
+}
+
+export function summarizeWork(questions: readonly KeyedQuestion[], work: StudentWork): WorkSummary {
+  const marks = questions
+    .filter(({ voided }) => !voided)
+    .map((question) => getCurrentMark(question, work));
+  const correctCount = marks.filter((mark) => mark === true).length;
+  const unmarkedCount = marks.filter((mark) => mark === null).length;
+  const score = unmarkedCount === 0 ? calculateScore(correctCount, marks.length) : null;
+  return { score, correctCount, unmarkedCount, total: marks.length };
 }
 
 function hasUnreleasedChanges({ submission, marks, comment }: StudentWork): boolean {

@@ -53,4 +53,7 @@ export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
   BankPicker: deferScreen('BankPickerScreen'),
   DraftReview: deferScreen('DraftReviewScreen'),
   QuizPreview: deferScreen('QuizPreviewScreen'),
+  Submissions: deferScreen('SubmissionsScreen'),
+  Grading: deferScreen('GradingScreen'),
+  QuizAnalysis: deferScreen('QuizAnalysisScreen'),
 };

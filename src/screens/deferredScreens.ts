@@ -30,3 +30,6 @@ export { ImportQuestionsScreen } from './teacher/authoring/ImportQuestionsScreen
 export { QuizBuilderScreen } from './teacher/authoring/QuizBuilderScreen';
 export { QuizPreviewScreen } from './teacher/authoring/QuizPreviewScreen';
 export { WorksheetScanScreen } from './teacher/authoring/WorksheetScanScreen';
+export { GradingScreen } from './teacher/GradingScreen';
+export { QuizAnalysisScreen } from './teacher/QuizAnalysisScreen';
+export { SubmissionsScreen } from './teacher/SubmissionsScreen';

@@ -39,7 +39,7 @@ export function useTaughtQuiz(quizId: string): QueryState<TaughtQuiz> {
   }
 
   if (quiz.data === undefined) return createEmptyState(quiz.error);
-  if (quiz.data === null) return createEmptyState('quiz_not_found');
+  if (quiz.data === null) return createEmptyState('not_found');
   if (!membership.data) return createEmptyState(membership.error);
   if (membership.data.role !== 'teacher') return createEmptyState('not_teacher');
   if (quiz.data.state === 'draft') return createEmptyState('quiz_not_published');

@@ -1,0 +1,39 @@
+import type { GradingResult } from '../../../domain/api/gradingEndpoints';
+import { getQuizProgress } from '../../../domain/classroom/quizProgress';
+import { shouldConfirmRelease } from '../../../domain/classroom/quizState';
+import { createMarkChange, type StudentWork } from '../../../domain/grading/studentWork';
+import type { ErrorCode } from '../../services/errors';
+import { useCurrentTime } from '../useCurrentTime';
+import { useScoringMutation } from './useScoringMutation';
+import type { TaughtQuiz } from './useTaughtQuiz';
+
+export interface Release {
+  /** Whether this would be the first release while other students can still hand in. */
+  revealsKeysEarly: boolean;
+  missingCount: number;
+  /** Resolves to `null` if the request failed. */
+  releaseGrades: (
+    workList: readonly StudentWork[],
+    options: { closeQuiz: boolean },
+  ) => Promise<GradingResult | null>;
+  isPending: boolean;
+  error: ErrorCode | null;
+}
+
+export function useRelease({ quiz, roster }: TaughtQuiz): Release {
+  const { run, isPending, error } = useScoringMutation('gradeSubmissions');
+  const now = useCurrentTime([quiz.closesAt]);
+  const missingCount = getQuizProgress(quiz.id, roster).missingStudents.length;
+  return {
+    revealsKeysEarly: shouldConfirmRelease(quiz, missingCount, now),
+    missingCount,
+    async releaseGrades(workList, { closeQuiz }) {
+      // The server already has the marks. Resending them could overwrite a co-teacher's newer ones.
+      const grades = workList.map((work) => createMarkChange(work, {}));
+      const result = await run({ quizId: quiz.id, grades, release: true, closeQuiz });
+      return result.ok ? result.value : null;
+    },
+    isPending,
+    error,
+  };
+}

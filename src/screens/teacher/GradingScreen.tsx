@@ -1,0 +1,69 @@
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listStudentsByStatus, WORK_STATUSES } from '../../../domain/grading/roster';
+import { EmptyMessage, Screen, SegmentedControl } from '../../components/ui';
+import { useTaughtQuiz } from '../../hooks/grading/useTaughtQuiz';
+import { joinDetails } from '../../i18n/format';
+import type { RouteProps } from '../../navigation/routes';
+import { GradingByQuestion } from './grading/GradingByQuestion';
+import { GradingByStudent } from './grading/GradingByStudent';
+import type { GradingViewProps } from './grading/gradingViewProps';
+import { QuizFallback } from './grading/QuizFallback';
+
+type GradingMode = 'byQuestion' | 'byStudent';
+
+const GRADING_MODES: readonly GradingMode[] = ['byQuestion', 'byStudent'];
+
+export function GradingScreen({ navigation, route }: RouteProps<'Grading'>): ReactElement {
+  const { t } = useTranslation();
+  const { quizId, userId } = route.params;
+  const taughtQuiz = useTaughtQuiz(quizId);
+  if (!taughtQuiz.data) return <QuizFallback title={t('grading.title')} query={taughtQuiz} />;
+
+  const { quiz, roster } = taughtQuiz.data;
+  const students = listStudentsByStatus(quizId, roster, WORK_STATUSES);
+  const [firstStudent = students[0]] = listStudentsByStatus(quizId, roster, ['submitted']);
+  if (!firstStudent) {
+    return (
+      <Screen title={t('grading.title')} subtitle={quiz.title}>
+        <EmptyMessage
+          icon={Inbox}
+          title={t('grading.nothingHandedIn')}
+          message={t('grading.nothingHandedInMessage')}
+        />
+      </Screen>
+    );
+  }
+
+  const mode: GradingMode = userId ? 'byStudent' : 'byQuestion';
+
+  function changeMode(nextMode: GradingMode): void {
+    if (nextMode === mode) return;
+    navigation.setParams({ userId: nextMode === 'byStudent' ? firstStudent?.userId : undefined });
+  }
+
+  const viewProps: GradingViewProps = {
+    taughtQuiz: taughtQuiz.data,
+    frame: {
+      title: t('grading.title'),
+      subtitle: joinDetails(quiz.title, t('grading.submissionCount', { count: students.length })),
+      toolbar: (
+        <SegmentedControl
+          label={t('grading.modeLabel')}
+          options={GRADING_MODES.map((value) => ({ value, label: t(`grading.${value}.label`) }))}
+          value={mode}
+          onChange={changeMode}
+        />
+      ),
+    },
+    onOpenStudent: (studentId) => navigation.setParams({ userId: studentId }),
+    onFinish: () => navigation.popTo('Submissions', { quizId }),
+  };
+  return userId ? (
+    <GradingByStudent key={quizId} {...viewProps} userId={userId} />
+  ) : (
+    <GradingByQuestion key={quizId} {...viewProps} />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTaughtQuiz } from '../../hooks/grading/useTaughtQuiz';
+import type { RouteProps } from '../../navigation/routes';
+import { QuizFallback } from './grading/QuizFallback';
+import { QuestionAnalysisList } from './quizAnalysis/QuestionAnalysisList';
+
+export function QuizAnalysisScreen({ route }: RouteProps<'QuizAnalysis'>): ReactElement {
+  const { t } = useTranslation();
+  const taughtQuiz = useTaughtQuiz(route.params.quizId);
+  if (!taughtQuiz.data) {
+    return <QuizFallback title={t('grading.analysis.title')} query={taughtQuiz} />;
+  }
+  return <QuestionAnalysisList key={route.params.quizId} taughtQuiz={taughtQuiz.data} />;
+}
