@@ -7,7 +7,9 @@ import { assertNoDevSources } from './productionBuilds';
 test.each([functionsPackage, devFunctionsPackage])(
   '$name pins the dependency versions that the tests run on',
   ({ dependencies }) => {
-    expect(rootPackage.devDependencies).toMatchObject(dependencies);
+    expect({ ...rootPackage.dependencies, ...rootPackage.devDependencies }).toMatchObject(
+      dependencies,
+    );
   },
 );
 
