@@ -203,6 +203,8 @@ export const authoring = {
       file_too_large: 'That’s over 1 MB. Split it into smaller parts.',
       not_utf8: 'Some letters can’t be read. Save the file as UTF-8 (in Excel, “CSV UTF-8”).',
       not_text: 'That isn’t a text file. Copy its questions and paste them here.',
+      missing_header:
+        'The columns are unclear. Add a first row that names them: Question, A, B, C, Answer.',
       key_not_an_option: 'The answer isn’t one of the options. Pick it in the review.',
       key_ambiguous: 'The answer could mean more than one option. Pick it in the review.',
       key_too_long: 'The answer is too long. Add a shorter one in the review.',

@@ -5,7 +5,6 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTopicOrFamilyName } from '../../../../content/topics';
 import type { OrderedQuestion } from '../../../../domain/classroom/draftChanges';
 import type { ReviewSection } from '../../../../domain/classroom/reviewSections';
 import { ReviewCard } from '../../../components/authoring/ReviewCard';
@@ -17,8 +16,8 @@ import { useDraftingReport } from '../../../hooks/authoring/useAiDraft';
 import { useDraftReview } from '../../../hooks/authoring/useDraftReview';
 import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEditor';
 import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
+import { useTopicName } from '../../../hooks/topics/useTopic';
 import { joinDetails } from '../../../i18n/format';
-import { useLocale } from '../../../i18n/locale';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 import { PublishFooter } from './PublishFooter';
@@ -42,7 +41,7 @@ function DraftingReportNotice({ draft }: DraftProps): ReactElement | null {
 
 function ReviewList({ draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const getTopicName = useTopicName();
   const navigation = useNavigation();
   const { id: quizId, topicId, difficulty } = draft.quiz;
   const settingsInput = useQuizSettings(draft);
@@ -94,7 +93,7 @@ function ReviewList({ draft }: DraftProps): ReactElement {
       <ListScreen
         title={t('authoring.review.title')}
         subtitle={joinDetails(
-          topicId && getTopicOrFamilyName(topicId, language),
+          topicId && getTopicName(topicId),
           t(`quiz.difficulties.${difficulty}`),
           total > 0 && progress,
         )}
