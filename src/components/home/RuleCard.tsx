@@ -3,19 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import type { Topic } from '../../../content/topics';
+import type { TopicSummary } from '../../../content/topics/topicSummary';
 import { LANGUAGES, type Language } from '../../../domain/language';
+import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
 import { SPACING, useColors } from '../../theme';
-import { QuotedAyah } from '../quran/QuotedAyah';
+import { AyahWords } from '../quran/AyahWords';
 import { Card, Divider, Icon, Row, SegmentedControl, Text, Touchable } from '../ui';
 import type { MovableCardProps } from './HomeCard';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: value.toUpperCase() }));
 
 interface RuleCardProps extends MovableCardProps {
-  topic: Topic;
+  topic: TopicSummary;
   onLanguageChange: (language: Language) => void;
   onPress: () => void;
 }
@@ -71,7 +72,14 @@ export function RuleCard({
             {topic.summary[language]}
           </Text>
           <Divider />
-          <QuotedAyah quote={topic.examples[0]} topicId={topic.id} />
+          <AyahWords
+            ayahText={topic.exampleAr}
+            highlightedWordIndexes={topic.example.words}
+            topicId={topic.id}
+          />
+          <Text variant="caption" color="textMuted" align="center">
+            {formatAyahCaption(topic.example.ref, language)}
+          </Text>
         </Touchable>
       </Card>
     </Pressable>

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatAyahCaption, parseAyahRef } from '../../../domain/quran/ayahRef';
 import { coreQuranText, requireAyahText } from '../../../domain/quran/quranText';
 import { getSurahName } from '../../../domain/quran/surahs';
+import { I18N } from '../../i18n/i18n';
 import { useLocale } from '../../i18n/locale';
 import { SPACING } from '../../theme';
 import { AyahWords } from '../quran/AyahWords';
@@ -19,13 +19,12 @@ export interface WordLocation {
   wordIndex: number;
 }
 
+/** In Arabic whatever the interface language, as in a mushaf. */
 function SurahOpening({ surahNumber }: { surahNumber: number }): ReactElement {
-  const { t } = useTranslation();
-  const { language } = useLocale();
   return (
     <Column>
-      <Text role="heading" variant="subtitle" color="primary" align="center">
-        {t('practice.passage.surahName', { name: getSurahName(surahNumber, language) })}
+      <Text role="heading" variant="heading" color="primary" align="center">
+        {I18N.ar.t('practice.passage.surahName', { name: getSurahName(surahNumber, 'ar') })}
       </Text>
       {!SURAHS_WITHOUT_UNNUMBERED_BASMALA.includes(surahNumber) && (
         <AyahWords

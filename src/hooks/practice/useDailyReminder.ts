@@ -5,9 +5,10 @@ import { z } from 'zod/v3';
 
 import { useLocale } from '../../i18n/locale';
 import type { ErrorCode } from '../../services/errors';
+import type { Reminder } from '../../services/reminders/reminder';
 import { reminderScheduler } from '../../services/reminders/reminderScheduler';
 import type { StoreDefinition } from '../../services/storage/store';
-import { captureResult } from '../actionResult';
+import { captureResult, type ActionResult } from '../actionResult';
 import { useAccount } from '../useSession';
 import { useStoredValue } from '../useStoredValue';
 
@@ -42,40 +43,39 @@ export function useDailyReminder(): DailyReminder {
   const { language } = useLocale();
   const { userId, name } = useAccount();
   const { data: settings, update } = useStoredValue(DAILY_REMINDER_STORE);
-  const [isPermitted, setIsPermitted] = useState(true);
   const [saveError, setSaveError] = useState<ErrorCode | null>(null);
-  const [scheduleError, setScheduleError] = useState<ErrorCode | null>(null);
+  const [scheduling, setScheduling] = useState<ActionResult<{ isBlocked: boolean }>>({
+    ok: true,
+    value: { isBlocked: false },
+  });
   const group = { userId, name: 'daily-practice', channelTitle: t('practice.reminder.title') };
 
   const scheduleReminder = useEffectEvent(async ({ isEnabled, hour, minute }: ReminderSettings) => {
-    const reminder = {
+    const reminder: Reminder = {
       title: t('practice.reminder.notificationTitle', { name }),
       body: t('practice.reminder.notificationBody'),
       schedule: { type: 'daily', hour, minute },
       target: { targetType: 'practice' },
-    } as const;
-    const result = await captureResult(async () => {
-      await reminderScheduler.replaceReminders(group, isEnabled ? [reminder] : []);
-      setIsPermitted((await reminderScheduler.getPermission()) === 'granted');
-    });
-    setScheduleError(result.ok ? null : result.error);
+    };
+    await reminderScheduler.replaceReminders(group, isEnabled ? [reminder] : []);
+    return { isBlocked: isEnabled && (await reminderScheduler.getPermission()) !== 'granted' };
   });
 
   // The text depends on `language` and `name`, and permission can change in the system settings.
   useEffect(() => {
-    if (!settings) return undefined;
-    void scheduleReminder(settings);
+    function applySettings(): void {
+      if (settings) void captureResult(() => scheduleReminder(settings)).then(setScheduling);
+    }
+    applySettings();
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void scheduleReminder(settings);
+      if (appState === 'active') applySettings();
     });
     return () => subscription.remove();
   }, [settings, language, name]);
 
   async function changeSettings(changes: Partial<ReminderSettings>): Promise<void> {
-    if (changes.isEnabled) {
-      const permission = await captureResult(() => reminderScheduler.requestPermission(group));
-      setIsPermitted(permission.ok && permission.value === 'granted');
-    }
+    // A refusal is reported through `isBlocked` once the settings are applied.
+    if (changes.isEnabled) await captureResult(() => reminderScheduler.requestPermission(group));
     const result = await update((current) => ({ ...current, ...changes }));
     setSaveError(result.ok ? null : result.error);
   }
@@ -83,8 +83,8 @@ export function useDailyReminder(): DailyReminder {
   return {
     isSupported: reminderScheduler.isSupported,
     settings: settings ?? DAILY_REMINDER_STORE.defaultValue,
-    isBlocked: Boolean(settings?.isEnabled) && !isPermitted,
-    error: saveError ?? scheduleError,
+    isBlocked: scheduling.ok && scheduling.value.isBlocked,
+    error: scheduling.ok ? saveError : scheduling.error,
     changeSettings,
   };
 }

@@ -7,7 +7,7 @@ import { getSurahName } from '../../../domain/quran/surahs';
 import { expandTopicIds, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { formatList, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
-import { useTopicName } from '../topics/useTopic';
+import { useTopicName } from '../topics/useTopicSummary';
 
 const MAX_NAMED_TOPIC_COUNT = 2;
 

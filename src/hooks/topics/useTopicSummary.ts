@@ -1,0 +1,27 @@
+import { getFamily } from '../../../content/topics/families';
+import { TOPIC_SUMMARIES } from '../../../content/topics/generated/topicSummaries';
+import type { Topic } from '../../../content/topics/topic';
+import { toTopicSummary, type TopicSummary } from '../../../content/topics/topicSummary';
+import { isFamilyId, type TopicId, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
+import { useLocale } from '../../i18n/locale';
+import { useCorrectedTopics } from './useCorrectedTopics';
+
+function resolveSummary(correctedTopics: readonly Topic[], topicId: TopicId): TopicSummary {
+  const correctedTopic = correctedTopics.find(({ id }) => id === topicId);
+  return correctedTopic ? toTopicSummary(correctedTopic) : TOPIC_SUMMARIES[topicId];
+}
+
+/** Includes published corrections. Unlike `useTopic`, it is small enough for the first web chunk. */
+export function useTopicSummary(topicId: TopicId): TopicSummary {
+  return resolveSummary(useCorrectedTopics(), topicId);
+}
+
+/** Returns a function that names a topic or family in the interface language, with corrections. */
+export function useTopicName(): (id: TopicOrFamilyId) => string {
+  const correctedTopics = useCorrectedTopics();
+  const { language } = useLocale();
+  return (id) => {
+    const { nameEn, nameAr } = isFamilyId(id) ? getFamily(id) : resolveSummary(correctedTopics, id);
+    return language === 'ar' ? nameAr : nameEn;
+  };
+}
