@@ -6,6 +6,7 @@ export interface GiftBlock {
 
 const ANSWER_OPENING = /\{\s{0,40}(?:[=~#]|(?:T|F|TRUE|FALSE)\s{0,40}[#}])/i;
 const TITLE_OR_CATEGORY = /^(?:::.{1,200}::|\$CATEGORY:)/m;
+const CLOZE_PREFIX = /^\{\d{0,2}:(?:MC|MULTICHOICE|SA|SHORTANSWER):/;
 const IGNORED_LINE = /^(?:\/\/|\$CATEGORY:)/;
 
 /** Braces alone do not count: Arabic worksheets put them around quotations. */
@@ -54,7 +55,14 @@ function escapeCharacters(text: string, characters: string): string {
   );
 }
 
-/** Rewrites what Moodle accepts but the grammar refuses: unescaped `:`, `=`, `~` and `#` in text. */
+export function hasSeveralBlanks(source: string): boolean {
+  return maskEscapes(source).split('{').length > 2;
+}
+
+/**
+ * Rewrites what teachers' files contain but the grammar refuses: unescaped `:`, `=`, `~` and `#` in
+ * text, and the Cloze notation `{1:MC:~wrong~=right}`.
+ */
 export function toStrictGift(source: string): string {
   const masked = maskEscapes(source);
   const titleEnd = masked.startsWith('::') ? masked.indexOf('::', 2) : -1;
@@ -66,6 +74,8 @@ export function toStrictGift(source: string): string {
 
   const answers = source
     .slice(answersStart, answersEnd)
+    .replace(CLOZE_PREFIX, '{')
+    .replace(/(?<!\\)~=/g, '=')
     .replace(/^\{\s*(?:true|false|t|f)\s*[#}]/i, (truthValue) => truthValue.toUpperCase());
   return (
     (titleEnd > 2 ? `::${escapeCharacters(source.slice(2, titleEnd), ':=~#')}::` : '') +

@@ -10,7 +10,12 @@ import { detectTableLayout } from './tableLayout';
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
 /** The reasons that refuse the whole input. Such a reason is the only entry of `skipped`. */
-export const REFUSAL_REASONS: readonly SkipReason[] = ['file_too_large', 'not_text', 'not_utf8'];
+export const REFUSAL_REASONS: readonly SkipReason[] = [
+  'file_too_large',
+  'not_text',
+  'not_utf8',
+  'missing_header',
+];
 
 /** The signatures of ZIP (.docx, .xlsx), PDF, RTF, XML, PNG and JPEG files, decoded as UTF-8. */
 const DOCUMENT_SIGNATURE = /^(?:PK\p{Cc}{2}|%PDF-|\{\\rtf|<\?xml|\uFFFDPNG|\uFFFD{4}\0)/u;
@@ -19,6 +24,10 @@ const ENCODING_ERROR = /[\uFFFD\0]|(?:[ØÙ][^\s\w]){3}|â€/;
 
 function exceedsSizeLimit(text: string): boolean {
   return text.length > MAX_IMPORT_BYTES || new TextEncoder().encode(text).length > MAX_IMPORT_BYTES;
+}
+
+function createRefusal(reason: SkipReason): ParseResult {
+  return { questions: [], skipped: [{ line: 1, reason }] };
 }
 
 function findRefusalReason(text: string): SkipReason | null {
@@ -33,7 +42,7 @@ function findRefusalReason(text: string): SkipReason | null {
  */
 export function importQuestions(text: string, fileName = ''): ParseResult {
   const reason = findRefusalReason(text);
-  if (reason) return { questions: [], skipped: [{ line: 1, reason }] };
+  if (reason) return createRefusal(reason);
 
   const lines = splitLines(removeInvisibleCharacters(text));
   const source = lines.join('\n');
@@ -41,6 +50,7 @@ export function importQuestions(text: string, fileName = ''): ParseResult {
   const hasTableHeader = tableLayout !== null && tableLayout.headerLine > 0;
   const isGift = hasGiftSyntax(source) || (/\.gift$/i.test(fileName) && source.includes('{'));
   if (isGift && !hasTableHeader) return buildQuestions(parseGift(lines));
+  if (tableLayout?.roles.length === 0) return createRefusal('missing_header');
   if (tableLayout) return buildQuestions(parseTable(source, tableLayout));
   // Aiken is a subset of what the line parser reads.
   return parseQuestionLines(lines, { acceptsBareQuestions: true });

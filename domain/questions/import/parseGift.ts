@@ -14,10 +14,11 @@ import {
   type RawQuestion,
   type SkipReason,
 } from '../parsing/parseResult';
-import { splitGiftBlocks, toStrictGift, type GiftBlock } from './giftBlocks';
+import { hasSeveralBlanks, splitGiftBlocks, toStrictGift, type GiftBlock } from './giftBlocks';
 
 const BLOCK_TAG = /<\/?(?:p|br|div|li|ul|ol|tr|td|h\d)\b[^<>]*>/gi;
-const INLINE_TAG = /<\/?(?:a|b|i|u|em|strong|span|font|sub|sup|code|pre|table|tbody)\b[^<>]*>/gi;
+const INLINE_TAG =
+  /<\/?(?:a|b|i|u|em|strong|small|span|font|sub|sup|code|pre|table|tbody)\b[^<>]*>/gi;
 const MEDIA_TAG = /<(?:img|audio|video)\b/i;
 
 function toPlainText(content: TextFormat | null | undefined): string {
@@ -79,7 +80,7 @@ function convertAnswers(question: GIFTQuestion): Partial<RawQuestion> | null {
 
 function parseBlock({ line, source }: GiftBlock): RawQuestion | SkipReason {
   // A question cannot be answered without its picture or recording.
-  if (MEDIA_TAG.test(source)) return 'unsupported_type';
+  if (MEDIA_TAG.test(source) || hasSeveralBlanks(source)) return 'unsupported_type';
   let question: GIFTQuestion | undefined;
   try {
     [question] = parse(toStrictGift(source));

@@ -1,6 +1,6 @@
 import { getLabelIndex } from '../parsing/optionSyntax';
 import { foldText } from '../parsing/textCleanup';
-import { parseTruthValue } from '../parsing/trueFalseSyntax';
+
 import type { QuestionType } from '../question';
 import type { TableRow } from './tableRows';
 
@@ -107,29 +107,44 @@ export function parseTypeCell(cell: string): QuestionType | 'unsupported' | null
   return TYPE_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0] ?? null;
 }
 
-function isKeyCell(cells: string[], index: number): boolean {
-  const key = cells[index] ?? '';
-  const isLabelList = key.split(/ ?[,،;] ?/).every((label) => getLabelIndex(label) >= 0);
-  const repeatsOption = key !== '' && cells.indexOf(key) < index;
-  return isLabelList || repeatsOption || parseTruthValue(key) !== null;
+/** Whether the last of `cells` identifies one or more of the others, or is a key on its own. */
+function endsWithKey(cells: string[]): boolean {
+  const key = cells.at(-1) ?? '';
+  const options = cells.slice(0, -1).filter((cell) => cell !== '');
+  if (options.length === 0 || options.includes(key)) return true;
+  const isLabel = (text: string): boolean =>
+    getLabelIndex(text) >= 0 && getLabelIndex(text) < options.length;
+  return options.length > 1 && key.split(/ ?[,،;] ?/).every(isLabel);
 }
 
-/** Infers the layout of a table with no header: an optional number, the prompt, options, a key. */
+/**
+ * Infers the layout of a table with no header: an optional number, the prompt, any options, and
+ * the key. Returns no roles unless the rows bear that out, because a wrong guess is a wrong key.
+ */
 export function inferColumnRoles(sampleRows: TableRow[]): ColumnRole[] {
-  const rows = sampleRows.map((row) => row.cells.map(foldText));
-  const holdsForMostRows = (predicate: (cells: string[]) => boolean): boolean =>
-    rows.filter(predicate).length > rows.length / 2;
-  const lastIndex = Math.max(
+  const rows = sampleRows
+    .map((row) => row.cells.map(foldText))
+    .filter((cells) => cells.filter((cell) => cell !== '').length > 1);
+  const getShare = (predicate: (cells: string[]) => boolean): number =>
+    rows.filter(predicate).length / Math.max(1, rows.length);
+  const keyIndex = Math.max(
+    0,
     ...rows.map((cells) => cells.map((cell) => cell !== '').lastIndexOf(true)),
   );
-  const promptIndex = holdsForMostRows((cells) => /^\d*[.)]?$/.test(cells[0] ?? '')) ? 1 : 0;
-  // A last option such as `6` or `ج` resembles a label, but then so does the option before it.
-  const hasKeyColumn =
-    lastIndex === promptIndex + 1 ||
-    holdsForMostRows((cells) => isKeyCell(cells, lastIndex) && !isKeyCell(cells, lastIndex - 1));
+  const promptIndex = getShare((cells) => /^\d*[.)]?$/.test(cells[0] ?? '')) > 0.5 ? 1 : 0;
+  const hasPrompts = getShare((cells) => (cells[promptIndex] ?? '').includes(' ')) > 0.5;
+  const hasKeys =
+    getShare((cells) => endsWithKey(cells.slice(promptIndex + 1, keyIndex + 1))) >= 0.8;
+  // If every option is a letter or a digit, the last one only resembles a key.
+  const hasOnlyLabels =
+    keyIndex > promptIndex + 1 &&
+    getShare((cells) =>
+      cells.slice(promptIndex + 1, keyIndex + 1).every((cell) => /^(?:\d|[ء-ي])$/.test(cell)),
+    ) === 1;
+  if (!hasPrompts || !hasKeys || hasOnlyLabels) return [];
 
-  return Array.from({ length: lastIndex + 1 }, (_, index) => {
+  return Array.from({ length: keyIndex + 1 }, (_, index) => {
     if (index <= promptIndex) return index === promptIndex ? 'prompt' : 'ignored';
-    return index === lastIndex && hasKeyColumn ? 'key' : 'option';
+    return index === keyIndex ? 'key' : 'option';
   });
 }

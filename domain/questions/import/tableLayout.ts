@@ -4,6 +4,7 @@ import { parseTableRows, type TableRow } from './tableRows';
 
 export interface TableLayout {
   delimiter: string;
+  /** Empty if there is no header and the content does not show what the columns are. */
   roles: ColumnRole[];
   /** Line number of the header row, or 0 if there is none. */
   headerLine: number;
@@ -54,7 +55,7 @@ function inferHeaderlessLayout(samples: TableSample[], isTableFile: boolean): Ta
   const share = getRegularRowShare(sample);
   if (share === 0) return null;
   const roles = inferColumnRoles(sample.rows);
-  const hasKeyedOptions = roles.includes('key') && roles.includes('option');
+  const hasKeyedOptions = roles.includes('option');
   const isTable = isTableFile
     ? share > 0.8 || !isTypedList(sample)
     : share > 0.8 && (sample.delimiter === '\t' || hasKeyedOptions) && !isTypedList(sample);

@@ -37,7 +37,7 @@ function normalizeQuestion(question: RawQuestion): RawQuestion {
   const inlineKeys = trueFalse.key ? [trueFalse.key] : [];
   return {
     ...normalized,
-    prompt: trueFalse.statement,
+    prompt: trueFalse.statement || normalized.prompt,
     keyTexts: normalized.keyTexts.length > 0 ? normalized.keyTexts : inlineKeys,
     declaredType: 'truefalse',
   };

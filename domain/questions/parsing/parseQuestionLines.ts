@@ -1,14 +1,8 @@
 import { buildQuestions } from './buildQuestions';
 import { readKeySection, startsKeyList, type QuestionsByNumber } from './keySection';
 import type { ParseResult, RawQuestion, SkippedLine } from './parseResult';
-import { hasQuestionOpening, isInstruction, isTrueFalseHeading } from './phrases';
-import {
-  isStandaloneQuestion,
-  peekToken,
-  readQuestionBlock,
-  startsOptionList,
-  type TokenCursor,
-} from './questionBlock';
+import { hasQuestionOpening, isInstruction, isQuestionText, isTrueFalseHeading } from './phrases';
+import { peekToken, readQuestionBlock, startsOptionList, type TokenCursor } from './questionBlock';
 import { tokenizeLines, type LineToken } from './tokenizeLines';
 import { parseTrueFalseKey, parseTrueFalseStatement } from './trueFalseSyntax';
 import { collapseWhitespace } from './textCleanup';
@@ -33,7 +27,10 @@ function isHeading(token: LineToken, next: LineToken | undefined): boolean {
   if (token.kind !== 'numbered') return token.kind === 'heading';
   // `Q1: Fill in the blanks` heads a section whose questions have their own numbers.
   const headsNumberedList = next?.kind === 'numbered' && next.style !== token.style;
-  return headsNumberedList && (token.value === '' || isInstruction(token.value));
+  const isOrdinalHeading = token.style.startsWith('السؤال') && token.value.endsWith(':');
+  return (
+    headsNumberedList && (token.value === '' || isOrdinalHeading || isInstruction(token.value))
+  );
 }
 
 /** A title directly above an unnumbered question would otherwise join its prompt. */
@@ -55,7 +52,7 @@ function fitsTrueFalseSection({ options, prompt, keyTexts }: RawQuestion): boole
 function hasQuestionStructure({ question, isNumbered }: Block): boolean {
   if (isNumbered || question.keyTexts.length > 0) return true;
   if (question.options.some((option) => option.label !== '' || option.isMarked)) return true;
-  if (question.options.length > 0) return isStandaloneQuestion(question);
+  if (question.options.length > 0) return isQuestionText(question.prompt);
   return parseTrueFalseStatement(collapseWhitespace(question.prompt)) !== null;
 }
 
@@ -106,14 +103,14 @@ export function parseQuestionLines(
   const keepsBareQuestions = acceptsBareQuestions && !blocks.some((block) => block.isNumbered);
   const isQuestion = blocks.map(
     (block) =>
-      hasQuestionStructure(block) || (keepsBareQuestions && isStandaloneQuestion(block.question)),
+      hasQuestionStructure(block) || (keepsBareQuestions && isQuestionText(block.question.prompt)),
   );
   const firstQuestionIndex = isQuestion.indexOf(true);
 
   const rawQuestions: RawQuestion[] = [];
   blocks.forEach(({ question }, index) => {
     // Titles and instructions above the first question are expected, so they are not reported.
-    const isPreamble = index < firstQuestionIndex && !isStandaloneQuestion(question);
+    const isPreamble = index < firstQuestionIndex && !isQuestionText(question.prompt);
     if (isQuestion[index]) rawQuestions.push(question);
     else if (!isPreamble) skipped.push({ line: question.line, reason: 'not_a_question' });
   });

@@ -6,6 +6,7 @@ export const SKIP_REASONS = [
   'file_too_large',
   'not_utf8',
   'not_text',
+  'missing_header',
   // The question is kept with empty `answerKeys`; only its key is skipped.
   'key_not_an_option',
   'key_ambiguous',

@@ -18,14 +18,16 @@ const GENERIC_INSTRUCTION = new RegExp(
   ].join('|')}) ?[:.]?$`,
 );
 const TRUE_FALSE_INSTRUCTION =
-  /^(?:true ?(?:or|\/) ?false(?: questions)?|(?:صح|صواب) ?(?:او|ام|\/|و) ?خطا) ?[:.?؟]?$|^(?:write|mark|circle|put|tick|answer|(?:state|say|decide) (?:whether|if) (?:each|the following|these))\b.{0,60}\b(?:true|t)\b.{1,30}\b(?:false|f)\b[^:]{0,60}:?$|^(?:ضع|ضعي|اجب|اجيبي|اكتب) .{0,40}(?:صح|صواب|[✓✔√]).{1,60}(?:خطا|خاطي|[✗✘×])[^:]{0,60}:?$/;
+  /^(?:true ?(?:or|\/) ?false(?: questions)?|(?:صح|صواب) ?(?:او|ام|\/|و) ?خطا) ?[:.?؟]?$|^(?:write|mark|circle|put|tick|answer|(?:state|say|decide) (?:whether|if) (?:each|the following|these))\b.{0,60}\b(?:true|t)\b.{1,30}\b(?:false|f)\b[^:]{0,60}:?$|^(?:ضع|ضعي|اجب|اجيبي|اكتب) .{0,40}(?:صح|صواب|[✓✔√]).{1,60}(?:خطا|خاطي|[✗✘×])[^:]{0,60}:?$|^ضعي? علامة .{1,40} (?:او|وعلامة) [^:]{0,60}:?$/;
 const MENTIONS_TRUE_FALSE = /\btrue\b.{1,30}\bfalse\b|(?:صح|صواب).{1,60}(?:خطا|خاطي)/;
 const FORM_FIELD =
-  /^(?:(?:(?:student|pupil)(?:['’]s)? |full |your )?name|class|date|score|total|marks?|grade|teacher|الاسم|اسم الطالبة?|الصف|الفصل|التاريخ|الدرجة|المعلمة?) ?(?::|_{2}|\.{3}|…)/;
+  /^(?:(?:(?:student|pupil)(?:['’]s)? |full |your )?name|class|date|score|total|marks?|grade|teacher|الاسم|اسم الطالبة?|الصف|الفصل|التاريخ|الدرجة|المعلمة?) ?(?::|_{2}|\.{3}|…)|^(?:answer|الاجابة|الجواب) ?:? ?[_.]{3}/;
 const PAGE_NOTE =
   /^(?:(?:instructions?|directions?|تعليمات|التعليمات) ?:|good luck|well done|end of (?:the )?(?:quiz|test|exam|paper)|page \d|صفحة \d|(?:مع )?(?:تمنيات|اطيب)|بالتوفيق|انتهت الاسيلة)/;
 const QUESTION_OPENING =
-  /^(?:what|which|why|how|when|where|who|name|list|define|explain|describe|give|mention|identify|ما|ماذا|لماذا|كم|كيف|متى|اين|هل|اذكر|عرف|اشرح|وضح|علل|استخرج) /;
+  /^(?:what|which|why|how|when|where|who|name|list|define|explain|describe|give|mention|identify|write|state|say|find|compare|translate|pick|ما|ماذا|لماذا|كم|كيف|متى|اين|هل|اذكر|عرف|اشرح|وضح|علل|استخرج|اكتب|هات|حدد|قارن|بين) /;
+const GENERAL_ADVICE =
+  /\byour (?:name|answers)|(?:each|every|the) questions?\b|in pen|neatly|اسمك|اجاباتك|الاسيلة/;
 const BLANK = /_{3}|\.{4}|……/;
 const CHOOSE_ALL =
   /(?:choose|select|tick|check|circle|mark) all\b|all that apply|اختر (?:كل|جميع) /;
@@ -58,7 +60,12 @@ export function hasQuestionSyntax(text: string): boolean {
 }
 
 export function hasQuestionOpening(text: string): boolean {
-  return QUESTION_OPENING.test(foldText(text));
+  const folded = foldText(text);
+  return QUESTION_OPENING.test(folded) && !GENERAL_ADVICE.test(folded);
+}
+
+export function isQuestionText(text: string): boolean {
+  return hasQuestionSyntax(text) || (hasQuestionOpening(text) && text.endsWith('.'));
 }
 
 export function isChooseAllPrompt(prompt: string): boolean {

@@ -6,7 +6,7 @@ import {
   splitInlineOptions,
 } from './optionSyntax';
 import { createRawQuestion, type RawOption, type RawQuestion } from './parseResult';
-import { hasQuestionOpening, hasQuestionSyntax, isChooseAllPrompt } from './phrases';
+import { hasQuestionSyntax, isChooseAllPrompt, isQuestionText } from './phrases';
 import type { LineToken, NumberedToken } from './tokenizeLines';
 
 /** A read position in a list of tokens. The `read…` functions advance `index`. */
@@ -30,10 +30,6 @@ export function startsOptionList(token: LineToken | undefined): boolean {
   if (token?.kind !== 'options') return false;
   const label = token.options[0]?.label ?? '';
   return label === '' || getLabelIndex(label) === 0;
-}
-
-function isQuestionText(text: string): boolean {
-  return hasQuestionSyntax(text) || (hasQuestionOpening(text) && text.endsWith('.'));
 }
 
 function continuesPrompt(cursor: TokenCursor, first: LineToken, previousText: string): boolean {
@@ -185,9 +181,4 @@ export function readQuestionBlock(cursor: TokenCursor, first: LineToken): RawQue
   }
   readSolution(cursor, question, isNumbered);
   return question;
-}
-
-/** Whether a block with no number, options or key still reads as a question. */
-export function isStandaloneQuestion(question: RawQuestion): boolean {
-  return isQuestionText(question.prompt);
 }
