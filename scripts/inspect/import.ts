@@ -6,6 +6,7 @@ import { toPrintedQuestion, type PrintedQuestion } from './printedQuestion';
 
 const REFUSAL_MESSAGES: Partial<Record<SkipReason, string>> = {
   file_too_large: `exceeds the limit of ${MAX_IMPORT_BYTES} bytes`,
+  missing_header: 'has no header row; add one such as Question,A,B,C,D,Answer',
   not_text: 'is not plain text; save it as .txt or .csv',
   not_utf8: 'is not encoded as UTF-8; save it with UTF-8 encoding',
 };

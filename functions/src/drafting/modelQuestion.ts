@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 import type { Language } from '../../../domain/language';
 import { isRuleAbsent } from '../../../domain/questions/bank/absence';
 import { quoteOccurrence } from '../../../domain/questions/bank/forms/questionForm';
+import { CLAIM_PROMPT, NAME_PROMPT } from '../../../domain/questions/bank/forms/recognitionForms';
 import type { Occurrence } from '../../../domain/questions/bank/occurrence';
 import {
   getTopicName,
@@ -22,15 +23,6 @@ export interface ConversionContext {
   quranIndex: QuranIndex;
   random: RandomSource;
 }
-
-const NAME_PROMPT = {
-  en: 'Which of these do you find {ruleLocation}?',
-  ar: 'أيًّا مما يلي تجد {ruleLocation}؟',
-};
-const CLAIM_PROMPT = {
-  en: 'There is an example of {topic} {ruleLocation}.',
-  ar: 'يوجد {ruleLocation} مثال على {topic}.',
-};
 
 /** Every word has articulation points and attributes, although the finder reports neither. */
 const UNIVERSAL_TOPIC_IDS: readonly TopicId[] = ['makharij', 'sifat'];

@@ -7,7 +7,7 @@ import { orientPage } from './recognition/orientPage';
 import { readPage, type ScannedLine } from './recognition/readPage';
 import { loadLexicon } from './text/lexicon';
 import { splitToken } from './text/spelling';
-import { transcribePage } from './text/transcribe';
+import { transcribePage, UNREAD_MARK } from './text/transcribe';
 
 /** A numbered list in a letter or a notice parses as short answers, but does not ask anything. */
 function isWorksheet(questions: ExtractedQuestion[]): boolean {
@@ -29,6 +29,7 @@ function markUncertainWords(
       .filter((word) => word.isUncertain && /[\p{L}\p{N}]/u.test(word.text))
       .map((word) => removePunctuation(word.text)),
   );
+  uncertainWords.add(UNREAD_MARK);
   return questions.map((question) => {
     const words = [question.prompt, ...question.options]
       .join(' ')

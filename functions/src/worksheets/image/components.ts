@@ -1,4 +1,4 @@
-import { getQuantile } from '../statistics';
+import { getQuantile } from '../collections';
 import { getHeight, getWidth, type Box } from './box';
 import type { GrayImage } from './grayImage';
 

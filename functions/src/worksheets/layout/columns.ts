@@ -1,5 +1,5 @@
 import { getBoundingBox, getCenterX, getCenterY, getWidth, type Box } from '../image/box';
-import { findMaxBy, listSteps, sumBy } from '../statistics';
+import { findMaxBy, listSteps, sumBy } from '../collections';
 import type { PageElements } from './textRuns';
 
 /** The line `x = offset + slope * y`. Perspective leaves it slanted after deskewing. */

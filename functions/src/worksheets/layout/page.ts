@@ -14,17 +14,25 @@ export interface Page extends PageElements, TextMetrics {
 }
 
 const INITIAL_INK_THRESHOLD = 55;
-const RELATIVE_INK_THRESHOLD = 0.3;
+// Relative to the ink of a letter. A blurred dotted line is much lighter than text.
+const TEXT_INK_THRESHOLD = 0.3;
+const FAINT_INK_THRESHOLD = 0.16;
 const MIN_LETTER_COUNT = 10;
 /** A full page of small print has about 5,000. The limit bounds the cost of a photo of texture. */
 const MAX_COMPONENT_COUNT = 8000;
 
 function analyzeInk(ink: GrayImage, inkLevel: number): Page {
-  const components = findComponents(ink, RELATIVE_INK_THRESHOLD * inkLevel)
+  const components = findComponents(ink, TEXT_INK_THRESHOLD * inkLevel)
+    // The image has padding around the text, so what touches its border is the paper's edge.
+    .filter(
+      ({ left, top, right, bottom }) =>
+        left > 0 && top > 0 && right < ink.width && bottom < ink.height,
+    )
     .sort((a, b) => b.peakInk - a.peakInk)
     .slice(0, MAX_COMPONENT_COUNT);
   const metrics = measureText(selectLetterComponents(components));
-  return { ink, ...metrics, ...findPageElements(components, metrics) };
+  const faintComponents = findComponents(ink, FAINT_INK_THRESHOLD * inkLevel);
+  return { ink, ...metrics, ...findPageElements(components, faintComponents, metrics) };
 }
 
 /** Locates the text in `photo`. The page may be upside down. `null` if there is no text. */

@@ -2,13 +2,14 @@ import {
   getBoundingBox,
   getCenterY,
   getHorizontalGap,
+  getVerticalGap,
   getWidth,
   splitAtGaps,
   type Box,
 } from '../image/box';
 import { getArea } from '../image/components';
-import { findMaxBy, getQuantile } from '../statistics';
-import { createRun, type PageElements, type TextRun } from './textRuns';
+import { findMaxBy, getQuantile } from '../collections';
+import { createRun, MAX_WORD_GAP, type PageElements, type TextRun } from './textRuns';
 
 export interface TextLine extends Box {
   centerY: number;
@@ -37,22 +38,44 @@ function groupIntoRows(runs: TextRun[], glyphHeight: number): Row[] {
   return rows.sort((a, b) => a.centerY - b.centerY);
 }
 
+/** A rule on the row's baseline with no text above it, which would make it an underline. */
+function isBlankInRow(rule: Box, row: Row, glyphHeight: number): boolean {
+  const baselineY = row.centerY + 0.3 * glyphHeight;
+  return (
+    Math.abs(getCenterY(rule) - baselineY) < 0.7 * glyphHeight &&
+    row.runs.every((run) => getHorizontalGap(run, rule) > -glyphHeight)
+  );
+}
+
+/** Whether a line starts with a sliver of the paper's edge: thin, or with no text above or below it. */
+function startsWithEdgeFragment(
+  [first, second]: TextRun[],
+  runs: TextRun[],
+  glyphHeight: number,
+): boolean {
+  if (!first || !second || getHorizontalGap(first, second) < 2.5 * glyphHeight) return false;
+  if (getWidth(first) < 0.6 * glyphHeight) return getWidth(second) > 0.6 * glyphHeight;
+  const isIsolated = runs.every(
+    (run) => getVerticalGap(run, first) < 0 || getHorizontalGap(run, first) > glyphHeight,
+  );
+  return isIsolated && getWidth(first) < 1.5 * glyphHeight;
+}
+
 /** Returns the lines of one region from top to bottom. */
 export function findTextLines(
   { runs, rules }: PageElements,
   glyphHeight: number,
   isRightToLeft: boolean,
 ): TextLine[] {
-  return groupIntoRows(runs, glyphHeight).map(({ centerY, runs: rowRuns }) => {
-    const components = rowRuns.flatMap((run) => run.components);
-    const blanks = rules
-      .filter(
-        (rule) => Math.abs(getCenterY(rule) - centerY - 0.3 * glyphHeight) < 0.7 * glyphHeight,
-      )
-      .map((rule) => ({ ...rule, components: [] }));
-    const segments = [...splitAtGaps(components, 1.1 * glyphHeight).map(createRun), ...blanks].sort(
-      (a, b) => (isRightToLeft ? b.right - a.right : a.left - b.left),
-    );
-    return { ...getBoundingBox(segments), centerY, segments };
+  return groupIntoRows(runs, glyphHeight).map((row) => {
+    const components = row.runs.flatMap((run) => run.components);
+    const segments = [
+      ...splitAtGaps(components, MAX_WORD_GAP * glyphHeight).map(createRun),
+      ...rules
+        .filter((rule) => isBlankInRow(rule, row, glyphHeight))
+        .map((rule) => ({ ...rule, components: [] })),
+    ].sort((a, b) => (isRightToLeft ? b.right - a.right : a.left - b.left));
+    if (startsWithEdgeFragment(segments, runs, glyphHeight)) segments.shift();
+    return { ...getBoundingBox(segments), centerY: row.centerY, segments };
   });
 }

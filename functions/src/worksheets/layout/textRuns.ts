@@ -9,7 +9,7 @@ import {
   type Box,
 } from '../image/box';
 import { getArea, type Component, type TextMetrics } from '../image/components';
-import { findMaxBy, sumBy } from '../statistics';
+import { findMaxBy } from '../collections';
 
 /** Adjacent words of one line, with their dots and diacritics. */
 export interface TextRun extends Box {
@@ -18,9 +18,18 @@ export interface TextRun extends Box {
 
 export interface PageElements {
   runs: TextRun[];
-  /** Solid or dotted horizontal lines, other than underlines. */
+  /** Solid or dotted horizontal lines. */
   rules: Box[];
 }
+
+// Lengths are in glyph heights.
+const MIN_RULE_WIDTH = 1.7;
+/** The dots of Arabic letters never line up for this long. */
+const MIN_UNMISTAKABLE_RULE_WIDTH = 6;
+const MAX_LETTER_HEIGHT = 3.2;
+const MAX_LETTER_WIDTH = 12;
+const MAX_MARK_DISTANCE = 0.8;
+export const MAX_WORD_GAP = 1.1;
 
 export function createRun(components: Component[]): TextRun {
   return { ...getBoundingBox(components), components };
@@ -30,60 +39,84 @@ function getDistance(first: Box, second: Box): number {
   return Math.max(0, getHorizontalGap(first, second)) + Math.max(0, getVerticalGap(first, second));
 }
 
-function isHorizontalStroke(component: Component, glyphHeight: number): boolean {
+/** A dot, a dash or a line, which may slope slightly. */
+function isStroke(component: Component, glyphHeight: number): boolean {
   const width = getWidth(component);
   const isThin = getArea(component) / width < 0.3 * glyphHeight;
-  return isThin && getHeight(component) < 0.3 * glyphHeight + 0.03 * width;
+  return isThin && getHeight(component) < Math.max(0.33 * glyphHeight, 0.06 * width);
 }
 
-/** Chains strokes and dots into rules. A stroke above or below other ink is part of the text. */
-function findRules(strokes: Component[], glyphs: Component[], glyphHeight: number): TextRun[] {
-  const freeStrokes = strokes.filter((stroke) => {
-    const coveredWidth = sumBy(glyphs, (glyph) =>
-      glyph !== stroke && getVerticalGap(glyph, stroke) < 0.5 * glyphHeight
-        ? Math.max(0, -getHorizontalGap(glyph, stroke))
-        : 0,
-    );
-    return coveredWidth < 0.4 * getWidth(stroke);
-  });
-  return chainBoxes(
-    freeStrokes,
-    (previous, next) =>
-      getHorizontalGap(previous, next) < 0.6 * glyphHeight && getVerticalGap(previous, next) < 1,
-  )
+/** A letter, or a group of joined letters. Some Arabic letters, such as ب, are low but wide. */
+function isLetter(component: Component, { glyphHeight, inkLevel }: TextMetrics): boolean {
+  const [width, height] = [getWidth(component) / glyphHeight, getHeight(component) / glyphHeight];
+  if (height > MAX_LETTER_HEIGHT || width > MAX_LETTER_WIDTH) return false;
+  const isDark = component.peakInk > 0.55 * inkLevel;
+  return isDark && (height >= 0.5 || width >= 0.8) && !isStroke(component, glyphHeight);
+}
+
+function chainStrokes(strokes: Component[], glyphHeight: number, minWidth: number): TextRun[] {
+  const continuesRule = (previous: Box, next: Box): boolean =>
+    getHorizontalGap(previous, next) < 0.6 * glyphHeight && getVerticalGap(previous, next) < 1;
+  return chainBoxes(strokes, continuesRule)
     .map(createRun)
-    .filter((rule) => getWidth(rule) > 1.7 * glyphHeight);
+    .filter((rule) => getWidth(rule) > minWidth * glyphHeight);
+}
+
+function findRules(components: Component[], { glyphHeight, inkLevel }: TextMetrics): TextRun[] {
+  const strokes = components.filter((component) => isStroke(component, glyphHeight));
+  const glyphs = components.filter(
+    (component) =>
+      component.peakInk > 0.55 * inkLevel && getHeight(component) < MAX_LETTER_HEIGHT * glyphHeight,
+  );
+  const isNearGlyph = (stroke: Component): boolean =>
+    glyphs.some(
+      (glyph) =>
+        glyph !== stroke &&
+        getHorizontalGap(glyph, stroke) < 0 &&
+        getVerticalGap(glyph, stroke) < 0.5 * glyphHeight,
+    );
+  const longRules = chainStrokes(strokes, glyphHeight, MIN_UNMISTAKABLE_RULE_WIDTH);
+  // The first or last dot of a long rule may belong to a colon or a letter.
+  const innerStrokes = new Set(longRules.flatMap((rule) => rule.components.slice(1, -1)));
+  const ruleStrokes = strokes.filter(
+    (stroke) => innerStrokes.has(stroke) || getWidth(stroke) > glyphHeight || !isNearGlyph(stroke),
+  );
+  return chainStrokes(ruleStrokes, glyphHeight, MIN_RULE_WIDTH);
 }
 
 /** Sorts the components of a deskewed page into text and rules, and discards frames and noise. */
-export function findPageElements(components: Component[], metrics: TextMetrics): PageElements {
+export function findPageElements(
+  components: Component[],
+  faintComponents: Component[],
+  metrics: TextMetrics,
+): PageElements {
   const { glyphHeight, inkLevel } = metrics;
-  const strokes = components.filter((component) => isHorizontalStroke(component, glyphHeight));
-  const glyphs = components.filter(
-    (component) =>
-      component.peakInk > 0.55 * inkLevel &&
-      getHeight(component) < 3.2 * glyphHeight &&
-      getWidth(component) < 12 * glyphHeight,
+  const letters = components.filter((component) => isLetter(component, metrics));
+  const faintStrokes = faintComponents.filter(
+    (component) => getWidth(component) > glyphHeight && isStroke(component, glyphHeight),
   );
-  const letters = glyphs.filter(
-    (glyph) => getHeight(glyph) >= 0.5 * glyphHeight && !isHorizontalStroke(glyph, glyphHeight),
-  );
-  const rules = findRules(strokes, glyphs, glyphHeight);
+  const rules = findRules([...components, ...faintStrokes], metrics);
   const chains = chainBoxes(
     letters,
     (previous, next) =>
-      getHorizontalGap(previous, next) < 1.1 * glyphHeight &&
+      getHorizontalGap(previous, next) < MAX_WORD_GAP * glyphHeight &&
       Math.abs(getCenterY(previous) - getCenterY(next)) < 0.8 * glyphHeight &&
       getVerticalGap(previous, next) < -0.25 * glyphHeight,
   );
 
   const chainByLetter = new Map(chains.flatMap((chain) => chain.map((item) => [item, chain])));
-  const ruleComponents = new Set(rules.flatMap((rule) => rule.components));
+  const isInRule = (mark: Component): boolean =>
+    rules.some(
+      (rule) =>
+        getHorizontalGap(rule, mark) < 0 && rule.top <= mark.top && mark.bottom <= rule.bottom,
+    );
   for (const mark of components) {
-    const isMark = getHeight(mark) < 1.5 * glyphHeight && getWidth(mark) < 1.7 * glyphHeight;
-    if (!isMark || chainByLetter.has(mark) || ruleComponents.has(mark)) continue;
+    const isMark =
+      mark.peakInk > 0.36 * inkLevel &&
+      Math.max(getHeight(mark), getWidth(mark)) < MIN_RULE_WIDTH * glyphHeight;
+    if (!isMark || chainByLetter.has(mark) || isInRule(mark)) continue;
     const letter = findMaxBy(letters, (candidate) => -getDistance(candidate, mark));
-    if (letter && getDistance(letter, mark) < 0.8 * glyphHeight) {
+    if (letter && getDistance(letter, mark) < MAX_MARK_DISTANCE * glyphHeight) {
       chainByLetter.get(letter)?.push(mark);
     }
   }

@@ -1,14 +1,16 @@
 import type { Component } from '../image/components';
-import { findMaxBy, sumBy } from '../statistics';
+import { findMaxBy, sumBy } from '../collections';
 import { isKnownWord, isVocabularyWord, type Lexicon } from '../text/lexicon';
 import { splitToken } from '../text/spelling';
+import { removeVowelSigns } from './diacritics';
 import type { OcrWord } from './ocrEngine';
 import type { ReadingContext } from './orientPage';
-import { ALTERNATIVE_RENDERINGS, readComponents } from './readComponents';
+import { ALTERNATIVE_RENDERINGS, DEFAULT_RENDERING, readComponents } from './readComponents';
 
 const VOCABULARY_BONUS = 60;
 const QURAN_BONUS = 30;
 const RELIABLE_SCORE = 88;
+const MIN_VOWEL_SIGN_COUNT = 3;
 
 function scoreWord({ text, confidence }: OcrWord, lexicon: Lexicon): number {
   if (isVocabularyWord(lexicon, text)) return confidence + VOCABULARY_BONUS;
@@ -50,13 +52,22 @@ export async function readBestWords(
   { page, language, lexicon }: ReadingContext,
   components: Component[],
 ): Promise<OcrWord[]> {
-  let words = await readComponents(page, components, language);
-  const readings = [words];
-  for (const rendering of ALTERNATIVE_RENDERINGS) {
-    // On an English page, doubtful words are nearly always terms or Arabic, which a retry cannot fix.
-    if (language === 'en' ? words.length > 1 : isReliable(words, lexicon)) break;
-    readings.push(await readComponents(page, components, language, rendering));
+  const attempts = [DEFAULT_RENDERING, ...ALTERNATIVE_RENDERINGS].map((rendering) => ({
+    rendering,
+    selection: components,
+  }));
+  const letters = language === 'ar' ? removeVowelSigns(components, page.glyphHeight) : components;
+  if (components.length - letters.length >= MIN_VOWEL_SIGN_COUNT) {
+    attempts.push({ rendering: DEFAULT_RENDERING, selection: letters });
+  }
+
+  const readings: OcrWord[][] = [];
+  let words: OcrWord[] = [];
+  for (const { rendering, selection } of attempts) {
+    readings.push(await readComponents(page, selection, language, rendering));
     words = mergeReadings(readings, lexicon);
+    // In an English sentence, doubtful words are terms or Arabic, which a retry does not improve.
+    if (isReliable(words, lexicon) || (language === 'en' && words.length > 2)) break;
   }
   return words;
 }

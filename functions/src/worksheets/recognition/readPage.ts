@@ -1,11 +1,12 @@
-import { getBoundingBox, getHeight, getWidth } from '../image/box';
+import { getBoundingBox, getHeight, getHorizontalGap, getWidth, type Box } from '../image/box';
 import { splitIntoRegions } from '../layout/columns';
 import { findTextLines, type TextLine } from '../layout/textLines';
 import type { TextRun } from '../layout/textRuns';
-import { findMaxBy, listSteps } from '../statistics';
+import { findMaxBy, listSteps, sumBy } from '../collections';
 import type { ScannedWord } from '../text/correctWord';
 import type { ReadingContext } from './orientPage';
-import { readSegment } from './readSegment';
+import { readArabicSegment } from './readArabicSegment';
+import { readEnglishSegment } from './readEnglishSegment';
 
 /** A recognized line. Distances are in glyph heights. */
 export interface ScannedLine {
@@ -19,52 +20,90 @@ export interface ScannedLine {
   distanceAbove: number;
 }
 
-export const BLANK_TEXT = '___';
-export const EMPTY_BRACKETS_TEXT = '( )';
+type RecognizedLine = TextLine & { words: ScannedWord[][] };
 
 /** About four times the segments of a dense page. It bounds the OCR time of any photo. */
 const MAX_SEGMENT_COUNT = 400;
 
-function isBracket(segment: TextRun | undefined, glyphHeight: number): boolean {
+function isBracket(box: Box | undefined, glyphHeight: number): boolean {
   return (
-    segment !== undefined &&
-    getWidth(segment) < 0.6 * glyphHeight &&
-    getHeight(segment) > 0.8 * glyphHeight
+    box !== undefined && getWidth(box) < 0.6 * glyphHeight && getHeight(box) > 0.8 * glyphHeight
   );
+}
+
+/** OCR cannot read a bracket by itself, so the empty pair after a statement is found by shape. */
+function endsWithEmptyBrackets({ segments }: TextLine, glyphHeight: number): boolean {
+  const [previous, last] = [segments.at(-2), segments.at(-1)];
+  if (!previous || !last || !isBracket(last, glyphHeight)) return false;
+  const opening = findMaxBy(previous.components, (component) => -getHorizontalGap(component, last));
+  return isBracket(opening, glyphHeight) && getHorizontalGap(previous, last) < 6 * glyphHeight;
 }
 
 async function readLine(context: ReadingContext, line: TextLine): Promise<ScannedWord[][]> {
   const { glyphHeight } = context.page;
-  // OCR cannot read a bracket by itself, so the pair that ends a true/false statement goes by shape.
-  const endsWithBrackets = line.segments.length > 1 && isBracket(line.segments.at(-1), glyphHeight);
+  const readSegment = context.language === 'ar' ? readArabicSegment : readEnglishSegment;
   const segments: ScannedWord[][] = [];
-  for (const segment of line.segments) {
-    if (segment.components.length === 0) segments.push([{ text: BLANK_TEXT, isUncertain: false }]);
-    else if (!(endsWithBrackets && isBracket(segment, glyphHeight))) {
-      segments.push(await readSegment(context, segment.components));
-    }
+  for (const segment of line.segments.filter((candidate) => !isBracket(candidate, glyphHeight))) {
+    const isBlank = segment.components.length === 0;
+    segments.push(
+      isBlank ? [{ text: '___', isUncertain: false }] : await readSegment(context, segment),
+    );
   }
-  if (endsWithBrackets) segments.push([{ text: EMPTY_BRACKETS_TEXT, isUncertain: false }]);
+  if (endsWithEmptyBrackets(line, glyphHeight))
+    segments.push([{ text: '( )', isUncertain: false }]);
   return segments.filter((words) => words.length > 0);
 }
 
-/** Fits the margin, which perspective may slant, as the line that the most `lines` start on. */
-function measureIndents(lines: TextLine[], starts: number[], glyphHeight: number): number[] {
+/** Fits the margin, which perspective may slant, as the line that the most legible `lines` start on. */
+function measureIndents(
+  lines: RecognizedLine[],
+  glyphHeight: number,
+  isRightToLeft: boolean,
+): number[] {
+  const legibleLines = lines.filter((line) => line.words.flat().some(isLegibleWord));
   const candidates = listSteps(0, 0.08, 0.004).map((slope) => {
-    const offsets = lines.map((line, index) => (starts[index] ?? 0) - slope * line.centerY);
-    const margin = Math.min(...offsets);
-    return offsets.map((offset) => (offset - margin) / glyphHeight);
+    const getOffset = (line: TextLine): number =>
+      (isRightToLeft ? -line.right : line.left) - slope * line.centerY;
+    const margin = Math.min(...legibleLines.map(getOffset));
+    return lines.map((line) => (getOffset(line) - margin) / glyphHeight);
   });
-  return findMaxBy(candidates, (indents) => indents.filter((indent) => indent < 0.25).length) ?? [];
+  return (
+    findMaxBy(
+      candidates,
+      (indents) => indents.filter((indent) => Math.abs(indent) < 0.25).length,
+    ) ?? []
+  );
 }
 
-function isNoise(segments: ScannedWord[][]): boolean {
-  return segments
-    .flat()
-    .every(
-      ({ text, isUncertain }) =>
-        !/\p{L}{3}/u.test(text) && (isUncertain || !/[\p{L}\p{N}]/u.test(text)),
-    );
+function isLegibleWord({ text, isUncertain }: ScannedWord): boolean {
+  return !isUncertain && /\p{L}{3}/u.test(text);
+}
+
+/** A speck or a stray diacritic reads as one short, doubtful word. */
+function isNoise([word, ...otherWords]: ScannedWord[]): boolean {
+  if (!word) return true;
+  if (/^\p{L}[).]/u.test(word.text)) return false;
+  return otherWords.length === 0 && word.text.length <= (word.isUncertain ? 2 : 1);
+}
+
+/** Omits the lines that start outside the margin, which are marks on the desk or the paper's edge. */
+function toScannedLines(
+  allLines: RecognizedLine[],
+  glyphHeight: number,
+  isRightToLeft: boolean,
+): ScannedLine[] {
+  const indents = measureIndents(allLines, glyphHeight, isRightToLeft);
+  const lines = allLines
+    .map((line, index) => ({ ...line, indent: indents[index] ?? 0 }))
+    .filter((line) => line.indent > -3);
+  const bounds = getBoundingBox(lines);
+  return lines.map((line, index) => ({
+    segments: line.words,
+    indent: line.indent,
+    remainingWidth:
+      (isRightToLeft ? line.left - bounds.left : bounds.right - line.right) / glyphHeight,
+    distanceAbove: (line.centerY - (lines[index - 1]?.centerY ?? -Infinity)) / glyphHeight,
+  }));
 }
 
 /** Reads every line of the page in reading order. */
@@ -74,26 +113,15 @@ export async function readPage(context: ReadingContext): Promise<ScannedLine[]> 
   const scannedLines: ScannedLine[] = [];
   let segmentCount = 0;
   for (const region of splitIntoRegions(context.page, glyphHeight, isRightToLeft)) {
-    const lines: (TextLine & { words: ScannedWord[][] })[] = [];
-    for (const line of findTextLines(region, glyphHeight, isRightToLeft)) {
-      segmentCount += line.segments.length;
-      if (segmentCount > MAX_SEGMENT_COUNT) break;
-      const words = await readLine(context, line);
-      if (words.flat().length > 1 || words[0]?.[0]?.text === EMPTY_BRACKETS_TEXT || !isNoise(words))
-        lines.push({ ...line, words });
-    }
-    const bounds = getBoundingBox(lines);
-    const starts = lines.map((line) => (isRightToLeft ? -line.right : line.left));
-    const indents = measureIndents(lines, starts, glyphHeight);
-    lines.forEach((line, index) =>
-      scannedLines.push({
-        segments: line.words,
-        indent: indents[index] ?? 0,
-        remainingWidth:
-          (isRightToLeft ? line.left - bounds.left : bounds.right - line.right) / glyphHeight,
-        distanceAbove: (line.centerY - (lines[index - 1]?.centerY ?? -Infinity)) / glyphHeight,
-      }),
+    const lines = findTextLines(region, glyphHeight, isRightToLeft);
+    segmentCount += sumBy(lines, (line) => line.segments.length);
+    if (segmentCount > MAX_SEGMENT_COUNT) return [];
+    // Reading the lines concurrently keeps the English and the Arabic worker busy at once.
+    const recognizedLines = await Promise.all(
+      lines.map(async (line) => ({ ...line, words: await readLine(context, line) })),
     );
+    const textLines = recognizedLines.filter((line) => !isNoise(line.words.flat()));
+    scannedLines.push(...toScannedLines(textLines, glyphHeight, isRightToLeft));
   }
   return scannedLines;
 }

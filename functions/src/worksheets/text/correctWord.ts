@@ -10,6 +10,7 @@ export interface ScannedWord {
 }
 
 const MIN_KNOWN_WORD_CONFIDENCE = 45;
+const MIN_SHORT_WORD_CONFIDENCE = 75;
 const MIN_UNKNOWN_WORD_CONFIDENCE = 85;
 const MIN_EDITABLE_LENGTH = 4;
 
@@ -57,7 +58,10 @@ function correctArabicWord(word: string, { vocabulary, wordsBySkeleton }: Lexico
 export function correctWord({ text, confidence }: OcrWord, lexicon: Lexicon): ScannedWord {
   const { prefix, word, suffix } = splitToken(text.replace(/^[1|](?=[dkqgz][a-z]{3})/, 'I'));
   if (word === '' || isVocabularyWord(lexicon, word)) {
-    return { text: prefix + word + suffix, isUncertain: confidence < MIN_KNOWN_WORD_CONFIDENCE };
+    // Nearly any misreading of one or two Arabic letters is also a word.
+    const isShortArabic = word.length <= 2 && hasLetters(word, 'rtl');
+    const minConfidence = isShortArabic ? MIN_SHORT_WORD_CONFIDENCE : MIN_KNOWN_WORD_CONFIDENCE;
+    return { text: prefix + word + suffix, isUncertain: confidence < minConfidence };
   }
   const isUncertain = confidence < MIN_UNKNOWN_WORD_CONFIDENCE;
   if (!hasLetters(word, 'rtl')) {

@@ -10,12 +10,20 @@ import { getArabicSkeleton, splitToken } from './spelling';
 export interface Lexicon {
   /** The words of the glossary, topics and written questions: lower case and unvowelled. */
   vocabulary: Set<string>;
+  /** The part of `vocabulary` that comes from the glossary. */
+  terms: Set<string>;
   quran: QuranIndex;
   /** Vocabulary and Qur'anic words by `getArabicSkeleton`. */
   wordsBySkeleton: Map<string, string[]>;
 }
 
 const ARABIC_PREFIXES = [/^[وفبل]/, /^(?:[وفبك]?ال|و?لل)/];
+
+const WORKSHEET_WORDS = [
+  'name class date score answer answers key true false question choose circle explain describe list',
+  'الاسم الصف التاريخ الدرجة مفتاح نموذج الإجابة الإجابات السؤال الأسئلة صح خطأ الصحيحة التالية الآتية',
+  'اختر أكمل أجب اذكر اكتب عرف اشرح وضح علل استخرج',
+];
 
 let lexicon: Promise<Lexicon> | undefined;
 
@@ -24,24 +32,24 @@ function listStrings(value: unknown): string[] {
   return typeof value === 'object' && value ? Object.values(value).flatMap(listStrings) : [];
 }
 
+function collectWords(content: unknown[]): Set<string> {
+  return new Set(
+    removeArabicMarks(listStrings(content).join(' '))
+      .toLowerCase()
+      .match(/\p{L}+/gu),
+  );
+}
+
 async function buildLexicon(): Promise<Lexicon> {
-  const content = [
-    GLOSSARY_TERMS,
-    LETTER_NAMES,
-    LETTER_SETS,
-    NUMBER_WORDS,
-    TOPIC_DATA,
-    WRITTEN_QUESTIONS,
-  ];
-  const text = removeArabicMarks(listStrings(content).join(' ')).toLowerCase();
-  const vocabulary = new Set(text.match(/\p{L}+/gu));
+  const glossary = [GLOSSARY_TERMS, LETTER_NAMES, LETTER_SETS, NUMBER_WORDS];
+  const vocabulary = collectWords([glossary, TOPIC_DATA, WRITTEN_QUESTIONS, WORKSHEET_WORDS]);
   const quran = await loadQuranIndex();
   const wordsBySkeleton = new Map<string, string[]>();
   for (const word of new Set([...vocabulary, ...quran.wordIndexesBySpelling.keys()])) {
     const skeleton = getArabicSkeleton(word);
     wordsBySkeleton.set(skeleton, [...(wordsBySkeleton.get(skeleton) ?? []), word]);
   }
-  return { vocabulary, quran, wordsBySkeleton };
+  return { vocabulary, terms: collectWords(glossary), quran, wordsBySkeleton };
 }
 
 export function loadLexicon(): Promise<Lexicon> {

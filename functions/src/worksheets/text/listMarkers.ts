@@ -12,19 +12,21 @@ export interface ListMarker {
 }
 
 const LATIN_NUMBER =
-  /^(?:(?:Question |Q ?|[O0](?=\d))([\dlIS]{1,2})(?:[.,:)]+ ?| |$|(?=[A-Z]))|[({[]?(\d{1,2}|[lIS|])[.,:)}\]-]{1,2}(?!\d{2}) ?)/;
+  /^(?:(?:Question |Q[@Q]{0,2} ?|[O0](?=\d))([\dlIS]{1,2})(?:[.,:)]+ ?| |$|(?=[A-Z]))|[({[]?(\d{1,2}|[lIS|])[.,:)}\]-]{1,2}(?!\d{2}) ?|(\d{1,2})$)/;
 const LATIN_LABEL = /^[({[]?(?:([a-fA-F])|[Cc©¢€]{1,2})(?:[)}\]]{1,2} ?|[.,](?: |$|(?=[A-Z\d])))/;
-const LATIN_BULLET = /^(?:[O0o©®«»•*+°[\]|_-]{1,2}|\(\)|\(?\S{1,2}\)) (?=\S)/;
+const LATIN_BULLET = /^(?:[O0o©®«»•*+°[\]|_-]{1,2}|\(\)|[[L][J\]1]|\(?\S{1,2}\)|\(\w) (?=\S)/;
 
 const ARABIC_LABEL = /^[()]{0,2}([أاإآبجدهو])ـ?(?: ?[().:-]{1,2} ?|$)|^-([أاإبجد]) /;
 /** The Arabic model lacks most Arabic-Indic digits, and reads them as any symbol or letter. */
 const ARABIC_UNREADABLE =
-  /^(?:س ?[^\sء-ي_]{1,4}(?: ?:)?|س[ء-ي]{0,2} ?:|[^\sء-ي_]{0,3}[ء-ي]?[^\sء-ي_]{1,4}[ء-ي]?(?: [().:-](?= ))?)(?: |$)|^[^\sء-ي_]{0,3}[).-]/;
+  /^(?:س ?[^\sء-ي_]{1,4}(?: ?:)?|ا?س\S{0,3} ?:|\(?لا[.)-]|[^\sء-ي_]{0,3}[ء-ي]?[^\sء-ي_]{1,4}[ء-ي]?(?: [().:-](?= ))?)(?: |$)|^[^\sء-ي_]{0,3}[).-]/;
 
 function parseLatinMarker(text: string): ListMarker | null {
   const number = LATIN_NUMBER.exec(text);
   if (number) {
-    const digits = (number[1] ?? number[2] ?? '').replace(/[lI|]/g, '1').replace(/S/g, '5');
+    const digits = (number[1] ?? number[2] ?? number[3] ?? '')
+      .replace(/[lI|]/g, '1')
+      .replace(/S/g, '5');
     return { kind: 'number', value: Number(digits), content: text.slice(number[0].length) };
   }
   const label = LATIN_LABEL.exec(text);

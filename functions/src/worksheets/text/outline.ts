@@ -5,6 +5,8 @@ import {
   isInstruction,
   isSectionTitle,
 } from '../../../../domain/questions/parsing/phrases';
+import { getLabelIndex, parseOptionLine } from '../../../../domain/questions/parsing/optionSyntax';
+import { hasLetters } from '../../../../domain/text/direction';
 import type { ScannedLine } from '../recognition/readPage';
 import type { ScannedWord } from './correctWord';
 import { parseListMarker, type ListMarker } from './listMarkers';
@@ -58,6 +60,7 @@ function isOptionLine(
     isSecondLabel(parseListMarker(texts[1] ?? '', language)) ||
     (isSecondLabel(next?.marker) && Math.abs((next?.indent ?? 0) - indent) < INDENT_TOLERANCE);
 
+  if (marker && isInstruction(marker.content)) return false;
   if (marker?.kind === 'label') {
     // The Arabic digits ١ and ٥ read as the labels ا and ه.
     const mayBeNumber = language === 'ar' && marker.value !== item.options.length;
@@ -66,7 +69,8 @@ function isOptionLine(
   }
   if (!isIndented || isInstruction(item.text)) return false;
   if (precedesSecondOption) return true;
-  if (item.options.length > 0) return Math.abs(indent - previous.indent) < INDENT_TOLERANCE;
+  if (item.options.length > 0)
+    return marker !== null || Math.abs(indent - previous.indent) < INDENT_TOLERANCE;
   const hasLaterLabel = texts
     .slice(1)
     .some((text) => parseListMarker(text, language)?.kind === 'label');
@@ -79,8 +83,25 @@ function isOptionLine(
   );
 }
 
+/** An ayah that is set on its own indented or centered line below a prompt. */
+function isDisplayedQuotation(
+  { indent, distanceAbove, texts }: MarkedLine,
+  item: OutlineItem,
+): boolean {
+  if (!item.marker || item.options.length > 0 || distanceAbove > MAX_OPTION_DISTANCE) return false;
+  const text = texts.join(' ');
+  const isIntroduced = item.text.endsWith(':') || !hasLetters(item.text, 'rtl');
+  return (
+    isIntroduced &&
+    indent > item.indent + INDENT_TOLERANCE &&
+    hasLetters(text, 'rtl') &&
+    !hasLetters(text, 'ltr')
+  );
+}
+
 function isContinuation(line: MarkedLine, item: OutlineItem, previous: MarkedLine): boolean {
   const text = joinPromptSegments(line.texts);
+  if (isDisplayedQuotation(line, item)) return true;
   if (line.distanceAbove > MAX_LINE_DISTANCE) return false;
   if (text === TRUE_FALSE_MARKER) return true;
   if (isSectionTitle(text) || isInstruction(text) || isBoilerplate(text)) return false;
@@ -98,7 +119,15 @@ function toOptions(texts: string[], language: Language): OutlineOption[] {
     const previous = options.at(-1);
     const marker = parseListMarker(text, language);
     // A tab after a label puts the label and its text in separate segments.
+    const inlineOptions = parseOptionLine(text);
     if (previous?.text === '') previous.text = text;
+    else if (inlineOptions.length > 1)
+      options.push(
+        ...inlineOptions.map((option) => ({
+          labelIndex: getLabelIndex(option.label),
+          text: option.text,
+        })),
+      );
     else
       options.push({
         labelIndex: marker?.kind === 'label' ? marker.value : null,

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { OcrWord } from '../recognition/ocrEngine';
 import { getMeanConfidence } from '../recognition/readComponents';
-import { findMaxBy, sumBy } from '../statistics';
+import { findMaxBy, sumBy } from '../collections';
 import type { ScannedWord } from './correctWord';
 import type { Lexicon } from './lexicon';
 import { findQuotations } from '../../quran/quranIndex';
@@ -11,6 +11,8 @@ import { getArabicSkeleton } from './spelling';
 const MIN_SURE_LETTER_COUNT = 5;
 const MIN_SURE_CONFIDENCE = 75;
 const MIN_SURE_READING_COUNT = 2;
+/** A shaddah on the first letter, a small meem or madd sign on the last, or a merged last letter. */
+const CONTEXTUAL_MARK = /^.\u0651|(?:[\u06E2\u06ED\u0653]ا?\u06DF?|[نملدت])$/;
 
 function toPhrase(reading: OcrWord[]): string {
   return reading
@@ -32,18 +34,24 @@ function findSameShapePhrases(phrase: string, { wordsBySkeleton, quran }: Lexico
 }
 
 /**
- * The verbatim text of `phrase`, provided that several readings agree on its letters, one of them
- * confidently, and that the Qur'an vowels it the same way wherever it occurs.
+ * The verbatim words that have `spellings`, provided that the Qur'an vowels them the same way
+ * wherever they occur, and that no mark at either end depends on a word outside the quotation.
  */
-function findSureQuotation(phrase: string, readings: OcrWord[][], lexicon: Lexicon): string | null {
+export function findSureQuotation(spellings: string[], { quran, terms }: Lexicon): string[] | null {
+  if (spellings.join('').length < MIN_SURE_LETTER_COUNT) return null;
+  if (spellings.every((spelling) => terms.has(spelling.replace(/^ال/, '')))) return null;
+  const [quotation, ...variants] = findQuotations(quran, spellings);
+  return quotation && variants.length === 0 && !CONTEXTUAL_MARK.test(quotation)
+    ? quotation.split(' ')
+    : null;
+}
+
+function isReadReliably(phrase: string, readings: OcrWord[][]): boolean {
   const exactReadings = readings.filter((reading) => toPhrase(reading) === phrase);
-  const [quotation, ...variants] = findQuotations(lexicon.quran, phrase.split(' '));
-  const isSure =
-    variants.length === 0 &&
-    phrase.replace(/ /g, '').length >= MIN_SURE_LETTER_COUNT &&
+  return (
     exactReadings.length >= MIN_SURE_READING_COUNT &&
-    exactReadings.some((reading) => getMeanConfidence(reading) >= MIN_SURE_CONFIDENCE);
-  return quotation && isSure ? quotation : null;
+    exactReadings.some((reading) => getMeanConfidence(reading) >= MIN_SURE_CONFIDENCE)
+  );
 }
 
 /**
@@ -67,6 +75,8 @@ export function resolveQuotation(readings: OcrWord[][], lexicon: Lexicon): Scann
       (knownPhrases.has(candidate) ? 0.4 * candidate.length : 0) - getMeanDistance(candidate),
   );
   if (!phrase) return [];
-  const quotation = findSureQuotation(phrase, readings, lexicon);
-  return (quotation ?? phrase).split(' ').map((text) => ({ text, isUncertain: !quotation }));
+  const quotation = isReadReliably(phrase, readings)
+    ? findSureQuotation(phrase.split(' '), lexicon)
+    : null;
+  return (quotation ?? phrase.split(' ')).map((text) => ({ text, isUncertain: !quotation }));
 }

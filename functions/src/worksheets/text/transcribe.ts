@@ -1,8 +1,9 @@
 import type { Language } from '../../../../domain/language';
 import {
-  hasQuestionSyntax,
   isBoilerplate,
   isInstruction,
+  isQuestionText,
+  isSectionTitle,
 } from '../../../../domain/questions/parsing/phrases';
 import { tokenizeLines } from '../../../../domain/questions/parsing/tokenizeLines';
 import type { ScannedLine } from '../recognition/readPage';
@@ -10,6 +11,13 @@ import type { ScannedWord } from './correctWord';
 import { parseListMarker } from './listMarkers';
 import { buildOutline, joinWords, type OutlineItem, type OutlineOption } from './outline';
 
+import { TRUE_FALSE_MARKER } from './trueFalseMarker';
+
+/** Stands for text that OCR could not read. */
+export const UNREAD_MARK = '[?]';
+
+/** In glyph heights. */
+const MAX_KEY_LINE_DISTANCE = 4;
 const LABELS = { en: 'abcdefgh', ar: 'أبجدهوزح' };
 
 function isKeyHeading({ segments }: ScannedLine): boolean {
@@ -18,11 +26,18 @@ function isKeyHeading({ segments }: ScannedLine): boolean {
 }
 
 /** Keeps the printed labels if they are all read and distinct, because a key refers to them. */
-function transcribeOptions(options: OutlineOption[], language: Language): string[] {
+function transcribeOptions(readOptions: OutlineOption[], language: Language): string[] {
+  const options =
+    readOptions.length === 1 ? [...readOptions, { labelIndex: null, text: '' }] : readOptions;
   const labelIndexes = new Set(options.flatMap((option) => option.labelIndex ?? []));
   const hasReliableLabels = labelIndexes.size === options.length && options[0]?.labelIndex === 0;
-  return options.map(({ labelIndex, text }, index) => {
-    const label = LABELS[language][hasReliableLabels ? (labelIndex ?? index) : index];
+  const usedTexts = new Set(['']);
+  return options.map((option, index) => {
+    // The parser would drop an unread option, and a question whose options differ only by vowels.
+    let { text } = option;
+    while (usedTexts.has(text)) text = `${text} ${UNREAD_MARK}`.trim();
+    usedTexts.add(text);
+    const label = LABELS[language][hasReliableLabels ? (option.labelIndex ?? index) : index];
     return label ? `${label}) ${text}` : `- ${text}`;
   });
 }
@@ -55,29 +70,46 @@ function transcribeKey(
   });
 }
 
+function readsAsQuestion({ text, options }: OutlineItem): boolean {
+  if (isBoilerplate(text.replace(/^_+/, ''))) return false;
+  return options.length > 0 || isQuestionText(text);
+}
+
+/** An unnumbered item counts if OCR lost its number, or if the page is a list of such questions. */
+function selectQuestions(items: OutlineItem[]): OutlineItem[] {
+  const firstNumberedIndex = items.findIndex((item) => item.marker);
+  const isUnnumberedList =
+    firstNumberedIndex < 0 && items.filter(readsAsQuestion).length > Math.max(1, items.length / 3);
+  return items.filter((item, index) => {
+    if (item.options.length > 0) return true;
+    if (isInstruction(item.text) || !/\p{L}{2}/u.test(item.text)) return false;
+    if (item.marker || item.text.endsWith(TRUE_FALSE_MARKER)) return !isSectionTitle(item.text);
+    const followsNumberedItem = firstNumberedIndex >= 0 && index > firstNumberedIndex;
+    return (followsNumberedItem || isUnnumberedList) && readsAsQuestion(item);
+  });
+}
+
+function normalizePunctuation(text: string): string {
+  return text.replace(/___(?:[ .]*___)+/g, '___').replace(/ ([.,،?؟])(?= |$)/g, '$1');
+}
+
 /** Rewrites a scanned page as the clean, consecutively numbered text that the line parser reads. */
 export function transcribePage(lines: ScannedLine[], language: Language): string[] {
   const headingIndex = lines.findIndex(isKeyHeading);
   const keyStart = headingIndex < 0 ? lines.length : headingIndex;
-  const footerIndex = lines.findIndex((line, index) => index > keyStart && line.distanceAbove > 4);
-  const items = buildOutline(lines.slice(0, keyStart), language);
-  const firstNumberedIndex = items.findIndex((item) => item.marker);
-
-  const questions: OutlineItem[] = [];
-  const transcript = items.flatMap((item, index) => {
-    const text = item.text.replace(/___(?:[ .]*___)+/g, '___').replace(/ ([.,،?؟])(?= |$)/g, '$1');
-    const hasLostNumber =
-      firstNumberedIndex >= 0 &&
-      index > firstNumberedIndex &&
-      hasQuestionSyntax(text) &&
-      !isBoilerplate(text);
-    const isQuestion =
-      item.options.length > 0 ||
-      ((item.marker !== null || hasLostNumber) && !isInstruction(text) && /\p{L}{2}/u.test(text));
-    if (!isQuestion) return ['', text];
-    questions.push(item);
-    return ['', `Q${questions.length}. ${text}`, ...transcribeOptions(item.options, language)];
-  });
+  const footerIndex = lines.findIndex(
+    (line, index) => index > keyStart && line.distanceAbove > MAX_KEY_LINE_DISTANCE,
+  );
   const keyLines = lines.slice(keyStart, footerIndex < 0 ? undefined : footerIndex);
-  return [...transcript, '', 'Answer key:', ...transcribeKey(keyLines, questions, language)];
+
+  const items = buildOutline(lines.slice(0, keyStart), language);
+  const questions = selectQuestions(items);
+  const body = items.flatMap((item) => {
+    const text = normalizePunctuation(item.text);
+    const number = questions.indexOf(item) + 1;
+    return number > 0
+      ? ['', `Q${number}. ${text}`, ...transcribeOptions(item.options, language)]
+      : ['', text];
+  });
+  return [...body, '', 'Answer key:', ...transcribeKey(keyLines, questions, language)];
 }

@@ -1,5 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
+import { isInstruction } from '../../../../domain/questions/parsing/phrases';
+
 export const TRUE_FALSE_MARKER = '(True / False)';
 
 /** OCR reads the slash as a letter or a digit, and a checkbox as a symbol. */
@@ -16,6 +18,7 @@ function isMisreadArabicMarker(segment: string): boolean {
 /** Joins the segments of a prompt line, restoring a misread true/false marker at its end. */
 export function joinPromptSegments(segments: string[]): string {
   const text = segments.join(' ');
+  if (isInstruction(text) && / or /i.test(text)) return text;
   const marker = [LATIN_MARKER, ARABIC_MARKER, EMPTY_BRACKETS].find((pattern) =>
     pattern.test(text),
   );

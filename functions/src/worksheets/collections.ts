@@ -39,3 +39,17 @@ export function listSteps(center: number, radius: number, step: number): number[
   }
   return values;
 }
+
+/** Splits `items` wherever the key changes. */
+export function groupConsecutive<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item, index: number) => Key,
+): { key: Key; items: Item[] }[] {
+  const groups: { key: Key; items: Item[] }[] = [];
+  items.forEach((item, index) => {
+    const key = getKey(item, index);
+    if (groups.at(-1)?.key !== key) groups.push({ key, items: [] });
+    groups.at(-1)?.items.push(item);
+  });
+  return groups;
+}

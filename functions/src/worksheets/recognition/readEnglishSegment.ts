@@ -1,0 +1,167 @@
+import { getHorizontalGap, splitAtGaps } from '../image/box';
+import type { Component } from '../image/components';
+import { createRun, type TextRun } from '../layout/textRuns';
+import { findMaxBy, groupConsecutive, sumBy } from '../collections';
+import { correctWord, type ScannedWord } from '../text/correctWord';
+import { isKnownWord, isVocabularyWord } from '../text/lexicon';
+import { resolveQuotation } from '../text/quotation';
+import { removeVowelSigns, selectMarks } from './diacritics';
+import type { OcrWord } from './ocrEngine';
+import type { ReadingContext } from './orientPage';
+import { readBestWords } from './readBestWords';
+import {
+  ALTERNATIVE_RENDERINGS,
+  DEFAULT_RENDERING,
+  getMeanConfidence,
+  readComponents,
+} from './readComponents';
+
+/** The ink between two spaces, with its English reading. */
+interface Cluster extends TextRun {
+  words: OcrWord[];
+}
+
+const CONFIDENT = 85;
+const LIST_MARKER = /^(?:\(?[\w©¢€]{1,2}[.)]|Q\S{1,3})$/;
+/** How many points of confidence one dot or vowel sign adds to the Arabic reading. */
+const MARK_WEIGHT = 40;
+const KNOWN_WORD_WEIGHT = 40;
+const BULLET_READING = /^[oO0©®«»•*°[\]J]{1,2}$/;
+const ALIF_READING = /^[|lI!]$/;
+
+function splitIntoClusters(components: Component[], glyphHeight: number): TextRun[] {
+  // A vowel sign can overhang a space, so only the letters determine the gaps.
+  const marks = selectMarks(components, glyphHeight);
+  const letters = components.filter((component) => !marks.includes(component));
+  const clusters = splitAtGaps(letters, 0.2 * glyphHeight).map(createRun);
+  for (const mark of marks) {
+    findMaxBy(clusters, (cluster) => -getHorizontalGap(cluster, mark))?.components.push(mark);
+  }
+  return clusters;
+}
+
+/** The dots and vowel signs that the English reading does not account for. */
+function countUnexplainedMarks({ components, words }: Cluster, glyphHeight: number): number {
+  const expectedCount = sumBy(words, (word) => word.text.match(/[ij?!:;]/g)?.length ?? 0);
+  return Math.max(0, selectMarks(components, glyphHeight).length - expectedCount);
+}
+
+/** The English model confidently reads a single Arabic letter as some letter, digit or symbol. */
+function isLoneSymbol({ text, confidence }: OcrWord, markCount: number): boolean {
+  if (text.length !== 1) return false;
+  const isCommonAlone = /[aA-HJ-Z\d/()?:.,&=+–—-]/.test(text);
+  return markCount > 0 || !isCommonAlone || confidence === 0;
+}
+
+function isEnglish({ page, lexicon }: ReadingContext, cluster: Cluster): boolean {
+  const markCount = countUnexplainedMarks(cluster, page.glyphHeight);
+  const isEnglishWord = (word: OcrWord): boolean => {
+    if (isLoneSymbol(word, markCount)) return false;
+    const isKnown =
+      LIST_MARKER.test(word.text) || isVocabularyWord(lexicon, correctWord(word, lexicon).text);
+    if (word.confidence < CONFIDENT) return isKnown && markCount === 0;
+    // Vowel signs from the line below can end up attached to an English word.
+    return markCount <= (isKnown && word.text.length > 3 ? 3 : 1);
+  };
+  return cluster.words.length > 0 && cluster.words.every(isEnglishWord);
+}
+
+/** Tesseract's word boxes are unreliable beside Arabic, so a doubtful cluster is read by itself. */
+async function readCluster(
+  context: ReadingContext,
+  run: TextRun,
+  lineWords: OcrWord[],
+): Promise<Cluster> {
+  const words = lineWords.filter((word) => word.left < run.right - 2 && word.right > run.left + 2);
+  if (isEnglish(context, { ...run, words })) return { ...run, words };
+  const ownWords = await readComponents(context.page, run.components, 'en');
+  // A single character counts only if the reading of the whole line agrees.
+  const isConfirmed = ({ text }: OcrWord): boolean =>
+    text.length > 1 || words.some((word) => word.text.includes(text));
+  return {
+    ...run,
+    words: ownWords.map((word) => (isConfirmed(word) ? word : { ...word, confidence: 0 })),
+  };
+}
+
+/** `null` if `clusters` are more likely misread English than Arabic. */
+async function readAsArabic(
+  { page, lexicon }: ReadingContext,
+  clusters: Cluster[],
+): Promise<ScannedWord[] | null> {
+  const words = clusters.flatMap((cluster) => cluster.words);
+  if (
+    clusters.length === 1 &&
+    clusters[0]?.components.length === 1 &&
+    ALIF_READING.test(words[0]?.text ?? '')
+  )
+    return null;
+  const glyphs = splitAtGaps(
+    clusters.flatMap((cluster) => cluster.components),
+    0,
+  );
+  const hasQuestionMark = glyphs.length > 1 && words.at(-1)?.text.endsWith('?');
+  const components = (hasQuestionMark ? glyphs.slice(0, -1) : glyphs).flat();
+  const letters = removeVowelSigns(components, page.glyphHeight);
+  const markCount = sumBy(clusters, (cluster) => countUnexplainedMarks(cluster, page.glyphHeight));
+
+  const selections = letters.length < components.length ? [letters, components] : [components];
+  const allReadings = await Promise.all(
+    [DEFAULT_RENDERING, ...ALTERNATIVE_RENDERINGS].flatMap((rendering) =>
+      selections.map((selection) => readComponents(page, selection, 'ar', rendering)),
+    ),
+  );
+  const readings = allReadings.map((reading) =>
+    reading.filter((word) => /^\D*[ء-ي]\D*$/.test(word.text)),
+  );
+  const englishConfidence = getMeanConfidence(
+    words.filter((word) => !isLoneSymbol(word, markCount)),
+  );
+  const hasKnownWord = readings
+    .flat()
+    .some(({ text }) => text.length > 3 && isKnownWord(lexicon, text));
+  const arabicConfidence =
+    Math.max(...readings.map(getMeanConfidence)) + (hasKnownWord ? KNOWN_WORD_WEIGHT : 0);
+  if (arabicConfidence + MARK_WEIGHT * markCount < Math.max(60, englishConfidence + 10))
+    return null;
+
+  const quotation = resolveQuotation(
+    readings.filter((reading) => reading.length > 0),
+    lexicon,
+  );
+  const lastWord = quotation.at(-1);
+  if (lastWord && hasQuestionMark) lastWord.text += '?';
+  return lastWord ? quotation : null;
+}
+
+/** Reads one segment of an English line, including any Arabic words in it. */
+export async function readEnglishSegment(
+  context: ReadingContext,
+  segment: TextRun,
+): Promise<ScannedWord[]> {
+  const correctWords = (words: OcrWord[]): ScannedWord[] =>
+    words.map((word) => correctWord(word, context.lexicon));
+  const lineWords = await readBestWords(context, segment.components);
+  const runs = splitIntoClusters(segment.components, context.page.glyphHeight);
+  const clusters = await Promise.all(runs.map((run) => readCluster(context, run, lineWords)));
+
+  const startsWithBullet = clusters.length > 1 && BULLET_READING.test(lineWords[0]?.text ?? '');
+  const spans = groupConsecutive(
+    clusters,
+    (cluster, index) => (index === 0 && startsWithBullet) || isEnglish(context, cluster),
+  );
+
+  const words: ScannedWord[] = [];
+  let englishComponents: Component[] = [];
+  for (const { key: isEnglishSpan, items } of spans) {
+    const arabicWords = isEnglishSpan ? null : await readAsArabic(context, items);
+    if (arabicWords) {
+      words.push(...correctWords(await readBestWords(context, englishComponents)), ...arabicWords);
+      englishComponents = [];
+    } else {
+      englishComponents.push(...items.flatMap((cluster) => cluster.components));
+    }
+  }
+  if (words.length === 0) return correctWords(lineWords);
+  return [...words, ...correctWords(await readBestWords(context, englishComponents))];
+}
