@@ -16,7 +16,7 @@ import type { Page, PageCursor, Unsubscribe, ValueListener } from '../queries/fe
 import type { AccountConnection } from './connection';
 import { getLinkedDocumentRef } from './linkedDocument';
 import { watchDocument, watchDocuments } from './listeners';
-import { readDocument, readDocuments, readPage } from './reads';
+import { readDocument, readPage } from './reads';
 
 type Quiz = WithId<QuizDocument>;
 
@@ -90,10 +90,6 @@ function queryOpenQuizzes(connection: AccountConnection, classId: string): Query
     orderBy('publishedAt', 'desc'),
     limit(MAX_OPEN_QUIZ_COUNT),
   );
-}
-
-export function fetchOpenQuizzes(connection: AccountConnection, classId: string): Promise<Quiz[]> {
-  return readDocuments<QuizDocument>(connection, queryOpenQuizzes(connection, classId));
 }
 
 /** A quiz whose `closesAt` passes while the listener runs stays in the result. */
