@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { QuestionContent, QuestionResponse } from '../../../domain/questions/question';
 import { isAnswered } from '../../../domain/questions/questionTypes';
 import { useLocale } from '../../i18n/locale';
+import { SPACING } from '../../theme';
+import { AyahExcerpt, canExcerptQuote } from '../quran/AyahExcerpt';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { TopicBadge } from '../topics/TopicBadge';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Column, Divider, Row, Text } from '../ui';
 import { formatAnswer } from './formatAnswer';
 import { OutcomeMark, type AnswerOutcome } from './OutcomeMark';
 
@@ -16,15 +19,19 @@ export interface ReviewedAnswer {
   outcome: AnswerOutcome;
 }
 
-/** One answered question with its key, its ayah in the rule's color and the reason. */
+const COLORS_BY_OUTCOME = { correct: 'primary', incorrect: 'danger', voided: 'textBody' } as const;
+
+/** One answer with its key and reason. A correct one shows only the ayah's highlighted words. */
 export function AnswerReview({ question, response, outcome }: ReviewedAnswer): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const displayedKeys = question.type === 'short' ? question.answerKeys[0] : question.answerKeys;
   const keyText = formatAnswer(question.type, displayedKeys, t, language);
   const responseText = formatAnswer(question.type, response, t, language);
-  const isKeyShown =
-    outcome === 'incorrect' || (outcome === 'correct' && question.type === 'short');
+  const isCorrect = outcome === 'correct';
+  const isKeyShown = outcome === 'incorrect' || (isCorrect && keyText !== responseText);
+  const { ayah, topicId, explanation } = question;
+  const excerpt = isCorrect && ayah && canExcerptQuote(ayah) ? ayah : null;
   return (
     <Card>
       <Row gap="sm" align="flex-start">
@@ -33,34 +40,49 @@ export function AnswerReview({ question, response, outcome }: ReviewedAnswer): R
           <Text autoDirection variant="subtitle">
             {question.prompt}
           </Text>
-          <Text variant="label" color={outcome === 'incorrect' ? 'danger' : 'primary'}>
-            {isAnswered(response) ? t('quiz.youAnswered', { answer: responseText }) : responseText}
-          </Text>
-          {isKeyShown && (
-            <Text variant="label" color="primary">
-              {t('quiz.correctAnswer', { answer: keyText })}
-            </Text>
-          )}
-          {outcome === 'voided' && (
-            <Text variant="caption" color="textMuted">
-              {t('quiz.voidedHint')}
-            </Text>
-          )}
+          <Row wrap gap="xs" align="flex-start">
+            <Column gap="xxs" style={styles.details}>
+              <Text variant="label" color={COLORS_BY_OUTCOME[outcome]}>
+                {isAnswered(response)
+                  ? t('quiz.youAnswered', { answer: responseText })
+                  : responseText}
+              </Text>
+              {isKeyShown && (
+                <Text variant="label" color="primary">
+                  {t('quiz.correctAnswer', { answer: keyText })}
+                </Text>
+              )}
+              {outcome === 'voided' && (
+                <Text variant="caption" color="textMuted">
+                  {t('quiz.voidedHint')}
+                </Text>
+              )}
+              {explanation !== '' && outcome !== 'voided' && (
+                <Text autoDirection variant="label" weight="regular" color="textBody">
+                  {explanation}
+                </Text>
+              )}
+              {topicId && (
+                <Row style={styles.topic}>
+                  <TopicBadge topicId={topicId} />
+                </Row>
+              )}
+            </Column>
+            {excerpt && <AyahExcerpt quote={excerpt} topicId={topicId} />}
+          </Row>
         </Column>
       </Row>
-      {question.ayah && (
-        <QuotedAyah quote={question.ayah} topicId={question.topicId} size="small" />
-      )}
-      {question.explanation !== '' && outcome !== 'voided' && (
-        <Text autoDirection variant="label" weight="regular" color="textBody">
-          {question.explanation}
-        </Text>
-      )}
-      {question.topicId && (
-        <Row>
-          <TopicBadge topicId={question.topicId} />
-        </Row>
+      {ayah && !excerpt && (
+        <Column>
+          <Divider />
+          <QuotedAyah quote={ayah} topicId={topicId} size="small" />
+        </Column>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  topic: { paddingTop: SPACING.xxs },
+});

@@ -1,23 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { TOPICS } from '../../../content/topics';
-import { useColors } from '../../theme';
+import { SPACING, useColors } from '../../theme';
 import { QuranicText } from '../quran/QuranicText';
 import { Row, Text } from '../ui';
 
+/** One Arabic letter with optional harakat. Its dots are hard to tell apart at body size. */
+const SINGLE_LETTER_PATTERN = /^[\u0621-\u064A][\u064B-\u0652]*\u0640?$/;
+
 interface OptionLabelProps {
   label: string;
+  /** Shown beside a transliterated `label`. */
+  arabicTerm?: string;
   /** Whether `label` is a verbatim part of the question's ayah. */
   isQuranic: boolean;
   isSelected: boolean;
 }
 
-/** An option's text. A transliterated topic name also shows the Arabic term. */
-export function OptionLabel({ label, isQuranic, isSelected }: OptionLabelProps): ReactElement {
+export function OptionLabel({
+  label,
+  arabicTerm,
+  isQuranic,
+  isSelected,
+}: OptionLabelProps): ReactElement {
   const colors = useColors();
   const color = isSelected ? 'primary' : 'text';
-  const arabicTerm = TOPICS.find((topic) => topic.nameEn === label)?.nameAr;
   return (
     <Row wrap justify="space-between" style={styles.row}>
       {isQuranic ? (
@@ -25,12 +32,24 @@ export function OptionLabel({ label, isQuranic, isSelected }: OptionLabelProps):
           {label}
         </QuranicText>
       ) : (
-        <Text autoDirection variant="subtitle" color={color} style={styles.text}>
+        <Text
+          autoDirection
+          variant={SINGLE_LETTER_PATTERN.test(label) ? 'display' : 'subtitle'}
+          weight="semibold"
+          color={color}
+          style={styles.text}
+        >
           {label}
         </Text>
       )}
       {arabicTerm !== undefined && (
-        <Text aria-hidden color={isSelected ? 'primary' : 'textBody'} style={styles.text}>
+        <Text
+          aria-hidden
+          variant="heading"
+          weight="regular"
+          color={isSelected ? 'primary' : 'textBody'}
+          style={styles.text}
+        >
           {arabicTerm}
         </Text>
       )}
@@ -38,4 +57,4 @@ export function OptionLabel({ label, isQuranic, isSelected }: OptionLabelProps):
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 8 }, text: { flexShrink: 1 } });
+const styles = StyleSheet.create({ row: { columnGap: SPACING.xs }, text: { flexShrink: 1 } });

@@ -10,6 +10,7 @@ import { TRUE_FALSE_VALUES } from '../../../domain/questions/questionTypes';
 import { useLocale } from '../../i18n/locale';
 import { useQuranText } from '../quran/useQuranText';
 import { ChoiceCard, Column, Text, TextField } from '../ui';
+import { listArabicTerms } from './arabicTerms';
 import { formatAnswer } from './formatAnswer';
 import { OptionLabel } from './OptionLabel';
 
@@ -29,6 +30,7 @@ function ChoiceInput({ question, response, onChange }: ResponseInputProps): Reac
   const isMultiple = question.type === 'multi';
   const options = question.type === 'truefalse' ? TRUE_FALSE_VALUES : question.options;
   const selectedOptions = [response ?? []].flat();
+  const arabicTerms = listArabicTerms(question.options);
 
   function toggleOption(option: string): string[] {
     return question.options.filter((candidate) =>
@@ -54,6 +56,7 @@ function ChoiceInput({ question, response, onChange }: ResponseInputProps): Reac
         >
           <OptionLabel
             label={formatAnswer(question.type, option, t, language)}
+            arabicTerm={arabicTerms[optionIndex]}
             isQuranic={` ${ayahText} `.includes(` ${option} `)}
             isSelected={selectedOptions.includes(option)}
           />

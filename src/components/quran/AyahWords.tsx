@@ -87,7 +87,7 @@ export const AyahWords = memo(function AyahWords({
 });
 
 const styles = StyleSheet.create({
-  ayah: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 2 },
+  ayah: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 5 },
   word: { alignItems: 'center' },
   highlight: {
     position: 'absolute',

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { AyahQuote } from '../../../domain/questions/question';
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { useLocale } from '../../i18n/locale';
-import { Column, ErrorNotice, LoadingPlaceholder, Text } from '../ui';
-import { useTranslation } from 'react-i18next';
+import { createStyles } from '../../theme';
+import { Column, ErrorNotice, LoadingPlaceholder, Row, Text } from '../ui';
 import { AyahWords, type AyahWordsProps } from './AyahWords';
 import { useQuranText } from './useQuranText';
 
@@ -21,6 +23,8 @@ export function QuotedAyah({ quote, size, ...wordProps }: QuotedAyahProps): Reac
   const { language } = useLocale();
   const { data: quranText, error, refetch } = useQuranText([quote.ref]);
   const ayahText = quranText?.getAyahText(quote.ref);
+  const styles = useStyles();
+  const ornament = size === 'large' && <View style={styles.ornament} />;
   return (
     <Column gap="xxs">
       {ayahText !== undefined && (
@@ -35,9 +39,18 @@ export function QuotedAyah({ quote, size, ...wordProps }: QuotedAyahProps): Reac
         <ErrorNotice error={error} action={{ label: t('common.retry'), onPress: refetch }} />
       )}
       {!quranText && !error && <LoadingPlaceholder rowCount={1} />}
-      <Text variant="caption" color="textMuted" align="center">
-        {formatAyahCaption(quote.ref, language)}
-      </Text>
+      <Row gap="sm" justify="center">
+        {ornament}
+        <Text variant="caption" color="textMuted" align="center" style={styles.caption}>
+          {formatAyahCaption(quote.ref, language)}
+        </Text>
+        {ornament}
+      </Row>
     </Column>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  caption: { flexShrink: 1 },
+  ornament: { width: 28, height: 1, backgroundColor: colors.gold },
+}));

@@ -24,6 +24,7 @@ const COLORS_BY_VARIANT = {
 } satisfies Record<string, ButtonColors>;
 
 const DISABLED_COLORS: ButtonColors = { label: 'textBody', fill: 'border' };
+const DISABLED_HERO_COLORS: ButtonColors = { label: 'onHeroMuted', border: 'heroBorder' };
 
 export type ButtonVariant = keyof typeof COLORS_BY_VARIANT;
 
@@ -58,7 +59,8 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const colorNames: ButtonColors = disabled ? DISABLED_COLORS : COLORS_BY_VARIANT[variant];
+  const disabledColors = variant.startsWith('hero') ? DISABLED_HERO_COLORS : DISABLED_COLORS;
+  const colorNames: ButtonColors = disabled ? disabledColors : COLORS_BY_VARIANT[variant];
   const labelColor = colors[colorNames.label];
   const hasGradient = variant === 'primary' && !disabled;
   const iconSize = size === 'regular' ? 20 : 16;

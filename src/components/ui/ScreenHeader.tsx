@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 import { MIN_TOUCH_SIZE } from '../../theme';
@@ -43,7 +43,8 @@ export function ScreenHeader({
           onPress={onLeadingPress ?? (() => goBackOrHome(navigation))}
         />
       )}
-      <Column fill>
+      {align === 'center' && actions.length > 1 && <View style={styles.spacer} />}
+      <Column style={styles.titles}>
         <Text
           role="heading"
           variant={leading === 'none' ? 'display' : 'subtitle'}
@@ -70,4 +71,7 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   // Balances the leading button, so that the title is centered.
   actions: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  // Balances a second action, and shrinks to nothing before the title wraps.
+  spacer: { width: MIN_TOUCH_SIZE, flexShrink: 100_000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

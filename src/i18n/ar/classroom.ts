@@ -6,6 +6,7 @@ export const classroom: ArabicCatalog<typeof english> = {
   archived: 'مؤرشف',
   archivedClasses: 'الصفوف المؤرشفة',
   readOnly: 'للقراءة فقط ما دمت بلا اتصال. التعديل يحتاج إلى اتصال.',
+  unsavedMessage: 'لم يُحفظ بعد.',
   showMore: 'عرض المزيد',
   goToClasses: 'الذهاب إلى الصفوف',
   roles: {

@@ -3,6 +3,7 @@ export const classroom = {
   archived: 'Archived',
   archivedClasses: 'Archived',
   readOnly: 'Read-only while you’re offline. Changes need a connection.',
+  unsavedMessage: 'It hasn’t been saved yet.',
   showMore: 'Show more',
   goToClasses: 'Go to Classes',
   roles: {

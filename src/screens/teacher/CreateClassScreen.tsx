@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
 import { ClassFormScreen } from '../../components/classroom/ClassFormScreen';
+import { UnsavedChangesGuard } from '../../components/classroom/UnsavedChangesGuard';
 import { EmptyMessage, Screen } from '../../components/ui';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useClassMutation } from '../../hooks/classroom/useClassMutation';
@@ -20,7 +21,12 @@ export function CreateClassScreen({ navigation }: RouteProps<'CreateClass'>): Re
   const account = useAccount();
   const profile = useProfile().data;
   const createClass = useClassMutation('createClass');
-  const { control, handleSubmit, setFocus } = useForm({
+  const {
+    control,
+    handleSubmit,
+    setFocus,
+    formState: { isDirty, isSubmitting },
+  } = useForm({
     resolver: standardSchemaResolver(classFormSchema),
     defaultValues: { name: '', institutionName: profile?.institutionName ?? null },
   });
@@ -63,6 +69,7 @@ export function CreateClassScreen({ navigation }: RouteProps<'CreateClass'>): Re
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
+      <UnsavedChangesGuard hasChanges={isDirty && !isSubmitting} />
     </ClassFormScreen>
   );
 }

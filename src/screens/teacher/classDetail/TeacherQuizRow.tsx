@@ -48,13 +48,14 @@ export function TeacherQuizRow({ quiz, state, roster }: TeacherQuizRowProps): Re
   function describeProgress(): string {
     const { handedInCount, waitingCount, average } = getQuizProgress(quiz.id, roster ?? []);
     const isFullyGraded = handedInCount > 0 && waitingCount === 0;
-    return joinDetails(
-      state === 'published' && formatDueDate(quiz.dueAt, t, language),
+    const dueText = state === 'published' ? formatDueDate(quiz.dueAt, t, language) : '';
+    const progressText = joinDetails(
       state === 'closed' && roster && handedInCount === 0 && t('classroom.detail.nothingHandedIn'),
       waitingCount > 0 && t('classroom.toGradeCount', { submissionCount: waitingCount }),
       isFullyGraded && t('classroom.detail.gradedCount', { submissionCount: handedInCount }),
       average !== null && t('classroom.average', { average: formatPercent(average, language) }),
     );
+    return `${dueText}\n${progressText}`.trim();
   }
 
   return (
