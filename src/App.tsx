@@ -8,6 +8,7 @@ import { OfflineFrame } from './components/OfflineFrame';
 import type { AppDependencies } from './config/dependencies';
 import { AssignmentSync } from './context/AssignmentSync';
 import { DataProviders } from './context/DataProviders';
+import { InboxSync } from './context/InboxSync';
 import { useIsOnline } from './hooks/useIsOnline';
 import { useLanguagePreference } from './hooks/useLanguagePreference';
 import { useSession } from './hooks/useSession';
@@ -15,6 +16,8 @@ import { applySystemLocale } from './i18n/bidi';
 import { LOCALES } from './i18n/locale';
 import { LocaleView } from './i18n/LocaleView';
 import { AppNavigator } from './navigation/AppNavigator';
+import { CrashBoundary } from './navigation/CrashBoundary';
+import { markInitialStateHandled } from './navigation/linking';
 import { createStyles, ThemeProvider } from './theme';
 import { FONT_ASSETS } from './theme/fontAssets';
 
@@ -26,6 +29,7 @@ function AppContent({ webUrl }: { webUrl: string }): ReactElement | null {
   const { language } = useLanguagePreference();
   const isOnline = useIsOnline();
   const isLoading = status === 'loading';
+  const isSignedIn = status === 'signedIn';
 
   useEffect(() => {
     if (isLoading) return;
@@ -36,10 +40,14 @@ function AppContent({ webUrl }: { webUrl: string }): ReactElement | null {
   if (isLoading) return null;
   return (
     <LocaleView role="main" language={language} style={styles.root}>
-      {status === 'signedIn' && <AssignmentSync />}
-      <OfflineFrame isOffline={!isOnline}>
-        <AppNavigator webUrl={webUrl} isSignedIn={status === 'signedIn'} />
-      </OfflineFrame>
+      {/* A reset opens the home screen, in case the launch URL caused the crash. */}
+      <CrashBoundary onReset={() => markInitialStateHandled(isSignedIn)}>
+        {isSignedIn && <AssignmentSync />}
+        {isSignedIn && <InboxSync />}
+        <OfflineFrame isOffline={!isOnline}>
+          <AppNavigator webUrl={webUrl} isSignedIn={isSignedIn} />
+        </OfflineFrame>
+      </CrashBoundary>
     </LocaleView>
   );
 }

@@ -6,6 +6,9 @@ import type { QueryResult } from './queryResult';
 import { useSourceQuery } from './useServerQuery';
 
 /** The adult's children. It reads as the adult, so the account switcher works for a child too. */
-export function useChildren(): QueryResult<GuardianshipDocument[]> {
-  return useSourceQuery(useContext(AccountsContext).adult?.runtime ?? null, CHILDREN_QUERY);
+export function useChildren({ staleTimeMs }: { staleTimeMs?: number } = {}): QueryResult<
+  GuardianshipDocument[]
+> {
+  const adultRuntime = useContext(AccountsContext).adult?.runtime ?? null;
+  return useSourceQuery(adultRuntime, { ...CHILDREN_QUERY, staleTimeMs });
 }

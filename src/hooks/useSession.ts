@@ -31,3 +31,10 @@ export function useAccount(): Account {
   if (!active) throw new Error('useAccount requires a signed-in session');
   return active.account;
 }
+
+/** The family's adult, whether or not they are the active account. */
+export function useAdultAccount(): Account {
+  const { adult } = useContext(AccountsContext);
+  if (!adult) throw new Error('useAdultAccount requires a signed-in session');
+  return adult.account;
+}

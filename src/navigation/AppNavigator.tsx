@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +10,11 @@ import { useTranslation } from 'react-i18next';
 import { useReducedMotion } from '../components/ui';
 import { useLocale } from '../i18n/locale';
 import { useColors } from '../theme';
+import { renderScreenBoundary } from './CrashBoundary';
 import { deferredScreensResource } from './deferScreen';
 import { createLinking, getInitialState, markInitialStateHandled } from './linking';
+import { NotificationTapHandler } from './NotificationTapHandler';
+import type { RouteParams } from './routes';
 import { ACCOUNT_SCREENS, GUEST_SCREENS, PUBLIC_SCREENS } from './screenTable';
 import { TabNavigator } from './TabNavigator';
 
@@ -30,6 +37,8 @@ export function AppNavigator({ webUrl, isSignedIn }: AppNavigatorProps): ReactEl
   const { direction } = useLocale();
   const { background } = useColors();
   const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef<RouteParams>();
+  const [isReady, setIsReady] = useState(false);
   const [initialState] = useState(() => getInitialState(isSignedIn));
   const linking = useMemo(() => createLinking(webUrl, isSignedIn), [webUrl, isSignedIn]);
   const theme = useMemo(
@@ -39,11 +48,13 @@ export function AppNavigator({ webUrl, isSignedIn }: AppNavigatorProps): ReactEl
 
   function handleReady(): void {
     markInitialStateHandled(isSignedIn);
+    setIsReady(true);
     setTimeout(deferredScreensResource.load, PRELOAD_DELAY_MS);
   }
 
   return (
     <NavigationContainer
+      ref={navigationRef}
       linking={linking}
       initialState={initialState}
       direction={direction}
@@ -52,12 +63,18 @@ export function AppNavigator({ webUrl, isSignedIn }: AppNavigatorProps): ReactEl
       onReady={handleReady}
     >
       <Stack.Navigator
+        screenLayout={renderScreenBoundary}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         {Object.entries(isSignedIn ? SIGNED_IN_STACK : GUEST_STACK).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
+      <NotificationTapHandler
+        navigation={navigationRef}
+        isReady={isReady}
+        isSignedIn={isSignedIn}
+      />
     </NavigationContainer>
   );
 }

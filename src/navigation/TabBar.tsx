@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconSource } from '../components/ui';
+import { MAX_BADGE_COUNT, useUnreadNotifications } from '../hooks/inbox/useUnreadNotifications';
 import { formatNumber } from '../i18n/format';
 import { useLocale } from '../i18n/locale';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING, useColors } from '../theme';
@@ -23,8 +24,6 @@ const TAB_ICONS: Record<TabName, IconSource> = {
   Inbox: Bell,
   Profile: UserRound,
 };
-
-const MAX_BADGE_COUNT = 9;
 
 interface TabButtonProps {
   name: TabName;
@@ -74,12 +73,8 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
   );
 }
 
-export function TabBar({
-  state,
-  navigation,
-  insets,
-  unreadCount,
-}: BottomTabBarProps & { unreadCount: number }): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const unreadCount = useUnreadNotifications().length;
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { renderScreenBoundary } from './CrashBoundary';
 import { TAB_SCREENS } from './screenTable';
 import { TabBar } from './TabBar';
 
@@ -10,7 +11,8 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} unreadCount={0} />}
+      screenLayout={renderScreenBoundary}
+      tabBar={(props) => <TabBar {...props} />}
     >
       {Object.entries(TAB_SCREENS).map(([name, component]) => (
         <Tabs.Screen key={name} name={name} component={component} />

@@ -36,6 +36,7 @@ export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
 
   PastAttempts: 'practice/results',
 
+  SwitchAccount: 'switch-account',
   Family: 'family',
   Child: 'family/:childId',
   DeleteAccount: 'profile/delete',
@@ -50,7 +51,8 @@ export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
   ClassQuizResult: 'quizzes/:quizId/result',
 
   QuizBuilder: 'quizzes/:quizId/edit',
-  AiDraft: 'quizzes/:quizId/draft',
+  // Drafting spends quota, so a link never starts it.
+  AiDraft: { path: 'quizzes/:quizId/draft', parse: { shouldStart: () => undefined } },
   WorksheetScan: 'quizzes/:quizId/scan',
   ImportQuestions: 'quizzes/:quizId/import',
   BankPicker: 'quizzes/:quizId/bank',
@@ -62,6 +64,7 @@ export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
   QuizAnalysis: 'quizzes/:quizId/analysis',
 
   ClassInsights: 'classes/:classId/insights',
+  TopicScores: 'classes/:classId/insights/topics/:familyId?',
   Gradebook: 'classes/:classId/gradebook',
   StudentReport: 'classes/:classId/members/:userId/report',
 };

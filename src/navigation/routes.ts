@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { QuizRequest } from '../../domain/practice/practiceQuiz';
 import type { Passage } from '../../domain/quran/passage';
-import type { TopicId, TopicOrFamilyId } from '../../domain/tajweed/syllabus';
+import type { FamilyId, TopicId, TopicOrFamilyId } from '../../domain/tajweed/syllabus';
 
 interface ClassParams {
   classId: string;
@@ -54,6 +54,7 @@ export type AccountRouteParams = {
 
   PastAttempts: undefined;
 
+  SwitchAccount: undefined;
   Family: undefined;
   Child: { childId: string };
   DeleteAccount: undefined;
@@ -68,7 +69,8 @@ export type AccountRouteParams = {
   ClassQuizResult: QuizParams;
 
   QuizBuilder: QuizParams;
-  AiDraft: QuizParams;
+  /** `shouldStart` drafts at once with the default settings, and is then cleared. */
+  AiDraft: QuizParams & { shouldStart?: boolean };
   WorksheetScan: QuizParams;
   ImportQuestions: QuizParams;
   BankPicker: QuizParams;
@@ -80,6 +82,7 @@ export type AccountRouteParams = {
   QuizAnalysis: QuizParams;
 
   ClassInsights: ClassParams;
+  TopicScores: ClassParams & { familyId?: FamilyId };
   Gradebook: ClassParams;
   StudentReport: MemberParams;
 };

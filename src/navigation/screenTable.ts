@@ -24,6 +24,7 @@ export const PUBLIC_SCREENS: ScreenTable<PublicRouteParams> = {
   Lesson: deferScreen('LessonScreen'),
   PassagePicker: deferScreen('PassagePickerScreen'),
   PassageReader: deferScreen('PassageReaderScreen'),
+  About: deferScreen('AboutScreen'),
   NotFound: deferScreen('NotFoundScreen'),
 };
 
@@ -32,12 +33,16 @@ export const TAB_SCREENS: ScreenTable<TabParams> = {
   Home: HomeScreen,
   Classes: deferScreen('ClassesScreen'),
   Practice: deferScreen('PracticeScreen'),
-  Inbox: deferScreen('NotFoundScreen'),
-  Profile: deferScreen('NotFoundScreen'),
+  Inbox: deferScreen('InboxScreen'),
+  Profile: deferScreen('ProfileScreen'),
 };
 
 export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
   PastAttempts: deferScreen('PastAttemptsScreen'),
+  SwitchAccount: deferScreen('SwitchAccountScreen'),
+  Family: deferScreen('FamilyScreen'),
+  Child: deferScreen('ChildScreen'),
+  DeleteAccount: deferScreen('DeleteAccountScreen'),
   CreateClass: deferScreen('CreateClassScreen'),
   JoinClass: deferScreen('JoinClassScreen'),
   ClassDetail: deferScreen('ClassDetailScreen'),
@@ -56,4 +61,8 @@ export const ACCOUNT_SCREENS: ScreenTable<Omit<AccountRouteParams, 'Tabs'>> = {
   Submissions: deferScreen('SubmissionsScreen'),
   Grading: deferScreen('GradingScreen'),
   QuizAnalysis: deferScreen('QuizAnalysisScreen'),
+  ClassInsights: deferScreen('ClassInsightsScreen'),
+  TopicScores: deferScreen('TopicScoresScreen'),
+  Gradebook: deferScreen('GradebookScreen'),
+  StudentReport: deferScreen('StudentReportScreen'),
 };

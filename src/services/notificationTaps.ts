@@ -9,7 +9,7 @@ export interface NotificationTap {
   /** The account that opens the target. `null` for a guest's reminder. */
   accountId: string | null;
   target: TapTarget;
-  /** The Inbox row of a push. A reminder has none. */
+  /** The Inbox row to mark as read. A reminder has none. */
   notificationId?: string;
 }
 

@@ -20,6 +20,7 @@ type PasswordFieldProps<Values extends FieldValues, Output> = Omit<
 export function PasswordField<Values extends FieldValues, Output>({
   isNew = false,
   label,
+  autoComplete = isNew ? 'new-password' : 'current-password',
   ...fieldProps
 }: PasswordFieldProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ export function PasswordField<Values extends FieldValues, Output>({
       secureTextEntry={!isVisible}
       autoCapitalize="none"
       autoCorrect={false}
-      autoComplete={isNew ? 'new-password' : 'current-password'}
+      autoComplete={autoComplete}
       trailing={
         <IconButton
           variant="plain"

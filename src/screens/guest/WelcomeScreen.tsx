@@ -55,6 +55,11 @@ export function WelcomeScreen(): ReactElement {
       <Text variant="caption" color="textMuted" align="center">
         {t('home.welcome.footnote')}
       </Text>
+      <Button
+        variant="link"
+        label={t('account.about.title')}
+        onPress={() => navigation.navigate('About')}
+      />
     </Screen>
   );
 }

@@ -16,3 +16,4 @@ export * from './classes';
 export * from './classMembers';
 export * from './memberSubmissions';
 export * from './quizzes';
+export * from './insights';

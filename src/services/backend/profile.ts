@@ -17,7 +17,9 @@ import { COLLECTIONS } from '../../../domain/api/collections';
 import { getStreakFields } from '../../../domain/practice/streak';
 import { AppError, isRefusal } from '../errors';
 import type { OperationOf } from '../outbox/operations';
+import type { Unsubscribe, ValueListener } from '../queries/fetched';
 import type { AccountConnection } from './connection';
+import { watchDocument } from './listeners';
 import { readDocument } from './reads';
 
 function getProfileReference({ db, userId }: AccountConnection): DocumentReference {
@@ -34,6 +36,16 @@ export async function fetchProfile(connection: AccountConnection): Promise<UserD
   return profile;
 }
 
+export function watchInboxClearedAt(
+  connection: AccountConnection,
+  { onValue, onError }: ValueListener<number | null>,
+): Unsubscribe {
+  return watchDocument<UserDocument>(connection, getProfileReference(connection), {
+    onValue: (profile) => onValue(profile?.inboxClearedAt ?? null),
+    onError,
+  });
+}
+
 /** Leaves an existing profile unchanged. */
 export function createProfile(connection: AccountConnection, user: NewUser): Promise<void> {
   const reference = getProfileReference(connection);
@@ -43,6 +55,15 @@ export function createProfile(connection: AccountConnection, user: NewUser): Pro
   });
 }
 
+/** A Clear all that waited offline must not restore what another device has cleared since. */
+async function resolveInboxClearedAt(
+  connection: AccountConnection,
+  requestedTime: number,
+): Promise<Timestamp> {
+  const storedTime = (await fetchProfile(connection)).inboxClearedAt ?? 0;
+  return Timestamp.fromMillis(Math.max(storedTime, requestedTime));
+}
+
 export async function changeProfile(
   connection: AccountConnection,
   { inboxClearedAt, ...changes }: OperationOf<'profileChange'>['changes'],
@@ -50,7 +71,9 @@ export async function changeProfile(
   try {
     await updateDoc(getProfileReference(connection), {
       ...changes,
-      ...(inboxClearedAt !== undefined && { inboxClearedAt: Timestamp.fromMillis(inboxClearedAt) }),
+      ...(inboxClearedAt !== undefined && {
+        inboxClearedAt: await resolveInboxClearedAt(connection, inboxClearedAt),
+      }),
     });
   } catch (error) {
     // While the profile's creation is still queued, this throws a code that the outbox retries.

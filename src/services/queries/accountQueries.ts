@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import type { GuardianshipDocument, UserDocument } from '../../../domain/account/documents';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { MINUTE_MS } from '../../../domain/api/time';
@@ -14,3 +15,7 @@ export const CHILDREN_QUERY: QueryDefinition<GuardianshipDocument[]> = {
   key: [COLLECTIONS.guardianships],
   fetch: (backend, connection) => backend.fetchChildren(connection),
 };
+
+export function getChildProgressKey(childId: string): QueryKey {
+  return [COLLECTIONS.submissions, 'childProgress', childId];
+}

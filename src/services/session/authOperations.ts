@@ -28,8 +28,8 @@ export interface AuthOperations {
   signOut: () => Promise<void>;
   /** Checks the adult's password, and makes their sign-in recent. */
   confirmPassword: (password: string) => Promise<void>;
-  /** Without `password`, rejects with `recent_login_required` when the sign-in is stale. */
-  deleteAccount: (password?: string) => Promise<void>;
+  /** Rejects with `recent_login_required` when the sign-in is stale: call `confirmPassword`. */
+  deleteAccount: () => Promise<void>;
 }
 
 const PROFILE_CREATION_WAIT_MS = 5_000;
@@ -129,9 +129,8 @@ export function createAuthOperations(
       if (adult) await registry.closeAccount(adult.account.userId, { isDeleted: false });
     },
 
-    async deleteAccount(password) {
+    async deleteAccount() {
       const { userId, runRequest } = getActiveAdultRuntime(registry);
-      if (password) await confirmPassword(password);
       // A child who is not open now may have left work here before an earlier sign-out.
       const children = await runRequest((backend, connection) => backend.fetchChildren(connection));
       await runRequest((backend, connection) => backend.deleteAccount(connection), {

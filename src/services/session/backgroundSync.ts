@@ -5,7 +5,7 @@ import { logError } from '../errors';
 import type { AccountRegistry } from './accountRegistry';
 import type { AccountRuntime } from './accountRuntime';
 import type { SessionEnvironment } from './environment';
-import { signInChildrenWithWaitingWork } from './familyOperations';
+import { syncChildSignIns } from './familyOperations';
 
 export interface BackgroundSync {
   requestSync: () => void;
@@ -48,10 +48,7 @@ export function startBackgroundSync(
     clearTimeout(retryTimer);
     if (isStopped || !currentAdult || !connectivity.getState()) return;
     try {
-      await Promise.all([
-        signInChildrenWithWaitingWork(environment, registry),
-        registerDevice(currentAdult),
-      ]);
+      await Promise.all([syncChildSignIns(environment, registry), registerDevice(currentAdult)]);
       failureCount = 0;
     } catch (error) {
       logError('Background sync failed', error);

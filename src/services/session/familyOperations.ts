@@ -1,8 +1,11 @@
+import type { UserDocument } from '../../../domain/account/documents';
 import type { FunctionInput } from '../../../domain/api/contract';
 import { AppError } from '../errors';
 import { loadBackend } from '../loadBackend';
 import { listOutboxOwnerIds } from '../outbox/entryStore';
-import { CHILDREN_QUERY } from '../queries/accountQueries';
+import { CHILDREN_QUERY, getChildProgressKey, PROFILE_QUERY } from '../queries/accountQueries';
+import type { Fetched } from '../queries/fetched';
+import { fetchValue } from '../queries/queryDefinition';
 import type { AccountRegistry } from './accountRegistry';
 import type { AccountRuntime } from './accountRuntime';
 import {
@@ -19,6 +22,7 @@ export interface FamilyOperations {
   /** Needs a connection only the first time that the child is opened on this device. */
   openChild: (childId: string) => Promise<void>;
   returnToAdult: (password: string) => Promise<void>;
+  renameChild: (input: FunctionInput<'renameChild'>) => Promise<void>;
   deleteChild: (childId: string) => Promise<void>;
   handOverChild: (input: FunctionInput<'handOverChildAccount'>) => Promise<void>;
 }
@@ -48,16 +52,31 @@ async function signInChild(
   );
 }
 
-/** Signs in, without activating them, the adult's children whose work outlived a sign-out. */
-export async function signInChildrenWithWaitingWork(
+/**
+ * Signs in, without activating them, the children whose waiting work outlived a sign-out, and
+ * closes the children who were handed over or deleted on another device.
+ */
+export async function syncChildSignIns(
   environment: SessionEnvironment,
   registry: AccountRegistry,
 ): Promise<void> {
   const ownerIds = await listOutboxOwnerIds(environment.storage.rows);
   const signedOutIds = ownerIds.filter((ownerId) => !findRuntime(registry, ownerId));
-  if (signedOutIds.length === 0) return;
-  for (const { childId } of await getAdultRuntime(registry).runRequest(CHILDREN_QUERY.fetch)) {
+  const openChildren = registry
+    .getState()
+    .openAccounts.filter(({ account }) => account.kind === 'child');
+  if (signedOutIds.length === 0 && openChildren.length === 0) return;
+
+  const guardian = getAdultRuntime(registry);
+  const children = await fetchValue(guardian, CHILDREN_QUERY.fetch);
+  guardian.queryClient.setQueryData(CHILDREN_QUERY.key, children);
+  const childIds = children.value.map(({ childId }) => childId);
+  for (const childId of childIds) {
     if (signedOutIds.includes(childId)) await signInChild(environment, registry, childId);
+  }
+  for (const { account } of openChildren) {
+    if (!childIds.includes(account.userId))
+      await registry.closeAccount(account.userId, { isDeleted: false });
   }
 }
 
@@ -68,8 +87,14 @@ export function createFamilyOperations(
 ): FamilyOperations {
   return {
     async openChild(childId) {
-      if (childId === getAdultRuntime(registry).userId) throw new AppError('forbidden');
+      const guardian = getAdultRuntime(registry);
+      if (childId === guardian.userId) throw new AppError('forbidden');
       if (!findRuntime(registry, childId)) await signInChild(environment, registry, childId);
+      // The child is about to change what the guardian has cached.
+      await guardian.queryClient.invalidateQueries({
+        queryKey: getChildProgressKey(childId),
+        refetchType: 'none',
+      });
       await registry.activateAccount(childId);
     },
 
@@ -77,6 +102,20 @@ export function createFamilyOperations(
       const { userId } = getAdultRuntime(registry);
       await confirmPassword(password);
       await registry.activateAccount(userId);
+    },
+
+    async renameChild({ childId, name }) {
+      const guardian = getActiveAdultRuntime(registry);
+      await guardian.runRequest((backend, connection) =>
+        backend.callFunction(connection, 'renameChild', { childId, name }),
+      );
+      // The child's account may next be opened offline.
+      findRuntime(registry, childId)?.queryClient.setQueryData<Fetched<UserDocument>>(
+        PROFILE_QUERY.key,
+        (profile) => profile && { ...profile, value: { ...profile.value, name } },
+      );
+      await registry.updateAccount(childId, { name });
+      await guardian.invalidateQueries([CHILDREN_QUERY.key]);
     },
 
     async deleteChild(childId) {

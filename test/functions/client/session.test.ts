@@ -82,7 +82,7 @@ test('sign-out deletes the device token', async () => {
 test('deleting the account removes the Auth user and every stored row', async () => {
   const { device, credentials, userId } = await startSignedInDevice();
   device.items.set(`shaddah/durable/${userId}/answers/quiz`, '{}');
-  await device.deleteAccount(credentials.password);
+  await device.deleteAccount();
   await pollValue(() => device.findRows(userId)).toEqual([]);
   expect(await device.signIn(credentials).catch(toErrorCode)).toBe('wrong_credentials');
 });

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyMessage, Screen } from '../ui';
+
+/** Replaces an adult's screen that a child opened through a link. */
+export function AdultOnlyScreen({ title }: { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={title}>
+      <EmptyMessage
+        icon={Lock}
+        tone="neutral"
+        title={t('errors.child_account')}
+        action={{
+          label: t('account.switcher.open'),
+          onPress: () => navigation.navigate('SwitchAccount'),
+        }}
+      />
+    </Screen>
+  );
+}
