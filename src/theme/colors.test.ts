@@ -40,7 +40,7 @@ describe.each([
     expect(getContrast(colors[foreground], colors[background])).toBeGreaterThan(MIN_TEXT_CONTRAST);
   });
 
-  test.each(Object.entries({ ...colors.tones, ...colors.families }))(
+  test.each(Object.entries({ ...colors.tones, ...colors.families, ...colors.bands }))(
     '%s has text contrast on its tint',
     (_name, { foreground, background }) => {
       expect(getContrast(foreground, background)).toBeGreaterThan(MIN_TEXT_CONTRAST);

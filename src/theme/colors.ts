@@ -1,3 +1,4 @@
+import type { ScoreBand } from '../../domain/insights/scoreBands';
 import type { FamilyId } from '../../domain/tajweed/syllabus';
 
 /** A foreground color and the tinted background that it is legible on. */
@@ -70,11 +71,17 @@ export const LIGHT_COLORS = {
     mergers: { foreground: '#921D5A', background: '#F4E8EF' },
     stopping: { foreground: '#12266C', background: '#E7E9F0' },
   } satisfies Record<FamilyId, ColorPair>,
+  bands: {
+    low: { foreground: '#7A5410', background: '#FBF3E0', border: '#A87818' },
+    fair: { foreground: '#111827', background: '#E5F8F5', border: '#E5F8F5' },
+    good: { foreground: '#111827', background: '#8FD9AE', border: '#8FD9AE' },
+    excellent: { foreground: '#FFFFFF', background: '#0F7A3D', border: '#0F7A3D' },
+  } satisfies Record<ScoreBand, ColorPair & { border: string }>,
 };
 
 export type Colors = typeof LIGHT_COLORS;
 
-export type ColorName = Exclude<keyof Colors, 'tones' | 'families'>;
+export type ColorName = Exclude<keyof Colors, 'tones' | 'families' | 'bands'>;
 
 export const DARK_COLORS: Colors = {
   ...SCHEME_INDEPENDENT_COLORS,
@@ -106,5 +113,11 @@ export const DARK_COLORS: Colors = {
     madd: { foreground: '#FFA77D', background: '#3D2A1E' },
     mergers: { foreground: '#F79BC8', background: '#3B2430' },
     stopping: { foreground: '#D3DAF5', background: '#2A303F' },
+  },
+  bands: {
+    low: { foreground: '#EBCB84', background: '#372E17', border: '#D4A64A' },
+    fair: { foreground: '#F1F5F3', background: '#1D3D2E', border: '#1D3D2E' },
+    good: { foreground: '#FFFFFF', background: '#0F7A3D', border: '#0F7A3D' },
+    excellent: { foreground: '#04140D', background: '#6FD39A', border: '#6FD39A' },
   },
 };

@@ -2,6 +2,7 @@ import { getFamily } from '../../../content/topics/families';
 import { TOPIC_SUMMARIES } from '../../../content/topics/generated/topicSummaries';
 import type { Topic } from '../../../content/topics/topic';
 import { toTopicSummary, type TopicSummary } from '../../../content/topics/topicSummary';
+import type { Language } from '../../../domain/language';
 import { isFamilyId, type TopicId, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
 import { useCorrectedTopics } from './useCorrectedTopics';
@@ -16,10 +17,11 @@ export function useTopicSummary(topicId: TopicId): TopicSummary {
   return resolveSummary(useCorrectedTopics(), topicId);
 }
 
-/** Returns a function that names a topic or family in the interface language, with corrections. */
-export function useTopicName(): (id: TopicOrFamilyId) => string {
+/** Returns a function that names a topic or family, with corrections. */
+export function useTopicName(languageOverride?: Language): (id: TopicOrFamilyId) => string {
   const correctedTopics = useCorrectedTopics();
-  const { language } = useLocale();
+  const locale = useLocale();
+  const language = languageOverride ?? locale.language;
   return (id) => {
     const { nameEn, nameAr } = isFamilyId(id) ? getFamily(id) : resolveSummary(correctedTopics, id);
     return language === 'ar' ? nameAr : nameEn;

@@ -6,6 +6,7 @@ import type { WithId } from '../../../../domain/api/collections';
 import { listClosingTimes } from '../../../../domain/classroom/assignments';
 import type { MembershipDocument, QuizDocument } from '../../../../domain/classroom/documents';
 import { getStudentDeadline, getStudentQuizStatus } from '../../../../domain/classroom/quizState';
+import { getGradeStatus } from '../../../../domain/insights/gradebook';
 import { formatDueDate } from '../../../components/classroom/formatDueDate';
 import { QuizList } from '../../../components/classroom/QuizList';
 import { ScoreText } from '../../../components/classroom/ScoreText';
@@ -39,6 +40,7 @@ export function MemberQuizList({ member }: { member: MembershipDocument }): Reac
   function renderQuiz(quiz: WithId<QuizDocument>): ReactElement {
     const status = getStudentQuizStatus(quiz, member, now);
     const score = member.scores[quiz.id];
+    const isBeforeJoining = getGradeStatus(quiz, member, now) === 'beforeJoining';
     return (
       <ListRow
         key={quiz.id}
@@ -46,7 +48,8 @@ export function MemberQuizList({ member }: { member: MembershipDocument }): Reac
         subtitle={formatDueDate(getStudentDeadline(quiz, member, now), t, language)}
         trailing={
           <>
-            {status !== 'graded' && (
+            {isBeforeJoining && <Badge label={t('insights.statuses.beforeJoining')} />}
+            {status !== 'graded' && !isBeforeJoining && (
               <Badge
                 tone={TONES_BY_STATUS[status]}
                 label={t(`classroom.member.workStatuses.${status}`)}

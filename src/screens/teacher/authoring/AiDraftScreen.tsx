@@ -11,6 +11,7 @@ import { SurahSelectField } from '../../../components/authoring/SurahSelectField
 import { TopicSelectField } from '../../../components/topics/TopicSelectField';
 import { Button, Card, Column, Notice, Row, Screen, Stepper, Text } from '../../../components/ui';
 import { useAiDraft } from '../../../hooks/authoring/useAiDraft';
+import { useDraftingAutoStart } from '../../../hooks/authoring/useDraftingAutoStart';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../i18n/locale';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
@@ -76,6 +77,8 @@ function AiDraftForm({ draft }: DraftProps): ReactElement {
     if (result.value === 0) setIsExhausted(true);
     else navigation.dispatch(StackActions.replace('DraftReview', { quizId: draft.quiz.id }));
   }
+
+  useDraftingAutoStart(draftQuestions);
 
   const disabledReason = getDisabledReason();
   const idleLabel = t(drafting.error ? 'common.retry' : 'authoring.aiDraft.action');

@@ -1,0 +1,28 @@
+import { expect, test } from 'vitest';
+
+import { buildMembership } from '../../test/support/classroomDocuments';
+import { buildLargeClass } from '../../test/support/largeClass';
+import { buildGradebookRow } from './gradebook';
+import { buildStudentReport } from './studentReport';
+
+function listTitles({ entries }) {
+  return entries.map(({ quiz }) => quiz.title);
+}
+
+test('a report lists the quizzes since joining, oldest first', () => {
+  const { quizzes, now } = buildLargeClass(0, 3);
+  const student = buildMembership({ joinedAt: quizzes[2].closesAt + 1 });
+
+  const report = buildStudentReport(buildGradebookRow(student, quizzes, now));
+
+  expect(listTitles(report)).toEqual(['Week 2 homework', 'Week 3 homework']);
+});
+
+test('a report of more than 40 quizzes omits the oldest and counts them', () => {
+  const { students, quizzes, now } = buildLargeClass(1, 45);
+
+  const report = buildStudentReport(buildGradebookRow(students[0], quizzes, now));
+
+  expect(listTitles(report)[0]).toBe('Week 6 homework');
+  expect(report.omittedQuizCount).toBe(5);
+});

@@ -1,0 +1,57 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StudentBehind } from '../../../domain/insights/classInsights';
+import { joinDetails } from '../../i18n/format';
+import { ScoreText } from '../classroom/ScoreText';
+import { Avatar, Button, IconTile, ListRow, RowGroup, Section } from '../ui';
+
+const INITIAL_ROW_COUNT = 5;
+const ADDED_ROW_COUNT = 20;
+
+interface FallingBehindSectionProps {
+  students: readonly StudentBehind[];
+  onOpenStudent: (userId: string) => void;
+}
+
+export function FallingBehindSection({
+  students,
+  onOpenStudent,
+}: FallingBehindSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  return (
+    <Section title={t('insights.behind.title')}>
+      <RowGroup>
+        {students.length === 0 && (
+          <ListRow
+            leading={<IconTile icon={CircleCheck} />}
+            title={t('insights.behind.emptyTitle')}
+            subtitle={t('insights.behind.emptyMessage')}
+          />
+        )}
+        {students.slice(0, rowCount).map(({ row, hasLowAverage, hasMissingWork }) => (
+          <ListRow
+            key={row.student.userId}
+            leading={<Avatar name={row.student.name} />}
+            title={row.student.name}
+            subtitle={joinDetails(
+              hasLowAverage && t('insights.behind.lowAverage'),
+              hasMissingWork && t('insights.behind.missingCount', { count: row.missingCount }),
+            )}
+            trailing={<ScoreText score={row.average} />}
+            onPress={() => onOpenStudent(row.student.userId)}
+          />
+        ))}
+        {students.length > rowCount && (
+          <Button
+            variant="link"
+            label={t('classroom.showMore')}
+            onPress={() => setRowCount(rowCount + ADDED_ROW_COUNT)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

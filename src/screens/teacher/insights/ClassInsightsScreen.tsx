@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import Table from 'lucide-react-native/icons/table';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildClassInsights, RECENT_QUIZ_COUNT } from '../../../../domain/insights/classInsights';
+import { FallingBehindSection } from '../../../components/insights/FallingBehindSection';
+import { HeatMapCard } from '../../../components/insights/HeatMapCard';
+import { NoGradesMessage } from '../../../components/insights/NoGradesMessage';
+import { RecentQuizzesSection } from '../../../components/insights/RecentQuizzesSection';
+import { IconTile, ListRow, RowGroup, Screen } from '../../../components/ui';
+import { HeroStats } from '../../../components/ui/HeroStats';
+import { useGradebook, type ClassGradebook } from '../../../hooks/insights/useGradebook';
+import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
+import { formatPercent, joinDetails } from '../../../i18n/format';
+import { useLocale } from '../../../i18n/locale';
+import type { RouteProps } from '../../../navigation/routes';
+import { InsightsFallback } from './InsightsFallback';
+import { RevisitFooter } from './RevisitFooter';
+
+const HERO_OVERLAP = 64;
+
+function ClassInsights({
+  membership,
+  gradebook,
+  onRefresh,
+}: ClassGradebook & { onRefresh: () => unknown }): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const navigation = useNavigation();
+  const getShortName = useShortTopicName();
+  const { classId, className, classArchived } = membership;
+  const { gradedQuizCount, columns, strongestTopic, weakestTopic, studentsBehind } = useMemo(
+    () => buildClassInsights(gradebook),
+    [gradebook],
+  );
+  const hasAssignedWork = gradebook.rows.length > 0 && gradebook.quizSummaries.length > 0;
+
+  function openStudent(userId: string): void {
+    navigation.navigate('Member', { classId, userId });
+  }
+
+  function openGradebook(): void {
+    navigation.navigate('Gradebook', { classId });
+  }
+
+  return (
+    <Screen
+      title={t('classroom.detail.insights')}
+      subtitle={joinDetails(className, t('insights.gradedQuizCount', { count: gradedQuizCount }))}
+      actions={[{ icon: Table, label: t('insights.gradebook.title'), onPress: openGradebook }]}
+      hero={
+        <HeroStats
+          stats={[
+            {
+              label: t('insights.classAverage'),
+              value: formatPercent(gradebook.classAverage, language),
+            },
+            {
+              label: t('insights.strongest'),
+              value: strongestTopic ? getShortName(strongestTopic.id) : '—',
+            },
+            {
+              label: t('insights.needsWork'),
+              value: weakestTopic?.needsWork ? getShortName(weakestTopic.id) : '—',
+              color: 'goldText',
+            },
+          ]}
+        />
+      }
+      heroOverlap={HERO_OVERLAP}
+      footer={
+        weakestTopic && !classArchived && <RevisitFooter classId={classId} topic={weakestTopic} />
+      }
+      onRefresh={onRefresh}
+    >
+      {columns.length === 0 ? (
+        <NoGradesMessage />
+      ) : (
+        <HeatMapCard
+          students={gradebook.rows.map(({ student }) => student)}
+          columns={columns.map((column) => ({ ...column, label: getShortName(column.id) }))}
+          onOpenStudent={openStudent}
+          onOpenTopics={(familyId) => navigation.navigate('TopicScores', { classId, familyId })}
+        />
+      )}
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={Table} />}
+          title={t('insights.gradebook.title')}
+          subtitle={t('insights.gradebook.hint')}
+          onPress={openGradebook}
+        />
+      </RowGroup>
+      {hasAssignedWork && (
+        <>
+          <FallingBehindSection students={studentsBehind} onOpenStudent={openStudent} />
+          <RecentQuizzesSection
+            summaries={gradebook.quizSummaries}
+            onOpenQuiz={(quizId) => navigation.navigate('QuizAnalysis', { quizId })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+export function ClassInsightsScreen({ route }: RouteProps<'ClassInsights'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useGradebook(route.params.classId, RECENT_QUIZ_COUNT);
+  if (!query.data) return <InsightsFallback title={t('classroom.detail.insights')} query={query} />;
+  return <ClassInsights {...query.data} onRefresh={query.refetch} />;
+}

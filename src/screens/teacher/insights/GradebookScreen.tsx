@@ -1,0 +1,85 @@
+import Table from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { GradebookClassRow, GradebookStudentRow } from '../../../components/insights/GradebookRows';
+import { GridHeader } from '../../../components/insights/GridHeader';
+import { useColumnPage } from '../../../components/insights/useColumnPage';
+import { EmptyMessage, Screen, Text } from '../../../components/ui';
+import { ListScreen } from '../../../components/ui/ListScreen';
+import { useGradebook } from '../../../hooks/insights/useGradebook';
+import { formatDate } from '../../../i18n/format';
+import { useLocale } from '../../../i18n/locale';
+import type { RouteProps } from '../../../navigation/routes';
+import { SPACING } from '../../../theme';
+import { GradebookFooter } from './GradebookFooter';
+import { InsightsFallback } from './InsightsFallback';
+
+/** Fits the longest word of a cell's status. */
+const MIN_COLUMN_WIDTH = 60;
+
+export function GradebookScreen({ navigation, route }: RouteProps<'Gradebook'>): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLocale();
+  const { classId } = route.params;
+  const query = useGradebook(classId);
+  const quizzes = query.data?.gradebook.quizSummaries.map(({ quiz }) => quiz) ?? [];
+  const page = useColumnPage(
+    quizzes.map((quiz) => quiz.title),
+    { minColumnWidth: MIN_COLUMN_WIDTH },
+  );
+  const title = t('insights.gradebook.title');
+  if (!query.data) return <InsightsFallback title={title} query={query} />;
+
+  const { membership, gradebook } = query.data;
+  const hasStudents = gradebook.rows.length > 0;
+  if (!hasStudents || quizzes.length === 0) {
+    return (
+      <Screen title={title} subtitle={membership.className} onRefresh={query.refetch}>
+        <EmptyMessage
+          icon={Table}
+          title={t(hasStudents ? 'classroom.detail.noQuizzes' : 'classroom.members.noStudents')}
+          message={t(
+            hasStudents ? 'insights.gradebook.emptyMessage' : 'classroom.members.noStudentsMessage',
+          )}
+        />
+      </Screen>
+    );
+  }
+
+  const headings = page.selectVisible(quizzes).map((quiz) => ({
+    id: quiz.id,
+    label: quiz.title,
+    detail: formatDate(quiz.publishedAt ?? quiz.createdAt, 'day', language),
+    onPress: () => navigation.navigate('Submissions', { quizId: quiz.id }),
+  }));
+  return (
+    <ListScreen
+      title={title}
+      subtitle={membership.className}
+      toolbar={<GridHeader headings={headings} page={page} />}
+      isDense
+      items={gradebook.rows}
+      getItemKey={({ student }) => student.userId}
+      renderItem={(row) => (
+        <GradebookStudentRow
+          row={row}
+          page={page}
+          onPress={() => navigation.navigate('Member', { classId, userId: row.student.userId })}
+        />
+      )}
+      listFooter={
+        <Text variant="caption" color="textMuted" style={styles.note}>
+          {t('insights.gradebook.note')}
+        </Text>
+      }
+      footer={<GradebookFooter {...query.data} />}
+      onRefresh={query.refetch}
+    >
+      <GradebookClassRow gradebook={gradebook} page={page} />
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({ note: { paddingTop: SPACING.sm } });
