@@ -112,6 +112,20 @@ describe('correctKey', () => {
     await expectScore(school, 100);
   });
 
+  it.each([
+    ['reverses an unreleased mark whose verdict changes', ['Ikhfa'], false],
+    ['keeps an unreleased mark whose verdict stays', ['Iqlab', 'Qalb'], true],
+  ])('%s', async (_title, answerKeys, expectedMark) => {
+    const school = await createSubmission();
+    const { driver, db, teacher, student, quizId } = school;
+    const grades = [{ userId: student.id, attempt: 1, marks: { q3: true } }];
+    await driver.call(teacher, 'gradeSubmissions', { quizId, grades });
+    await correctKey(school, { questionId: 'q3', answerKeys });
+    expect((await db.getMarksRef(quizId, student.id).get()).get('marks')).toEqual({
+      q3: expectedMark,
+    });
+  });
+
   it('reveals nothing on unreleased work', async () => {
     const school = await createSubmission();
     await correctKey(school, NEW_KEY);

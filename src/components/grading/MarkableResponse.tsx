@@ -7,8 +7,9 @@ import { Card, Column, Row, Text } from '../ui';
 import { MarkButtons, type MarkControlProps } from './MarkButtons';
 import { ResponseBesideKey, type ResponseBesideKeyProps } from './ResponseBesideKey';
 
-/** With less room than this for the response and the key, the buttons wrap under them. */
-const MIN_COMPARISON_WIDTH = 190;
+// Past either limit, the buttons move under the response to give it the card's full width.
+const MIN_INLINE_WINDOW_WIDTH = 360;
+const MAX_INLINE_TEXT_LENGTH = 30;
 
 interface MarkableResponseProps extends ResponseBesideKeyProps {
   /** The accessible name of the mark buttons. */
@@ -52,21 +53,32 @@ export function MarkableResponse({
   ...comparison
 }: MarkableResponseProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLongText = [...comparison.responses.flat(), ...comparison.question.answerKeys].some(
+    (text) => text.length > MAX_INLINE_TEXT_LENGTH,
+  );
+  const isInline = width / fontScale >= MIN_INLINE_WINDOW_WIDTH && !hasLongText;
+  const buttons = control && <MarkButtons label={markLabel} {...control} />;
+  const status = <MarkStatus control={control} />;
   return (
     <Card style={[styles.card, control?.mark === null && styles.unmarked]}>
       {children}
-      <Row wrap gap="xs" align="flex-start" justify="flex-end">
-        <Column style={[styles.flexible, { flexBasis: MIN_COMPARISON_WIDTH * fontScale }]}>
+      <Row gap="xs" align="flex-start">
+        <Column fill>
           <ResponseBesideKey {...comparison} />
         </Column>
-        {control && <MarkButtons label={markLabel} {...control} />}
+        {isInline && buttons}
       </Row>
-      <Row wrap gap="xs" align="flex-start" justify="flex-end">
-        <Text variant="caption" color="textMuted" style={[styles.flexible, styles.note]}>
-          {note}
-        </Text>
-        <MarkStatus control={control} />
+      <Row gap="xs">
+        <Column fill>
+          {!isInline && status}
+          {note !== '' && (
+            <Text variant="caption" color="textMuted">
+              {note}
+            </Text>
+          )}
+        </Column>
+        {isInline ? status : buttons}
       </Row>
     </Card>
   );
@@ -75,6 +87,4 @@ export function MarkableResponse({
 const useStyles = createStyles((colors) => ({
   card: { gap: SPACING.xs, paddingVertical: SPACING.sm, borderWidth: 1 },
   unmarked: { borderColor: colors.gold },
-  flexible: { flexGrow: 1, flexShrink: 1 },
-  note: { flexBasis: 90 },
 }));

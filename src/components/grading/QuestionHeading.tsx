@@ -1,25 +1,35 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import { joinDetails } from '../../i18n/format';
+import { SPACING } from '../../theme';
 import { QuotedAyah } from '../quran/QuotedAyah';
-import { Column, Text } from '../ui';
+import { Button, Column, Row, Text, type ButtonProps } from '../ui';
 
 interface QuestionHeadingProps {
   question: KeyedQuestion;
   questionCount: number;
+  action?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
 }
 
 /** A question's position, type, prompt and ayah. */
-export function QuestionHeading({ question, questionCount }: QuestionHeadingProps): ReactElement {
+export function QuestionHeading({
+  question,
+  questionCount,
+  action,
+}: QuestionHeadingProps): ReactElement {
   const { t } = useTranslation();
   const position = t('quiz.questionPosition', { number: question.order + 1, total: questionCount });
   return (
     <Column gap="xxs">
-      <Text variant="caption" color="textMuted">
-        {joinDetails(position, t(`quiz.types.${question.type}`))}
-      </Text>
+      <Row gap="xs">
+        <Text variant="caption" color="textMuted" style={styles.position}>
+          {joinDetails(position, t(`quiz.types.${question.type}`))}
+        </Text>
+        {action && <Button variant="link" style={styles.action} {...action} />}
+      </Row>
       <Text autoDirection variant="subtitle">
         {question.prompt}
       </Text>
@@ -29,3 +39,9 @@ export function QuestionHeading({ question, questionCount }: QuestionHeadingProp
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  position: { flex: 1 },
+  // The touch target extends past the row, so that it does not make the caption taller.
+  action: { marginVertical: -SPACING.sm, maxWidth: '50%' },
+});

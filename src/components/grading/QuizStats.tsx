@@ -19,7 +19,7 @@ export function QuizStats({ progress }: { progress: QuizProgress<unknown> }): Re
           value: t('grading.submissions.handedInShare', { handedInCount, total }),
         },
         {
-          label: t('grading.submissions.toGrade'),
+          label: t('grading.submissions.waiting'),
           value: formatNumber(waitingCount, language),
           color: waitingCount > 0 ? 'goldText' : 'onHero',
         },

@@ -34,7 +34,7 @@ export const grading: ArabicCatalog<typeof english> = {
     title: 'التسليمات',
     sectionTitle: '{{label}} ({{studentCount}})',
     handedInShare: '{{handedInCount}} من {{total}}',
-    toGrade: 'للتصحيح',
+    waiting: 'بانتظارك',
     grade_zero: 'لا تسليمات للتصحيح',
     grade_one: 'تصحيح تسليم واحد',
     grade_two: 'تصحيح تسليمين',
@@ -78,9 +78,7 @@ export const grading: ArabicCatalog<typeof english> = {
     confirm_few: 'اعتماد {{count}} اقتراحات',
     confirm_many: 'اعتماد {{count}} اقتراحًا',
     confirm_other: 'اعتماد {{count}} اقتراح',
-    steps: 'أسئلة الإجابة القصيرة',
-    previous: 'السؤال السابق',
-    next: 'السؤال التالي',
+    previous: 'السابق',
   },
   byStudent: {
     label: 'حسب الطالب',
@@ -180,7 +178,7 @@ export const grading: ArabicCatalog<typeof english> = {
     heldExcluded: 'لا تُحتسب التسليمات المعلَّقة ({{heldCount}}) حتى تقبلها.',
   },
   correction: {
-    label: 'تعديل نموذج الإجابة',
+    label: 'تعديل النموذج',
     correctAnswer: 'الإجابة الصحيحة',
     acceptedAnswers: 'الإجابات المقبولة',
     acceptedAnswersHint: 'إجابة واحدة في كل سطر.',

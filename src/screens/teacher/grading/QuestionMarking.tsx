@@ -1,5 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +13,8 @@ import {
 } from '../../../../domain/grading/markingGroups';
 import { isUnmarked } from '../../../../domain/grading/studentWork';
 import { AnswerGroupCard } from '../../../components/grading/AnswerGroupCard';
-import { PagerBar } from '../../../components/grading/PagerBar';
 import { QuestionHeading } from '../../../components/grading/QuestionHeading';
-import { Button, Card, ErrorNotice, ProgressBar, StatusFooter } from '../../../components/ui';
+import { Button, Card, ErrorNotice, StatusFooter } from '../../../components/ui';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useQueuedMarks, useSaveMarks } from '../../../hooks/grading/useQueuedMarks';
 import type { QuizWork } from '../../../hooks/grading/useQuizWork';
@@ -53,6 +53,7 @@ export function QuestionMarking({
   const markedCount = members.filter((work) => !isUnmarked(question, work)).length;
   const suggestionCount = groups.filter(({ mark }) => mark === null).length;
   const stepIndex = questionsToMark.indexOf(question);
+  const previousQuestion = questionsToMark[stepIndex - 1];
   const nextQuestion = questionsToMark[stepIndex + 1];
 
   function getHint(): string {
@@ -99,23 +100,18 @@ export function QuestionMarking({
       }
     >
       <QuizNotices taughtQuiz={taughtQuiz} quizWork={quizWork} />
-      {questionsToMark.length > 1 && (
-        <PagerBar
-          items={questionsToMark}
-          index={stepIndex}
-          previousLabel={t('grading.byQuestion.previous')}
-          nextLabel={t('grading.byQuestion.next')}
-          onSelect={({ id }) => onSelectQuestion(id)}
-        >
-          <ProgressBar
-            label={t('grading.byQuestion.steps')}
-            value={stepIndex + 1}
-            total={questionsToMark.length}
-          />
-        </PagerBar>
-      )}
       <Card>
-        <QuestionHeading question={question} questionCount={questions.length} />
+        <QuestionHeading
+          question={question}
+          questionCount={questions.length}
+          action={
+            previousQuestion && {
+              icon: ChevronLeft,
+              label: t('grading.byQuestion.previous'),
+              onPress: () => onSelectQuestion(previousQuestion.id),
+            }
+          }
+        />
       </Card>
     </ListScreen>
   );

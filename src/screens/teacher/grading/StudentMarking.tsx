@@ -7,6 +7,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { useSaveMarks } from '../../../hooks/grading/useQueuedMarks';
 import type { QuizWork } from '../../../hooks/grading/useQuizWork';
 import { useRelease } from '../../../hooks/grading/useRelease';
+import { joinDetails } from '../../../i18n/format';
 import { CommentCard } from './CommentCard';
 import type { GradingViewProps } from './gradingViewProps';
 import { HeldWorkFooter } from './HeldWorkFooter';
@@ -42,6 +43,7 @@ export function StudentMarking({
   return (
     <ListScreen
       {...frame}
+      subtitle={joinDetails(quiz.title, work.name)}
       items={questions}
       getItemKey={(question) => question.id}
       renderItem={(question) => (
