@@ -5,6 +5,7 @@ import QRCode from 'react-native-qrcode-svg';
 
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
 import { Column, HeroPanel, Row, Sheet, Text, Touchable } from '../ui';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 
 const SMALL_QR_SIZE = 66;
 const LARGE_QR_SIZE = 224;
@@ -21,6 +22,7 @@ export function JoinCodePanel({ joinCode, joinLink, children }: JoinCodePanelPro
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const [isEnlarged, setIsEnlarged] = useState(false);
   const qrProps = {
     value: joinLink,
@@ -34,7 +36,12 @@ export function JoinCodePanel({ joinCode, joinLink, children }: JoinCodePanelPro
           <Text variant="caption" color="onHeroAccent">
             {t('classroom.code.label')}
           </Text>
-          <Text selectable variant="display" color="onHero" style={styles.code}>
+          <Text
+            selectable
+            variant={isNarrow ? 'title' : 'display'}
+            color="onHero"
+            style={styles.code}
+          >
             {joinCode}
           </Text>
           <Text variant="caption" color="onHeroMuted">

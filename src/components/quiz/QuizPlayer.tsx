@@ -10,6 +10,7 @@ import { isAnswered } from '../../../domain/questions/questionTypes';
 import { joinDetails } from '../../i18n/format';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Button, Card, ConfirmDialog, Notice, ProgressBar, Row, Screen, Text } from '../ui';
+import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { ResponseInput } from './ResponseInput';
 
 /** Characters. A longer prompt is set smaller, so that its options stay near the top. */
@@ -50,6 +51,7 @@ export function QuizPlayer({
   notice,
 }: QuizPlayerProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const scrollRef = useRef<ScrollView>(null);
   const [isConfirming, setIsConfirming] = useState(false);
   const question = questions[questionIndex];
@@ -112,7 +114,7 @@ export function QuizPlayer({
       </Text>
       {question.ayah && (
         <Card>
-          <QuotedAyah quote={question.ayah} size="large" />
+          <QuotedAyah quote={question.ayah} size={isNarrow ? 'medium' : 'large'} />
         </Card>
       )}
       <ResponseInput

@@ -84,6 +84,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopStartRadius: RADIUS.lg,
     borderTopEndRadius: RADIUS.lg,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
     backgroundColor: colors.background,
   },
   header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },

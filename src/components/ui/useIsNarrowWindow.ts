@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Points. */
+const MIN_REGULAR_WIDTH = 375;
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+}
