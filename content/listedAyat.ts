@@ -1,4 +1,5 @@
 import type { TopicId } from '../domain/tajweed/syllabus';
+import { MISLEADING_REFS } from './misleadingAyat';
 
 /** Ayat added to the default bank for rules, or cases of a rule, that juz 30 has too few of. */
 // prettier-ignore
@@ -17,7 +18,7 @@ export const LISTED_REFS_BY_TOPIC: Partial<Record<TopicId, readonly string[]>> =
   'ra-light': ['74:2', '20:26', '70:5', '35:19', '6:18', '67:14', '38:1'],
   'ra-either': ['26:63', '54:16', '54:18', '54:39', '44:23', '26:52', '12:99', '34:12'],
   'madd-tabii': ['20:1'],
-  'madd-silah-kubra': ['20:31', '26:170', '53:50', '56:79', '11:104', '26:65'],
+  'madd-silah-kubra': ['20:31', '72:20', '53:50', '56:79', '11:104', '26:65'],
   'madd-leen': ['55:17'],
   'madd-lazim-kalimi': ['55:64', '69:1', '37:1', '37:165', '55:15'],
   'madd-lazim-harfi': ['2:1', '7:1', '10:1', '19:1', '26:1', '36:1', '38:1', '40:1', '42:2', '50:1', '68:1'],
@@ -40,9 +41,5 @@ export const EXCLUDED_REFS: ReadonlySet<string> = new Set([
   // A word has more than one permitted reading, or a spelling that needs a teacher.
   '2:245', '3:1', '6:143', '6:144', '7:69', '10:51', '10:59', '10:91', '11:41', '12:11', '26:176',
   '27:36', '27:59', '38:13', '41:44', '49:11', '52:37', '68:6', '69:28', '76:4',
-  // Quoted alone, the ayah misleads: the next one completes or limits its meaning.
-  '15:39', '38:82', '70:19', '95:5', '103:2', '107:4',
-  // The ayah quotes a false claim, and the answer to it is in another ayah.
-  '6:29', '15:6', '19:88', '23:36', '23:37', '23:38', '26:27', '26:137', '26:138', '37:15', '37:152',
-  '37:153', '44:35', '74:24', '74:25', '79:24',
+  ...MISLEADING_REFS,
 ]);

@@ -11,7 +11,7 @@ export const FUNCTION_WORDS = {
     'of, for, from, in, with, by, only, long, held, hold, read, said, pronounced, sound, part, ' +
     'type, types, kinds, rules, أحكام, أنواع, ' +
     'either, ash, as, at, ad, ar, az, ush, us, ut, e, i, bi, be, bil, ma, maa, maal, li, lis, lil, ' +
-    'هو, هي, هما, هذا, هذه, إنه, إنها, من, في, مع, مقدار, مقداره, مقدارها, فقط, يمد, تمد, نوع, نوعه, عددها',
+    'هو, هي, هما, هذا, هذه, إنه, إنها, من, عن, في, مع, مقدار, مقداره, مقدارها, فقط, يمد, تمد, نوع, نوعه, عددها',
   and: 'and, wa, dan, aur, اور',
   or: 'or, aw, atau, أو',
   range: 'to, between, إلى, بين',

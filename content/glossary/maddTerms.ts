@@ -9,13 +9,14 @@ export const MADD_TERMS: GlossaryTerms = {
   sughra: {
     en: 'lesser, minor, small',
     latin: 'sughra, saghir, qasirah',
-    ar: 'صغرى، صغرا، صغير، صغيرة',
+    ar: 'صغرى، صغرا، صغير، صغيرة، قصيرة',
   },
   kubra: {
     en: 'greater, major, big',
     latin: 'kubra, kabir, tawilah, thawilah',
-    ar: 'كبرى، كبرا، كبير، كبيرة',
+    ar: 'كبرى، كبرا، كبير، كبيرة، طويلة',
   },
+  hukmi: { latin: 'hukmi', ar: 'حكمي' },
   kalimi: { latin: 'kalimi, kalmi, kilmi', ar: 'كلمي' },
   harfi: { latin: 'harfi', ar: 'حرفي' },
   muthaqqal: { latin: 'muthaqqal', ar: 'مثقل' },
@@ -35,7 +36,7 @@ export const MADD_TERMS: GlossaryTerms = {
     en: 'compensating, compensation',
     latin: 'iwad, iwadh, ewad, awad',
     ar: 'عوض',
-    compounds: 'madd madd-iwad',
+    compounds: 'madd madd-iwad, madd madd-iwad tanween',
   },
   'madd-muttasil': {
     en: 'joined, connected, attached',
@@ -49,13 +50,22 @@ export const MADD_TERMS: GlossaryTerms = {
     ar: 'منفصل',
     compounds: 'madd madd-munfasil, jaiz madd-munfasil, madd jaiz madd-munfasil',
   },
+  'munfasil-haqiqi': { compounds: 'madd-munfasil haqiqi, madd madd-munfasil haqiqi' },
+  'munfasil-hukmi': { compounds: 'madd-munfasil hukmi, madd madd-munfasil hukmi' },
   'madd-arid': {
     en: 'temporary, stopping madd',
     latin: 'arid, aridh, aridi, arizi',
     ar: 'عارض، عارضي',
-    compounds: 'madd madd-arid, madd-arid sukoon, madd madd-arid sukoon, madd madd-arid waqf',
+    compounds:
+      'madd madd-arid, madd-arid sukoon, madd madd-arid sukoon, madd madd-arid waqf, ' +
+      'madd jaiz madd-arid, madd jaiz madd-arid sukoon',
   },
-  leen: { en: 'soft, softness', latin: 'leen, layn, layyin', ar: 'لين', compounds: 'madd leen' },
+  leen: {
+    en: 'soft, softness',
+    latin: 'leen, layn, layyin',
+    ar: 'لين',
+    compounds: 'madd leen, madd leen madd-arid sukoon',
+  },
   'madd-silah': {
     en: 'link, linking',
     latin: 'silah, silat',

@@ -6,6 +6,7 @@ export const RULE_TERMS: GlossaryTerms = {
     en: 'clear, clearly, clarity, clarification, manifestation',
     latin: 'izhar, idhar, edhar, azhar',
     ar: 'إظهار، مظهر، مظهرة، تظهر',
+    compounds: 'izhar without ghunnah',
   },
   idgham: {
     en: 'merging, merge, merged, merges, merger, assimilation',
@@ -16,8 +17,14 @@ export const RULE_TERMS: GlossaryTerms = {
     en: 'hiding, hidden, hide, concealment, concealing',
     latin: 'ikhfa, ihfa, iqfa, akhfa',
     ar: 'إخفاء، مخفاة، تخفى',
+    compounds: 'ikhfa ghunnah',
   },
-  iqlab: { en: 'conversion, converting, changing', latin: 'iqlab, qalb, aqlab', ar: 'إقلاب، قلب' },
+  iqlab: {
+    en: 'conversion, converting, changing',
+    latin: 'iqlab, qalb, aqlab',
+    ar: 'إقلاب، قلب',
+    compounds: 'iqlab ghunnah',
+  },
   ghunnah: {
     en: 'nasal, nasal sound, nasalisation, nasalization, nasality',
     latin: 'ghunnah, ghunnat, dengung',
@@ -38,17 +45,27 @@ export const RULE_TERMS: GlossaryTerms = {
   },
   kamil: { en: 'complete, full', latin: 'kamil, tam', ar: 'كامل، تام' },
   naqis: { en: 'incomplete, partial', latin: 'naqis', ar: 'ناقص' },
-  'izhar-halqi': { compounds: 'izhar halqi, halqi, izhar halq, izhar ن' },
-  'izhar-shafawi': { compounds: 'izhar shafawi, izhar م' },
+  'izhar-halqi': {
+    compounds: 'izhar halqi, halqi, izhar halq, izhar ن, izhar halqi without ghunnah',
+  },
+  'izhar-shafawi': { compounds: 'izhar shafawi, izhar م, izhar shafawi without ghunnah' },
   'izhar-mutlaq': { en: 'clear within a word', compounds: 'izhar mutlaq, mutlaq' },
-  'ikhfa-haqiqi': { en: 'true ikhfa', compounds: 'ikhfa haqiqi, haqiqi, ikhfa ن' },
-  'ikhfa-shafawi': { compounds: 'ikhfa shafawi, ikhfa م' },
+  'ikhfa-haqiqi': {
+    en: 'true ikhfa',
+    compounds: 'ikhfa haqiqi, haqiqi, ikhfa ن, ikhfa haqiqi ghunnah',
+  },
+  'ikhfa-shafawi': { compounds: 'ikhfa shafawi, ikhfa م, ikhfa shafawi ghunnah' },
   'idgham-ghunnah': { compounds: 'idgham ghunnah, idgham ب ghunnah' },
+  'idgham-ghunnah-kamil': { compounds: 'idgham kamil ghunnah' },
+  'idgham-ghunnah-naqis': { compounds: 'idgham naqis ghunnah' },
   'idgham-no-ghunnah': {
     en: 'plain merging',
-    compounds: 'idgham without ghunnah, idgham no ghunnah',
+    compounds: 'idgham without ghunnah, idgham no ghunnah, idgham kamil without ghunnah',
   },
-  'idgham-shafawi': { latin: 'mimi', compounds: 'idgham shafawi, idgham م, idgham idgham-shafawi' },
+  'idgham-shafawi': {
+    latin: 'mimi',
+    compounds: 'idgham shafawi, idgham م, idgham idgham-shafawi, idgham shafawi ghunnah',
+  },
   'idgham-mutamathilayn': {
     en: 'identical',
     latin: 'mutamathilayn, mutamathilan, mutamathil, mithlayn, mithlan, tamathul',
@@ -56,7 +73,8 @@ export const RULE_TERMS: GlossaryTerms = {
     compounds: 'idgham idgham-mutamathilayn',
   },
   'idgham-mithlayn-saghir': {
-    compounds: 'idgham idgham-mutamathilayn sughra, idgham-mutamathilayn sughra',
+    compounds:
+      'idgham idgham-mutamathilayn sughra, idgham-mutamathilayn sughra, idgham idgham-mutamathilayn sughra ghunnah',
   },
   'idgham-mutajanisayn': {
     en: 'related',
@@ -74,13 +92,14 @@ export const RULE_TERMS: GlossaryTerms = {
     en: 'moon, lunar',
     latin: 'qamariyyah, qamari, qamriyyah, qamri',
     ar: 'قمرية، قمري',
-    compounds: 'ل lam-qamariyyah, izhar lam-qamariyyah, ا ل lam-qamariyyah',
+    compounds: 'ل lam-qamariyyah, izhar lam-qamariyyah, ا ل lam-qamariyyah, ل lam-qamariyyah izhar',
   },
   'lam-shamsiyyah': {
     en: 'sun, solar',
     latin: 'shamsiyyah, shamsi',
     ar: 'شمسية، شمسي',
-    compounds: 'ل lam-shamsiyyah, idgham lam-shamsiyyah, ا ل lam-shamsiyyah',
+    compounds:
+      'ل lam-shamsiyyah, idgham lam-shamsiyyah, ا ل lam-shamsiyyah, ل lam-shamsiyyah idgham',
   },
   tafkhim: {
     en: 'heavy, heaviness, thick, full mouth',

@@ -78,7 +78,7 @@ export const LAM_RA_TOPICS: readonly TopicData[] = [
     ruleTextEn:
       'Lam is normally a light letter. In the name Allah it is heavy, filling the mouth, when the sound before it is a fathah or a dammah. It is also heavy when you start on the name, because you start with a fathah. The word Allahumma follows the same rule.',
     ruleTextAr:
-      'اللام في أصلها حرف مرقق، لكنها تُفخَّم في لفظ الجلالة فيمتلئ بها الفم إذا سبقتها فتحة أو ضمة. وتُفخَّم كذلك إذا بدأنا بلفظ الجلالة، لأننا نبدأ بهمزة مفتوحة. والحكم نفسه إذا لحقته الميم المشددة في الدعاء.',
+      'اللام في أصلها حرف مرقق، لكنها تُفخَّم في لفظ الجلالة فيمتلئ بها الفم إذا سبقتها فتحة أو ضمة. وتُفخَّم كذلك إذا بدأنا بلفظ الجلالة، لأننا نبدأ بهمزة مفتوحة. والحكم نفسه في «اللهم».',
     letters: [],
     counts: [],
     commonMistake: {
@@ -196,9 +196,9 @@ export const LAM_RA_TOPICS: readonly TopicData[] = [
       ar: 'كلمات قليلة يصح فيها تفخيم «ر» وترقيقها',
     },
     ruleTextEn:
-      "In a few words, ra has one reason to be heavy and another to be light, so both are accepted. In Ash-Shu'ara 26:63, when you continue, ra sakinah follows a kasrah and comes before a heavy letter that is weakened by its own kasrah. In Yusuf 12:99 and Saba 34:12, when you stop, a heavy letter with a sukoon stands between the kasrah and the ra. Read the way your teacher taught you.",
+      "In a few words, ra has one reason to be heavy and another to be light, so both are accepted. In Ash-Shu'ara 26:63, when you continue, ra sakinah follows a kasrah and comes before a heavy letter that is weakened by its own kasrah. In Yusuf 12:99 and Saba 34:12, when you stop, a heavy letter with a sukoon stands between the kasrah and the ra. Many teachers also allow both when you stop on a ra whose following ya was dropped, as in Al-Fajr 89:4 and Al-Qamar 54:16. Read the way your teacher taught you.",
     ruleTextAr:
-      'يجتمع في كلمات قليلة سبب لتفخيم الراء وسبب لترقيقها، فيصح الوجهان. ففي الآية ٦٣ من سورة الشعراء، عند الوصل، راء ساكنة قبلها كسرة وبعدها حرف استعلاء أضعفه الكسر. وفي الآية ٩٩ من سورة يوسف والآية ١٢ من سورة سبأ، عند الوقف، يفصل بين الكسرة والراء حرف استعلاء ساكن. فاقرأ بالوجه الذي علّمك إياه معلمك.',
+      'يجتمع في كلمات قليلة سبب لتفخيم الراء وسبب لترقيقها، فيصح الوجهان. ففي الآية ٦٣ من سورة الشعراء، عند الوصل، راء ساكنة قبلها كسرة وبعدها حرف استعلاء أضعفه الكسر. وفي الآية ٩٩ من سورة يوسف والآية ١٢ من سورة سبأ، عند الوقف، يفصل بين الكسرة والراء حرف استعلاء ساكن. وأجاز كثير من العلماء الوجهين عند الوقف على راء حُذفت الياء بعدها، كما في الآية ٤ من سورة الفجر والآية ١٦ من سورة القمر. فاقرأ بالوجه الذي علّمك إياه معلمك.',
     letters: ['ر'],
     counts: [],
     commonMistake: {

@@ -106,9 +106,9 @@ export const NOON_TOPICS: readonly TopicData[] = [
       ar: 'نطق النون الساكنة بوضوح قبل الواو أو الياء في كلمة واحدة',
     },
     ruleTextEn:
-      "Noon sakinah merges into و and ي only across two words. Inside one word it is said clearly, because merging would make the word sound like a different one. This happens in just four words of the Qur'an, shown in the examples. It is called mutlaq, meaning unrestricted, because it is named after neither the throat nor the lips.",
+      "Noon sakinah merges into و and ي only across two words. Inside one word it is said clearly, because merging would make the word sound like a different one. This happens in just four words of the Qur'an, shown in the examples. It is called mutlaq, meaning unrestricted, because it is named after neither the throat nor the lips. Hafs also keeps the noon clear at the openings of Ya-Sin and Al-Qalam.",
     ruleTextAr:
-      'لا تُدغم النون الساكنة في الواو والياء إلا بين كلمتين، فإذا اجتمعت مع إحداهما في كلمة واحدة أظهرناها، حتى لا تشتبه الكلمة بغيرها. وقد وقع ذلك في أربع كلمات من القرآن تراها في الأمثلة. وسُمّي مطلقًا لأنه لا يُنسب إلى الحلق ولا إلى الشفتين.',
+      'لا تُدغم النون الساكنة في الواو والياء إلا بين كلمتين، فإذا اجتمعت مع إحداهما في كلمة واحدة أظهرناها، حتى لا تشتبه الكلمة بغيرها. وقد وقع ذلك في أربع كلمات من القرآن تراها في الأمثلة. وسُمّي مطلقًا لأنه لا يُنسب إلى الحلق ولا إلى الشفتين. ويُلحق به إظهار النون لحفص في أول سورتي يس والقلم.',
     letters: ['و', 'ي'],
     counts: [],
     commonMistake: {
@@ -178,7 +178,7 @@ export const NOON_TOPICS: readonly TopicData[] = [
     },
     examples: [
       { ref: '113:2', words: [0, 1] },
-      { ref: '103:2', words: [1] },
+      { ref: '96:2', words: [1] },
       { ref: '111:3', words: [1, 2] },
     ],
   },

@@ -85,6 +85,7 @@ describe('the lam of the article', () => {
       ['after the question hamzah', '10:91', 0, 'start', ['lam-qamariyyah']],
       ['al-layl, written with one lam', '92:1', 0, 'start', ['lam-shamsiyyah']],
       ['al-Aykah, written without alif', '26:176', 2, 'continue', ['lam-qamariyyah']],
+      ['an article that takes a kasrah before hamzat al-wasl', '49:11', 29, 'continue', []],
       ['the verb iltaqa', '3:155', 5, 'continue', []],
       ["the verb wal'anhum", '33:68', 5, 'continue', []],
       ['the verb walghaw', '41:26', 7, 'continue', []],
@@ -107,6 +108,7 @@ describe('the lam of the name Allah', () => {
       ['after the tanween of the previous ayah', '112:2', 0, 'continue', ['lam-allah-light']],
       ['after Alif Lam Meem', '3:2', 0, 'continue', ['lam-allah-heavy']],
       ['in Allahumma', '3:26', 1, 'continue', ['lam-allah-light']],
+      ['after the lengthened question hamzah', '27:59', 8, 'continue', ['lam-allah-heavy']],
       ['al-lahab is another word', '77:31', 5, 'stop', []],
     ],
   );

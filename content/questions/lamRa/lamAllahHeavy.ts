@@ -114,7 +114,7 @@ export const LAM_ALLAH_HEAVY_QUESTIONS: readonly WrittenQuestion[] = [
     isTrue: false,
     explanation: {
       en: 'For Hafs, lam is heavy only in the name Allah, including the form Allahumma.',
-      ar: 'لا يفخّم حفص اللام إلا في لفظ الجلالة، ولو لحقته الميم المشددة.',
+      ar: 'لا يفخّم حفص اللام إلا في لفظ الجلالة، ومنه «اللهم».',
     },
   },
   {

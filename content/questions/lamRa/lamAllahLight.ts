@@ -38,8 +38,8 @@ export const LAM_ALLAH_LIGHT_QUESTIONS: readonly WrittenQuestion[] = [
     difficulty: 'easy',
     type: 'mcq',
     prompt: {
-      en: 'How does Hafs read lam in words other than the name Allah?',
-      ar: 'كيف يقرأ حفص اللام في غير لفظ الجلالة؟',
+      en: 'How does Hafs read lam in words other than Allah and Allahumma?',
+      ar: 'كيف يقرأ حفص اللام في غير لفظ الجلالة و«اللهم»؟',
     },
     answer: { en: 'Always light', ar: 'مرققة دائمًا' },
     distractors: {

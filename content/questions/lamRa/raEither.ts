@@ -55,7 +55,7 @@ export const RA_EITHER_QUESTIONS: readonly WrittenQuestion[] = [
     topicId: 'ra-either',
     difficulty: 'easy',
     type: 'mcq',
-    prompt: { en: 'How is a ra with a fathah read?', ar: 'كيف تُقرأ الراء المفتوحة؟' },
+    prompt: { en: 'How is a ra with a fathah read?', ar: 'ما حكم الراء المفتوحة؟' },
     answer: { en: 'Only heavy', ar: 'التفخيم فقط' },
     distractors: { en: ['Only light', 'Either way'], ar: ['الترقيق فقط', 'كلا الوجهين'] },
     explanation: {
@@ -167,7 +167,7 @@ export const RA_EITHER_QUESTIONS: readonly WrittenQuestion[] = [
     type: 'mcq',
     prompt: {
       en: 'You read on through the highlighted word without stopping. How is its ra read?',
-      ar: 'إذا وصلت الكلمة الملوّنة بما بعدها ولم تقف، فكيف تقرأ راءها؟',
+      ar: 'إذا وصلت الكلمة الملوّنة بما بعدها ولم تقف، فما حكم رائها؟',
     },
     ayah: { ref: '12:99', words: [9] },
     answer: { en: 'Only heavy', ar: 'التفخيم فقط' },
@@ -184,7 +184,7 @@ export const RA_EITHER_QUESTIONS: readonly WrittenQuestion[] = [
     type: 'mcq',
     prompt: {
       en: 'You join the highlighted word to the next one. How is its ra read?',
-      ar: 'إذا وصلت الكلمة الملوّنة بالتي تليها، فكيف تقرأ راءها؟',
+      ar: 'إذا وصلت الكلمة الملوّنة بالتي تليها، فما حكم رائها؟',
     },
     ayah: { ref: '34:12', words: [9] },
     answer: { en: 'Only light', ar: 'الترقيق فقط' },
@@ -277,7 +277,7 @@ export const RA_EITHER_QUESTIONS: readonly WrittenQuestion[] = [
     type: 'mcq',
     prompt: {
       en: 'How is a ra read when you say it with a kasrah?',
-      ar: 'كيف تُقرأ الراء إذا نُطقت مكسورة؟',
+      ar: 'ما حكم الراء إذا نُطقت مكسورة؟',
     },
     answer: { en: 'Only light', ar: 'الترقيق فقط' },
     distractors: { en: ['Only heavy', 'Either way'], ar: ['التفخيم فقط', 'كلا الوجهين'] },

@@ -72,23 +72,23 @@ export const RA_HEAVY_QUESTIONS: readonly WrittenQuestion[] = [
       en: 'You stop on the highlighted word with a sukoon. How is its ra read?',
       ar: 'إذا وقفت بالسكون على الكلمة الملوّنة، فكيف تقرأ راءها؟',
     },
-    ayah: { ref: '103:2', words: [3] },
-    answer: { en: 'Heavy, because of the earlier dammah', ar: 'مفخمة، للضمة التي قبل الساكن' },
+    ayah: { ref: '97:1', words: [4] },
+    answer: { en: 'Heavy, because of the earlier fathah', ar: 'مفخمة، للفتحة التي قبل الساكن' },
     distractors: {
       en: [
         'Light, because of its written kasrah',
-        'Light, because seen is a light letter',
+        'Light, because dal is a light letter',
         'Heavy, because every final ra is heavy',
       ],
       ar: [
         'مرققة، للكسرة المكتوبة تحتها',
-        'مرققة، لأن السين حرف مرقق',
+        'مرققة، لأن الدال حرف مرقق',
         'مفخمة، لأن كل راء متطرفة تُفخَّم',
       ],
     },
     explanation: {
-      en: 'The ra and the seen both have a sukoon, so the dammah before them decides.',
-      ar: 'سكنت الراء وقبلها سين ساكنة، فالعبرة بالضمة التي قبلهما.',
+      en: 'The ra and the dal both have a sukoon, so the fathah before them decides.',
+      ar: 'سكنت الراء وقبلها دال ساكنة، فالعبرة بالفتحة التي قبلهما.',
     },
   },
   {

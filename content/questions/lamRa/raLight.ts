@@ -131,7 +131,7 @@ export const RA_LIGHT_QUESTIONS: readonly WrittenQuestion[] = [
     type: 'mcq',
     prompt: {
       en: 'You stop on a ra that follows ya sakinah, and a fathah comes before the ya. How is the ra read?',
-      ar: 'وقفت بالسكون على راء قبلها ياء ساكنة، وقبل الياء فتحة. كيف تقرأ الراء؟',
+      ar: 'وقفت بالسكون على راء قبلها ياء ساكنة، وقبل الياء فتحة. ما حكم الراء؟',
     },
     answer: { en: 'Only light', ar: 'الترقيق فقط' },
     distractors: { en: ['Only heavy', 'Either way'], ar: ['التفخيم فقط', 'كلا الوجهين'] },

@@ -62,7 +62,7 @@ export const MADD_LAZIM_HARFI_QUESTIONS: readonly WrittenQuestion[] = [
     difficulty: 'easy',
     type: 'truefalse',
     prompt: {
-      en: 'Every letter that opens a surah is held for six counts.',
+      en: 'The separate letters that open some surahs are all held for six counts.',
       ar: 'كل حرف من الحروف المقطعة يُمد ست حركات.',
     },
     isTrue: false,

@@ -108,7 +108,7 @@ export const HAMZAT_WASL_QUESTIONS: readonly WrittenQuestion[] = [
     type: 'mcq',
     prompt: {
       en: 'You start on the highlighted word. What does its hamzah take?',
-      ar: 'إذا بدأت بالكلمة الملوّنة، فماذا تضع على همزتها؟',
+      ar: 'إذا بدأت بالكلمة الملوّنة، فما حركة همزتها؟',
     },
     ayah: { ref: '15:46', words: [0] },
     answer: { en: 'A dammah', ar: 'ضمة' },

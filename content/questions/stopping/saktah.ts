@@ -7,7 +7,7 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
     difficulty: 'easy',
     type: 'mcq',
     prompt: { en: 'What is a saktah?', ar: 'ما السكت؟' },
-    answer: { en: 'A short pause without a breath', ar: 'قطع الصوت يسيرًا بلا تنفس' },
+    answer: { en: 'A short pause without a breath', ar: 'قطع الصوت لحظة بلا تنفس' },
     distractors: {
       en: [
         'A long pause with a new breath',
@@ -187,8 +187,8 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
     difficulty: 'hard',
     type: 'truefalse',
     prompt: {
-      en: 'You may make a full stop on the highlighted word instead of a saktah.',
-      ar: 'يجوز أن تقف على الكلمة الملوّنة وقفًا تامًّا بدل السكت.',
+      en: 'You may stop and breathe on the highlighted word instead of making a saktah.',
+      ar: 'يجوز أن تقف على الكلمة الملوّنة وتتنفس بدل السكت.',
     },
     ayah: { ref: '36:52', words: [5] },
     isTrue: true,

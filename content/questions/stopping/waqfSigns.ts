@@ -180,7 +180,7 @@ export const WAQF_SIGNS_QUESTIONS: readonly WrittenQuestion[] = [
     ayah: { ref: '2:2', words: [3, 4] },
     answer: {
       en: 'You may stop at one, but not at both',
-      ar: 'يجوز الوقف على أحدهما لا عليهما معًا',
+      ar: 'يجوز الوقف على أحد الموضعين لا كليهما',
     },
     distractors: {
       en: [

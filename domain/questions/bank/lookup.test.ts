@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { EXCLUDED_REFS, LISTED_REFS_BY_TOPIC } from '../../../content/listedAyat';
+import { MISLEADING_REFS } from '../../../content/misleadingAyat';
 import { TOPICS } from '../../../content/topics';
 import { coreQuranText, loadFullQuranText } from '../../quran/quranText';
 import { splitWords, tokenizeAyah } from '../../quran/words';
 import { findWordRules, READINGS } from '../../tajweed/ruleFinder';
 import { TOPIC_IDS } from '../../tajweed/syllabus';
 import { matchesAnswer } from '../matching/matchesAnswer';
+import { QUESTION_LIMITS } from '../question';
 import { createQuestionBank, findQuestion, getAnswerWords, listQuestions } from '.';
 import { listSourceOccurrences } from './questionBank';
 import { parseQuestionId } from './questionId';
@@ -81,6 +83,14 @@ describe('generated questions', () => {
     expect([...new Set(topicIds)]).toEqual(['saktah']);
   });
 
+  it('have no more answer keys than a class quiz can store', () => {
+    expect(
+      generatedQuestions.filter(
+        ({ answerKeys }) => answerKeys.length > QUESTION_LIMITS.answerKeyCount,
+      ),
+    ).toEqual([]);
+  });
+
   it('are rebuilt identically from their ids', () => {
     assertForForm(undefined, (question) => {
       expect(findQuestion(bank, question.id, 'en')).toEqual(question);
@@ -107,6 +117,11 @@ describe('generated questions', () => {
 });
 
 describe('the default bank', () => {
+  const quotes = [
+    ...defaultQuestions.flatMap(({ ayah }) => ayah ?? []),
+    ...TOPICS.flatMap(({ examples }) => examples),
+  ];
+
   it('has at least 5,000 questions, each with its own id', () => {
     expect(defaultQuestions.length).toBeGreaterThanOrEqual(5000);
     expect(new Set(defaultQuestions.map(({ id }) => id)).size).toBe(defaultQuestions.length);
@@ -123,15 +138,15 @@ describe('the default bank', () => {
   });
 
   it('quotes, like the topics, only ayat of the core text', () => {
-    const quotes = [
-      ...defaultQuestions.flatMap(({ ayah }) => ayah ?? []),
-      ...TOPICS.flatMap(({ examples }) => examples),
-    ];
     expect(quotes.filter(({ ref }) => !coreQuranText.getAyahText(ref))).toEqual([]);
   });
 
   it('generates nothing from an excluded ayah', () => {
     expect(generatedQuestions.filter(({ ayah }) => EXCLUDED_REFS.has(ayah.ref))).toEqual([]);
+  });
+
+  it('quotes, like the topics, no ayah that misleads alone', () => {
+    expect(quotes.filter(({ ref }) => MISLEADING_REFS.includes(ref))).toEqual([]);
   });
 
   it('finds the rule in every ayah listed for it', () => {
@@ -176,9 +191,29 @@ describe('findQuestion', () => {
     ['izhar-shafawi_typed-name_105_1_0', 'izhar halqi', false],
     ['madd-lazim-kalimi_typed-name_80_33_2', 'madd lazim kalimi muthaqqal', true],
     ['madd-lazim-kalimi_typed-name_80_33_2', 'madd lazim harfi', false],
+    ['madd-lazim-harfi_typed-name_38_1_0', 'madd lazim harfi mukhaffaf', true],
+    ['idgham-ghunnah_typed-name_99_7_0', 'إدغام ناقص بغنة', true],
+    ['idgham-ghunnah_typed-name_99_7_0', 'إدغام كامل بغنة', false],
+    ['idgham-ghunnah_typed-name_87_9_1', 'idgham bighunnah kamil', true],
+    ['idgham-mutamathilayn_typed-name_89_17_1', 'إدغام مثلين صغير', true],
+    ['idgham-mutamathilayn_typed-name_89_17_1', 'إدغام مثلين كبير', false],
+    ['idgham-mutajanisayn_typed-name_109_4_4', 'إدغام متجانسين صغير', true],
+    ['idgham-mutajanisayn_typed-name_109_4_4', 'إدغام متجانسين ناقص', false],
+    ['madd-munfasil_typed-name_108_1_0', 'مد منفصل حقيقي', true],
+    ['madd-munfasil_typed-name_108_1_0', 'مد منفصل حكمي', false],
     ['ikhfa-haqiqi_typed-letter_113_2_0', 'sheen', true],
   ])('marks %s answered with "%s" as %s', (id, response, expected) => {
     expect(matchesAnswer(findQuestion(bank, id, 'en').answerKeys, response)).toBe(expected);
+  });
+
+  it.each([
+    ['hamzat-wasl_claim_1_2_3', 'en', 'Look at the highlighted word.'],
+    ['hamzat-wasl_manner_1_2_3', 'en', 'Join the highlighted word to the one before.'],
+    ['lam-allah-light_reason_1_1_1', 'en', 'is read here?'],
+    ['ikhfa-haqiqi_word_113_2_0', 'en', 'when you read on from it'],
+    ['ghunnah_claim_78_1_0', 'ar', 'النون أو الميم المشددة'],
+  ])('words the prompt of %s in %s with "%s"', (id, language, expectedText) => {
+    expect(findQuestion(bank, id, language).prompt).toContain(expectedText);
   });
 
   it.each(['', 'iqlab-99', 'iqlab_name_113_2_0', 'iqlab_unknown_104_4_1', 'iqlab_name_115_1_0'])(

@@ -35,10 +35,15 @@ export function getTopicName(topicId: TopicId): Localized {
   return localize((language) => getTopicOrFamilyName(topicId, language));
 }
 
-/** The name as it stands after a preposition, where the Arabic dual changes its ending. */
-function getInflectedTopicName(topicId: TopicId): Localized {
-  const name = getTopicName(topicId);
-  return { en: name.en, ar: name.ar.replace(/تان$/, 'تين') };
+/** For names that do not fit a sentence about one letter, such as an Arabic dual or plural. */
+const NAMES_IN_SENTENCE: Partial<Record<TopicId, Partial<Localized>>> = {
+  ghunnah: { ar: 'النون أو الميم المشددة' },
+  'heavy-letters': { ar: 'أحد حروف الاستعلاء' },
+  'ra-either': { en: 'a ra read both ways (jawaz al-wajhayn)' },
+};
+
+function getTopicNameInSentence(topicId: TopicId): Localized {
+  return { ...getTopicName(topicId), ...NAMES_IN_SENTENCE[topicId] };
 }
 
 /**
@@ -51,7 +56,7 @@ export function fillPrompt(
   topicId: TopicId = finding.topicId,
 ): Localized {
   const terms: Record<string, Localized> = {
-    topic: getInflectedTopicName(topicId),
+    topic: getTopicNameInSentence(topicId),
     ruleLocation: condition === 'pair' ? BETWEEN_WORDS : IN_WORD,
     letterLocation: condition === 'pair' ? END_OF_FIRST_WORD : IN_WORD,
   };
@@ -63,6 +68,12 @@ export function fillPrompt(
   );
 }
 
+/** Joining drops hamzat al-wasl, so a prompt that asks whether a word has one names no reading. */
+function getInstruction(template: Localized, { finding, condition }: Occurrence): Localized {
+  const isAboutPresence = template.en.includes('{ruleLocation}');
+  return INSTRUCTIONS[isAboutPresence && finding.topicId === 'hamzat-wasl' ? 'always' : condition];
+}
+
 /** A prompt about highlighted words: how to read them, then the filled `template`. */
 export function writePrompt(
   template: Localized,
@@ -70,17 +81,16 @@ export function writePrompt(
   topicId?: TopicId,
 ): Localized {
   const question = fillPrompt(template, occurrence, topicId);
-  return localize(
-    (language) => `${INSTRUCTIONS[occurrence.condition][language]} ${question[language]}`,
-  );
+  const instruction = getInstruction(template, occurrence);
+  return localize((language) => `${instruction[language]} ${question[language]}`);
 }
 
 /** Names the rule, and the rule that it is not if `deniedTopicId` is given, then gives the cause. */
 export function writeExplanation({ finding }: Occurrence, deniedTopicId?: TopicId): Localized {
   const cause = localize((language) => explainFinding(finding, language));
   if (finding.topicId === 'waqf-signs') return cause;
-  const name = getInflectedTopicName(finding.topicId);
-  const deniedName = deniedTopicId && getInflectedTopicName(deniedTopicId);
+  const name = getTopicNameInSentence(finding.topicId);
+  const deniedName = deniedTopicId && getTopicNameInSentence(deniedTopicId);
   return {
     en: `This is an example of ${name.en}${deniedName ? `, not ${deniedName.en}` : ''}. ${cause.en}`,
     ar: `هذا مثال على ${name.ar}${deniedName ? `، لا على ${deniedName.ar}` : ''}. ${cause.ar}`,

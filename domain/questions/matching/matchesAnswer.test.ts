@@ -81,6 +81,19 @@ const ACCEPTED_CASES = {
     ['tafkhim', 'heavy | it is read heavy'],
     ['وسط الحلق', 'the middle of the throat | wasat al-halq'],
   ],
+  'a qualifier that is always true of the rule': [
+    ['ikhfa', 'ikhfa with ghunnah | إخفاء بغنة'],
+    ['ikhfa haqiqi', 'إخفاء حقيقي مع الغنة'],
+    ['ikhfa shafawi', 'ikhfa shafawi with ghunnah'],
+    ['idgham shafawi', 'إدغام شفوي بغنة'],
+    ['iqlab', 'اقلاب بغنة'],
+    ['izhar halqi', 'إظهار حلقي بدون غنة'],
+    ['idgham without ghunnah', 'idgham kamil bila ghunnah | إدغام كامل بغير غنة'],
+    ['lam shamsiyyah', 'لام شمسية مدغمة'],
+    ['madd leen', 'مد لين عارض للسكون'],
+    ["madd 'arid", 'مد جائز عارض للسكون'],
+    ["madd 'iwad", 'مد عوض عن التنوين'],
+  ],
   numbers: [
     [
       '2',
@@ -169,6 +182,13 @@ const REJECTED_CASES = {
     ['madd lazim kalimi', 'madd lazim | madd | madd lazim harfi'],
     ['madd silah sughra', 'madd silah | sughra'],
     ['نون ساكنة', 'نون | ميم ساكنة'],
+  ],
+  'a qualifier that is false of the rule': [
+    ['ikhfa', 'ikhfa without ghunnah | ikhfa or ghunnah'],
+    ['izhar', 'izhar with ghunnah'],
+    ['idgham without ghunnah', 'idgham naqis bila ghunnah'],
+    ['lam shamsiyyah', 'لام شمسية مظهرة'],
+    ["madd 'arid", 'مد لين عارض للسكون'],
   ],
   'a negation or a hedge': [
     [

@@ -58,7 +58,7 @@ const MADD_CHOICE: FixedChoice = {
 
 const RA_CHOICE: FixedChoice = {
   topicIds: RA_TOPIC_IDS,
-  prompt: { en: 'What decides whether its ra is heavy or light?', ar: 'ما سبب حكم الراء فيها؟' },
+  prompt: { en: 'Which of these is true of its ra here?', ar: 'ما سبب حكم الراء فيها؟' },
   options: [
     {
       label: { en: 'It is read with a fathah or a dammah', ar: 'تُقرأ مفتوحة أو مضمومة' },
@@ -126,7 +126,7 @@ const RA_CHOICE: FixedChoice = {
 const ALLAH_LAM_CHOICE: FixedChoice = {
   topicIds: ALLAH_LAM_TOPIC_IDS,
   prompt: {
-    en: 'What decides whether the lam of the name Allah is heavy or light?',
+    en: 'What decides how the lam of the name Allah is read here?',
     ar: 'ما سبب حكم لام لفظ الجلالة هنا؟',
   },
   options: [

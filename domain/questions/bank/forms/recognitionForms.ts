@@ -32,9 +32,10 @@ const WORD_PROMPT: Localized = {
   ar: 'أيّ هذه الكلمات فيها مثال على {topic}؟',
 };
 
+/** An option can be the last word of the ayah, so the prompt names no next word in it. */
 const JOINED_WORD_PROMPT: Localized = {
-  en: 'Which of these words has {topic} when you join it to the next word in the ayah?',
-  ar: 'أيّ هذه الكلمات فيها مثال على {topic} عند وصلها بما بعدها في الآية؟',
+  en: 'Which of these words has {topic} when you read on from it without stopping?',
+  ar: 'أيّ هذه الكلمات فيها مثال على {topic} عند وصلها بما بعدها في التلاوة؟',
 };
 
 const WORD_PROMPT_BY_CONDITION: Partial<Record<Condition, Localized>> = {

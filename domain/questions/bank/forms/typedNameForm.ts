@@ -1,6 +1,5 @@
-import type { Localized } from '../../../language';
-import type { TopicId } from '../../../tajweed/syllabus';
-import { getTopicName, localize, writeExplanation, writePrompt } from '../wording';
+import { localize, writeExplanation, writePrompt } from '../wording';
+import { listAcceptedNames } from './acceptedNames';
 import {
   findUnambiguousPrompt,
   findPromptForTopic,
@@ -51,26 +50,6 @@ const PROMPTS: readonly LetterPrompt[] = [
   },
 ];
 
-/** Names that are also right, given that the prompt says which letter it means. */
-const ALTERNATIVE_NAMES: Partial<Record<TopicId, Localized<readonly string[]>>> = {
-  'izhar-halqi': { en: ['Izhar'], ar: ['الإظهار'] },
-  'ikhfa-haqiqi': { en: ['Ikhfa'], ar: ['الإخفاء'] },
-  'izhar-shafawi': { en: ['Izhar'], ar: ['الإظهار'] },
-  'ikhfa-shafawi': { en: ['Ikhfa'], ar: ['الإخفاء'] },
-  'idgham-shafawi': {
-    en: ['Idgham', 'Idgham mutamathilayn', 'Idgham mutamathilayn saghir'],
-    ar: ['الإدغام', 'إدغام المتماثلين', 'إدغام المتماثلين الصغير'],
-  },
-  'madd-lazim-kalimi': {
-    en: ['Madd lazim', 'Madd lazim kalimi muthaqqal'],
-    ar: ['المد اللازم', 'المد اللازم الكلمي المثقل'],
-  },
-  'madd-lazim-harfi': {
-    en: ['Madd lazim', 'Madd lazim harfi mukhaffaf'],
-    ar: ['المد اللازم', 'المد اللازم الحرفي المخفف'],
-  },
-};
-
 /** Name the rule from memory, with no options to choose from. */
 export const typedNameForm: QuestionForm = {
   id: 'typed-name',
@@ -80,16 +59,13 @@ export const typedNameForm: QuestionForm = {
   buildBody(occurrence, topicId) {
     const letterPrompt = findUnambiguousPrompt(PROMPTS, occurrence, topicId);
     if (!letterPrompt) return undefined;
-    const ownTopicId = occurrence.finding.topicId;
+    const acceptedNames = listAcceptedNames(occurrence.finding);
     return {
       type: 'short',
       prompt: writePrompt(letterPrompt.prompt, occurrence),
       ayah: quoteOccurrence(occurrence),
       explanation: writeExplanation(occurrence),
-      answerKeys: localize((language) => [
-        getTopicName(ownTopicId)[language],
-        ...(ALTERNATIVE_NAMES[ownTopicId]?.[language] ?? []),
-      ]),
+      answerKeys: localize((language) => acceptedNames.map((name) => name[language])),
     };
   },
 };
