@@ -83,7 +83,10 @@ function getHeaderRole(cell: string): ColumnRole {
 
 /** Returns the role of each column, or `null` if `cells` is not a header row. */
 export function parseHeaderRow(cells: string[]): ColumnRole[] | null {
-  const roles = cells.map(getHeaderRole);
+  const hasRepeatedAnswer = cells.filter((cell) => normalizeHeader(cell) === 'answer').length > 1;
+  const roles = cells
+    .map(getHeaderRole)
+    .map((role) => (role === 'answer' && hasRepeatedAnswer ? 'option' : role));
   if (!roles.includes('prompt') && roles.includes('title')) {
     roles[roles.lastIndexOf('title')] = 'prompt';
   }

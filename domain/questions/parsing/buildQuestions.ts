@@ -6,6 +6,7 @@ import {
   type KeyConvention,
 } from './choiceKey';
 import type { ParseResult, RawParseResult, RawQuestion, SkipReason } from './parseResult';
+import { isQuestionText } from './phrases';
 import { collapseWhitespace } from './textCleanup';
 import { parseTrueFalseKey, parseTrueFalseStatement, parseTruthValue } from './trueFalseSyntax';
 
@@ -33,7 +34,8 @@ function normalizeQuestion(question: RawQuestion): RawQuestion {
       ? normalized.declaredType !== 'short'
       : hasTrueFalseOptions(normalized);
   const trueFalse = canBeTrueFalse ? parseTrueFalseStatement(normalized.prompt) : null;
-  if (!trueFalse) return normalized;
+  // A tick after a question, as opposed to a statement, is decoration.
+  if (!trueFalse || (trueFalse.key && isQuestionText(trueFalse.statement))) return normalized;
   const inlineKeys = trueFalse.key ? [trueFalse.key] : [];
   return {
     ...normalized,

@@ -9,6 +9,7 @@ export type ChoiceKey = number[] | 'key_not_an_option' | 'key_ambiguous';
 
 const LABEL_SEPARATOR = / ?[,،;؛|/&+] ?(?:and |و ?(?=\S))?| and | و ?(?=\S)| /;
 const TEXT_SEPARATORS = [/[|\n]/, /[;؛]/, /[,،]/, /[,،&]| and | و /];
+const JOINED_LABELS = /^A?B?C?D?E?F?$/;
 const LABEL_PREFIX = /^(?:option|choice|answer|الخيار|الاختيار|رقم)[ _]?(?=\S$)/;
 const LABEL_WITH_TEXT = /^[([]?(\S)(?: ?[).:\]–—-] ?| (?=\())(.+)$/;
 
@@ -62,7 +63,8 @@ function matchKeyByText(keyText: string, options: RawOption[]): number[] | null 
 }
 
 function matchKeyByLabel(keyText: string, options: RawOption[]): number[] | null {
-  const key = foldText(keyText).replace(LABEL_PREFIX, '');
+  const separatedText = JOINED_LABELS.test(keyText) ? [...keyText].join() : keyText;
+  const key = foldText(separatedText).replace(LABEL_PREFIX, '');
   const labels = key
     .replace(/^(\d)\.0+$/, '$1')
     .split(LABEL_SEPARATOR)

@@ -1,7 +1,13 @@
 import { buildQuestions } from './buildQuestions';
 import { readKeySection, startsKeyList, type QuestionsByNumber } from './keySection';
 import type { ParseResult, RawQuestion, SkippedLine } from './parseResult';
-import { hasQuestionOpening, isInstruction, isQuestionText, isTrueFalseHeading } from './phrases';
+import {
+  hasQuestionOpening,
+  isInstruction,
+  isInstructionsTitle,
+  isQuestionText,
+  isTrueFalseHeading,
+} from './phrases';
 import { peekToken, readQuestionBlock, startsOptionList, type TokenCursor } from './questionBlock';
 import { tokenizeLines, type LineToken } from './tokenizeLines';
 import { parseTrueFalseKey, parseTrueFalseStatement } from './trueFalseSyntax';
@@ -21,6 +27,7 @@ interface Block {
 }
 
 const MAX_TITLE_WORD_COUNT = 8;
+const MAX_INSTRUCTION_COUNT = 12;
 
 function isHeading(token: LineToken, next: LineToken | undefined): boolean {
   if (startsOptionList(next)) return false;
@@ -56,6 +63,20 @@ function hasQuestionStructure({ question, isNumbered }: Block): boolean {
   return parseTrueFalseStatement(collapseWhitespace(question.prompt)) !== null;
 }
 
+/** Skips the title, and the numbered list below it if the questions then restart at 1. */
+function skipInstructions(cursor: TokenCursor): void {
+  cursor.index++;
+  for (let offset = 0; offset <= MAX_INSTRUCTION_COUNT; offset++) {
+    const token = peekToken(cursor, offset);
+    if (token?.kind === 'numbered' && token.number === 1 && offset > 0) {
+      const hasHeading = peekToken(cursor, offset - 1)?.kind === 'heading';
+      cursor.index += hasHeading ? offset - 1 : offset;
+      return;
+    }
+    if (!token || token.kind === 'options' || isQuestionText(token.text)) return;
+  }
+}
+
 function readBlocks(cursor: TokenCursor): { blocks: Block[]; skipped: SkippedLine[] } {
   const blocks: Block[] = [];
   const skipped: SkippedLine[] = [];
@@ -68,6 +89,8 @@ function readBlocks(cursor: TokenCursor): { blocks: Block[]; skipped: SkippedLin
       for (const entry of readKeySection(cursor, questionsByNumber)) skipped.push(entry);
       questionsByNumber.clear();
       isTrueFalseSection = false;
+    } else if (isInstructionsTitle(token.text)) {
+      skipInstructions(cursor);
     } else if (isHeading(token, next)) {
       isTrueFalseSection = isTrueFalseHeading(token.kind === 'numbered' ? token.value : token.text);
       cursor.index++;

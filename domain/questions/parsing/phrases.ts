@@ -24,6 +24,7 @@ const FORM_FIELD =
   /^(?:(?:(?:student|pupil)(?:['’]s)? |full |your )?name|class|date|score|total|marks?|grade|teacher|الاسم|اسم الطالبة?|الصف|الفصل|التاريخ|الدرجة|المعلمة?) ?(?::|_{2}|\.{3}|…)|^(?:answer|الاجابة|الجواب) ?:? ?[_.]{3}/;
 const PAGE_NOTE =
   /^(?:(?:instructions?|directions?|تعليمات|التعليمات) ?:|good luck|well done|end of (?:the )?(?:quiz|test|exam|paper)|page \d|صفحة \d|(?:مع )?(?:تمنيات|اطيب)|بالتوفيق|انتهت الاسيلة)/;
+const INSTRUCTIONS_TITLE = /^(?:instructions|directions|(?:ال)?تعليمات) ?:?$/;
 const QUESTION_OPENING =
   /^(?:what|which|why|how|when|where|who|name|list|define|explain|describe|give|mention|identify|write|state|say|find|compare|translate|pick|ما|ماذا|لماذا|كم|كيف|متى|اين|هل|اذكر|عرف|اشرح|وضح|علل|استخرج|اكتب|هات|حدد|قارن|بين) /;
 const GENERAL_ADVICE =
@@ -36,6 +37,10 @@ const CHOOSE_ALL =
 export function isInstruction(text: string): boolean {
   const folded = foldText(text);
   return GENERIC_INSTRUCTION.test(folded) || TRUE_FALSE_INSTRUCTION.test(folded);
+}
+
+export function isInstructionsTitle(text: string): boolean {
+  return INSTRUCTIONS_TITLE.test(foldText(text));
 }
 
 export function isSectionTitle(text: string): boolean {

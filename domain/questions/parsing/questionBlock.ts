@@ -7,7 +7,7 @@ import {
 } from './optionSyntax';
 import { createRawQuestion, type RawOption, type RawQuestion } from './parseResult';
 import { hasQuestionSyntax, isChooseAllPrompt, isQuestionText } from './phrases';
-import type { LineToken, NumberedToken } from './tokenizeLines';
+import type { LineToken } from './tokenizeLines';
 
 /** A read position in a list of tokens. The `read…` functions advance `index`. */
 export interface TokenCursor {
@@ -35,8 +35,8 @@ export function startsOptionList(token: LineToken | undefined): boolean {
 function continuesPrompt(cursor: TokenCursor, first: LineToken, previousText: string): boolean {
   const token = peekToken(cursor);
   if (token?.kind === 'heading') {
-    // A lone `True / False` below a statement is its marker.
-    return !token.followsBlankLine && /^\S+ ?\/ ?\S+$/.test(token.text);
+    // A lone `True / False` or `True or false?` below a statement is its marker.
+    return !token.followsBlankLine && /^\S+ ?\/ ?\S+$|[?؟]$/.test(token.text);
   }
   if (token?.kind !== 'text') return false;
   if (previousText === '') return true;
@@ -61,15 +61,26 @@ function isNumberedOption(cursor: TokenCursor, offset: number, number: number): 
   return !hasOwnOptions && !isQuestionText(token.value);
 }
 
+/** After a blank line, a 1 in the question's own style starts a new section or a key list. */
+function restartsNumbering(first: LineToken, token: LineToken): boolean {
+  return token.followsBlankLine && haveSameNumberStyle(first, token);
+}
+
+function haveSameNumberStyle(first: LineToken, second: LineToken): boolean {
+  return first.kind === 'numbered' && second.kind === 'numbered' && first.style === second.style;
+}
+
 function readNumberedOptions(cursor: TokenCursor, first: LineToken): RawOption[] {
   const firstOption = peekToken(cursor);
   if (!firstOption || !isNumberedOption(cursor, 0, 1)) return [];
+  if (restartsNumbering(first, firstOption)) return [];
   if (parseOptionLine(firstOption.text).length < 2 && !isNumberedOption(cursor, 1, 2)) return [];
 
   const options: RawOption[] = [];
   while (isNumberedOption(cursor, 0, options.length + 1)) {
     const token = peekToken(cursor) as LineToken;
-    if (token.followsBlankLine && isNextQuestion(first, token)) break;
+    const hasOptionStyle = haveSameNumberStyle(firstOption, token);
+    if (isNextQuestion(first, token) && (token.followsBlankLine || !hasOptionStyle)) break;
     const lineOptions = parseOptionLine(token.text);
     if (lineOptions.length === 0) break;
     options.push(...lineOptions);
@@ -78,7 +89,7 @@ function readNumberedOptions(cursor: TokenCursor, first: LineToken): RawOption[]
   return options;
 }
 
-function isNextQuestion(first: LineToken, token: LineToken): token is NumberedToken {
+function isNextQuestion(first: LineToken, token: LineToken): boolean {
   if (first.kind !== 'numbered' || token.kind !== 'numbered') return false;
   return token.style === first.style && token.number === (first.number ?? 0) + 1;
 }

@@ -14,8 +14,6 @@ type TokenContent =
 
 export type LineToken = TokenContent & { line: number; text: string; followsBlankLine: boolean };
 
-export type NumberedToken = Extract<LineToken, { kind: 'numbered' }>;
-
 const CHAT_PREFIX =
   /^(?:\[[\d٠-٩][^\]]{5,30}\]|[\d٠-٩]{1,4}[/.][\d٠-٩/.]{3,8}[,،]? [\d٠-٩:]{4,8}(?: ?[apصم]m?)? -) [^:]{1,40}: /i;
 const EMPTY_LINE = /^[ _.…=*~ـ–—-]*$/;
@@ -33,7 +31,7 @@ const QUESTION_NUMBERS = [
 ].map((pattern) => new RegExp(pattern, 'i'));
 
 const KEY_WORD =
-  '(?:(?:the )?(?:correct|right|model) (?:answer|option|choice)|answer|ans|correct|key|solution|' +
+  '(?:(?:the )?(?:correct|right|model) (?:answer|option|choice)|(?:the )?answer|ans|correct|key|solution|' +
   '(?:ال)?(?:[إاأ]ٕ?جاب[ةه]|جواب|حل)(?: (?:ال)?(?:صحيح|نموذجي)[ةه]?)?)';
 const KEY_LINE = new RegExp(
   `^(?:[✅✔✓→>-]|👉)? ?[([]?(?:${KEY_WORD}(?:\\(s\\))?(?:(?: is| هي| هو) ?:?(?= )| {0,2}[:=/：]-?| ?[–—-](?= ))|ans\\.)(.*)$`,
