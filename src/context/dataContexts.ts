@@ -9,4 +9,5 @@ export const AccountsContext = createContext<RegistryState>({
   openAccounts: [],
   active: null,
   adult: null,
+  lastCloseReason: null,
 });

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import type { Language } from '../../domain/language';
 import { getDeviceLanguage, LANGUAGE_STORE } from '../services/languagePreference';
+import { GUEST_LANGUAGE_STORE } from '../services/session/guestLanguage';
 import type { ActionResult } from './actionResult';
 import { useChangeProfile, useProfile } from './useProfile';
 import { useAccountRuntime } from './useServices';
@@ -18,10 +19,15 @@ export function useLanguagePreference(): LanguagePreference {
   const profile = useProfile().data;
   const changeProfile = useChangeProfile();
   const { data: storedLanguage, update } = useStoredValue(LANGUAGE_STORE);
+  const { update: updateGuestLanguage } = useStoredValue(GUEST_LANGUAGE_STORE);
 
   const setLanguage = useCallback(
-    (language: Language) => (isSignedIn ? changeProfile({ language }) : update(() => language)),
-    [isSignedIn, changeProfile, update],
+    (language: Language) => {
+      if (isSignedIn) return changeProfile({ language });
+      void updateGuestLanguage(() => language);
+      return update(() => language);
+    },
+    [isSignedIn, changeProfile, update, updateGuestLanguage],
   );
 
   return { language: profile?.language ?? storedLanguage ?? getDeviceLanguage(), setLanguage };

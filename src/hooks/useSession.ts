@@ -1,5 +1,6 @@
 import { useContext, useMemo } from 'react';
 import { AccountsContext } from '../context/dataContexts';
+import type { CloseReason } from '../services/session/accountRegistry';
 import type { SessionOperations } from '../services/session/sessionServices';
 import type { Account } from '../services/session/storedSession';
 import { useServices } from './useServices';
@@ -37,4 +38,8 @@ export function useAdultAccount(): Account {
   const { adult } = useContext(AccountsContext);
   if (!adult) throw new Error('useAdultAccount requires a signed-in session');
   return adult.account;
+}
+
+export function useLastCloseReason(): CloseReason | null {
+  return useContext(AccountsContext).lastCloseReason;
 }

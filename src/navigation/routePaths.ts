@@ -2,11 +2,14 @@ import type { PathConfigMap } from '@react-navigation/native';
 
 import type { RouteParams } from './routes';
 
+/** Keeps the `email` param out of the address bar and the browser's history. */
+const HIDDEN_EMAIL_PARAM = { parse: { email: () => undefined }, stringify: { email: () => '' } };
+
 export const ROUTE_PATHS: Required<PathConfigMap<RouteParams>> = {
   Welcome: 'welcome',
   SignUp: 'sign-up',
-  SignIn: 'sign-in',
-  ForgotPassword: 'forgot-password',
+  SignIn: { path: 'sign-in', ...HIDDEN_EMAIL_PARAM },
+  ForgotPassword: { path: 'forgot-password', ...HIDDEN_EMAIL_PARAM },
 
   Syllabus: 'topics',
   SelfQuizSetup: 'practice/setup',

@@ -17,6 +17,11 @@ interface MemberParams extends ClassParams {
   userId: string;
 }
 
+/** Prefills a form with the email typed on the previous one. A link never holds it. */
+interface EmailParams {
+  email?: string;
+}
+
 export type TabParams = {
   Home: undefined;
   Classes: undefined;
@@ -28,8 +33,8 @@ export type TabParams = {
 export type GuestRouteParams = {
   Welcome: undefined;
   SignUp: undefined;
-  SignIn: undefined;
-  ForgotPassword: undefined;
+  SignIn: EmailParams | undefined;
+  ForgotPassword: EmailParams | undefined;
 };
 
 /** Routes that are open with or without an account. */

@@ -24,5 +24,8 @@ export function getTargetRoute(target: TapTarget, isSignedIn: boolean): TargetRo
       return isSignedIn
         ? { name: 'Tabs', params: { screen: 'Practice' } }
         : { name: 'Syllabus', params: undefined };
+    default:
+      // The server may be newer than this app.
+      return { name: 'NotFound', params: undefined };
   }
 }

@@ -24,7 +24,7 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const discardFooter = (
+  const discardPrompt = (
     <>
       <Notice tone="warning" message={t('account.form.discardQuestion')} />
       <Row wrap gap="sm">
@@ -37,17 +37,16 @@ export function FormSheet({
       </Row>
     </>
   );
-  const submitFooter = (
-    <>
-      <ErrorNotice error={error} />
-      <Button {...action} />
-    </>
-  );
   return (
     <Sheet
       title={title}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={isConfirmingDiscard ? discardFooter : submitFooter}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {isConfirmingDiscard ? discardPrompt : <Button {...action} />}
+        </>
+      }
     >
       {children}
     </Sheet>

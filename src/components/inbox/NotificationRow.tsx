@@ -30,6 +30,8 @@ const TILES_BY_KIND: Record<NotificationKind, { icon: IconSource; tone: Tone }> 
   class_deleted: { icon: ArchiveX, tone: 'danger' },
 };
 
+const UNKNOWN_KIND_TILE = { icon: BellRing, tone: 'success' } as const;
+
 function formatArrivalTime(time: number, today: string, t: TFunction, language: Language): string {
   const day = toLocalDay(time);
   if (day !== today && day !== shiftDay(today, -1)) return formatDate(time, 'dateTime', language);
@@ -53,8 +55,10 @@ export function NotificationRow({
   const { language } = useLocale();
   const styles = useStyles();
   const { kind, read, createdAt } = notification;
-  const { icon, tone } = TILES_BY_KIND[kind];
-  const text = formatNotification(notification, language);
+  // The server may be newer than this app.
+  const isKnownKind = kind in TILES_BY_KIND;
+  const { icon, tone } = isKnownKind ? TILES_BY_KIND[kind] : UNKNOWN_KIND_TILE;
+  const text = isKnownKind ? formatNotification(notification, language) : notification.text;
   const arrivalTime = formatArrivalTime(createdAt, today, t, language);
   return (
     <Card

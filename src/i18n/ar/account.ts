@@ -69,7 +69,7 @@ export const account: ArabicCatalog<typeof english> = {
     open: 'تبديل الحساب',
     active: 'الحساب الحالي',
     needsPassword: 'بكلمة المرور',
-    needsConnection: 'يلزم الاتصال في المرة الأولى',
+    needsConnection: 'يلزم الاتصال',
     opening: 'جارٍ الفتح…',
     lockHint: 'العودة إلى حسابك تحتاج إلى كلمة مرورك واتصال بالإنترنت.',
     manage: 'إدارة العائلة',

@@ -66,7 +66,7 @@ export const account = {
     open: 'Switch account',
     active: 'Practising now',
     needsPassword: 'Needs password',
-    needsConnection: 'Needs a connection the first time',
+    needsConnection: 'Connect first',
     opening: 'Opening…',
     lockHint: 'Coming back to your own account needs your password and a connection.',
     manage: 'Manage family',

@@ -9,23 +9,28 @@ import { AuthScreen } from '../../components/auth/AuthScreen';
 import { EmailField } from '../../components/auth/EmailField';
 import { Notice } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
+import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/routes';
 
 const resetSchema = z.object({ email: emailSchema });
 
-export function ForgotPasswordScreen({ navigation }: RouteProps<'ForgotPassword'>): ReactElement {
+export function ForgotPasswordScreen({
+  navigation,
+  route,
+}: RouteProps<'ForgotPassword'>): ReactElement {
   const { t } = useTranslation();
   const resetPassword = useAction(useSession().resetPassword);
   const [recipientEmail, setRecipientEmail] = useState<string | null>(null);
   const { control, handleSubmit } = useForm({
     resolver: standardSchemaResolver(resetSchema),
-    defaultValues: { email: '' },
+    defaultValues: { email: route.params?.email ?? '' },
   });
   const submitForm = handleSubmit(async ({ email }) => {
     const result = await resetPassword.run(email);
     setRecipientEmail(result.ok ? email : null);
   });
+  usePreloadBackend();
 
   return (
     <AuthScreen

@@ -14,15 +14,16 @@ import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
 import { hasRouteAfterSignIn } from '../../navigation/linking';
 import type { RouteProps } from '../../navigation/routes';
+import { toEmailParams } from './emailParams';
 
 const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 
-export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement {
+export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>): ReactElement {
   const { t } = useTranslation();
   const signIn = useAction(useSession().signIn);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues } = useForm({
     resolver: standardSchemaResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: route.params?.email ?? '', password: '' },
   });
   const submitForm = handleSubmit((credentials) => signIn.run(credentials));
   usePreloadBackend();
@@ -45,12 +46,12 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
         <Button
           variant="link"
           label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={() => navigation.navigate('ForgotPassword', toEmailParams(getValues('email')))}
         />
         <Button
           variant="link"
           label={t('auth.needAccount')}
-          onPress={() => navigation.replace('SignUp')}
+          onPress={() => navigation.popTo('SignUp')}
         />
       </Column>
     </AuthScreen>

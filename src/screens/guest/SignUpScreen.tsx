@@ -13,12 +13,14 @@ import {
 import { AuthScreen } from '../../components/auth/AuthScreen';
 import { EmailField } from '../../components/auth/EmailField';
 import { PasswordField } from '../../components/auth/PasswordField';
+import { UnsavedChangesGuard } from '../../components/classroom/UnsavedChangesGuard';
 import { Button } from '../../components/ui';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useAction } from '../../hooks/useAction';
 import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
 import type { RouteProps } from '../../navigation/routes';
+import { toEmailParams } from './emailParams';
 
 const signUpSchema = z.object({
   name: nameSchema,
@@ -30,7 +32,7 @@ const signUpSchema = z.object({
 export function SignUpScreen({ navigation }: RouteProps<'SignUp'>): ReactElement {
   const { t } = useTranslation();
   const signUp = useAction(useSession().signUp);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, getValues, formState } = useForm({
     resolver: standardSchemaResolver(signUpSchema),
     defaultValues: { name: '', email: '', password: '', institutionName: '' },
   });
@@ -70,8 +72,9 @@ export function SignUpScreen({ navigation }: RouteProps<'SignUp'>): ReactElement
       <Button
         variant="link"
         label={t('auth.haveAccount')}
-        onPress={() => navigation.replace('SignIn')}
+        onPress={() => navigation.navigate('SignIn', toEmailParams(getValues('email')))}
       />
+      <UnsavedChangesGuard hasChanges={formState.isDirty} />
     </AuthScreen>
   );
 }

@@ -10,6 +10,7 @@ import { useStartPractice } from '../../hooks/practice/useStartPractice';
 import { SPACING } from '../../theme';
 import { RuleOfTheDayCard } from '../learner/home/RuleOfTheDayCard';
 import { UnfinishedQuizCard } from '../learner/practice/UnfinishedQuizCard';
+import { SignOutNotice } from './SignOutNotice';
 import { WelcomeHero } from './WelcomeHero';
 
 export function WelcomeScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function WelcomeScreen(): ReactElement {
       heroOverlap={SPACING.xxl}
       footer={
         <>
+          <SignOutNotice />
           <Button
             label={t('home.welcome.trySample')}
             endIcon={ArrowRight}

@@ -25,7 +25,9 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}_]+/gu;
 const REACT_ERROR_PATTERN = /^Minified React error #\d{1,3}\b/;
 const FUNCTION_NAME_PATTERN = /^[A-Za-z_$.]{1,60}$/;
 /** A script's file name. The rest of a URL, and a page's URL, can hold ids. */
-const SCRIPT_NAME_PATTERN = /(?:^|[/ ])([\w.-]+\.(?:js|bundle|jsbundle|hbc))(?:$|[/?])/;
+const SCRIPT_NAME_PATTERN = /(?:^|\/)([\w.-]+\.(?:js|bundle|jsbundle|hbc))(?:$|[/?])/;
+/** Precedes the file name in a release build's frames. The parser does not know it. */
+const HERMES_LOCATION_PREFIX = 'address at ';
 const MAX_MESSAGE_LENGTH = 500;
 
 function redactMessage({ name, message }: Error): string {
@@ -41,7 +43,7 @@ function redactMessage({ name, message }: Error): string {
 function redactStack({ message, stack = '' }: Error): string {
   // V8 and Hermes start the stack with the message, whose lines could be parsed as frames.
   const frameLines = stack.replace(`: ${message}`, '');
-  return parseStack(frameLines)
+  return parseStack(frameLines.replaceAll(HERMES_LOCATION_PREFIX, ''))
     .flatMap(({ methodName, file, lineNumber, column }) => {
       const scriptName = SCRIPT_NAME_PATTERN.exec(file ?? '')?.[1];
       const functionName = FUNCTION_NAME_PATTERN.test(methodName) ? methodName : '<anonymous>';

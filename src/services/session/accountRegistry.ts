@@ -23,11 +23,15 @@ export interface OpenAccount {
   runtime: AccountRuntime;
 }
 
+export type CloseReason = 'signedOut' | 'revoked' | 'deleted';
+
 export interface RegistryState {
   isLoaded: boolean;
   openAccounts: OpenAccount[];
   active: OpenAccount | null;
   adult: OpenAccount | null;
+  /** Kept in memory only. */
+  lastCloseReason: CloseReason | null;
 }
 
 /** Keeps one runtime for each account of the stored session. Changes are applied in call order. */
@@ -48,7 +52,7 @@ export interface AccountRegistry extends Observable<RegistryState> {
     changes: Partial<Pick<Account, 'name' | 'deviceTokenId'>>,
   ): Promise<void>;
   /** Resolves once the account is closed. Its cleanup continues in the background. */
-  closeAccount(userId: string, options: { isDeleted: boolean }): Promise<void>;
+  closeAccount(userId: string, reason: CloseReason): Promise<void>;
   /** Closes the connections. The accounts stay signed in. */
   stop(): Promise<void>;
 }
@@ -60,11 +64,13 @@ export function createAccountRegistry(environment: SessionEnvironment): AccountR
     openAccounts: [],
     active: null,
     adult: null,
+    lastCloseReason: null,
   });
   const runInOrder = createSerialQueue();
   const runtimes = new Map<string, AccountRuntime>();
   /** An account's Firebase app must be closed before another of the same name is opened. */
   const shutdowns = new Map<string, Promise<void>>();
+  let lastCloseReason: CloseReason | null = null;
 
   function getSession(): StoredSession {
     return store.getState().value;
@@ -79,7 +85,7 @@ export function createAccountRegistry(environment: SessionEnvironment): AccountR
       userId,
       signedInUser,
       onEnded(status) {
-        closeAccount(userId, { isDeleted: status === 'deleted' }).catch((error: unknown) =>
+        closeAccount(userId, status).catch((error: unknown) =>
           logError(`Failed to close a ${status} account`, error),
         );
       },
@@ -127,6 +133,7 @@ export function createAccountRegistry(environment: SessionEnvironment): AccountR
       openAccounts,
       active: openAccounts.find(({ account }) => account.userId === activeUserId) ?? null,
       adult: openAccounts.find(({ account }) => account.kind === 'adult') ?? null,
+      lastCloseReason,
     });
   }
 
@@ -134,7 +141,9 @@ export function createAccountRegistry(environment: SessionEnvironment): AccountR
     await store.update(updater).finally(publishSession);
   }
 
-  function closeAccount(userId: string, { isDeleted }: { isDeleted: boolean }): Promise<void> {
+  function closeAccount(userId: string, reason: CloseReason): Promise<void> {
+    const isDeleted = reason === 'deleted';
+    lastCloseReason = reason;
     return runInOrder(() =>
       updateSession((session) => removeAccount(session, userId, isDeleted)).finally(startCleanups),
     );

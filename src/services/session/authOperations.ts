@@ -13,6 +13,7 @@ import type { AccountRegistry } from './accountRegistry';
 import type { AccountRuntime } from './accountRuntime';
 import { wipeLocalData } from './cleanUpAccount';
 import type { SessionEnvironment } from './environment';
+import { GUEST_LANGUAGE_STORE } from './guestLanguage';
 
 export interface SignUpInput extends Credentials {
   name: string;
@@ -65,7 +66,17 @@ export function createAuthOperations(
   registry: AccountRegistry,
   publicSource: DataSource<Connection>,
 ): AuthOperations {
-  const { config, connectivity, getLanguage } = environment;
+  const { config, connectivity, storage, getLanguage } = environment;
+
+  async function adoptProfile(runtime: AccountRuntime, profile: UserDocument): Promise<void> {
+    cacheProfile(runtime, profile);
+    const guestLanguageStore = storage.getStore(GUEST_LANGUAGE_STORE, GUEST_ID);
+    await guestLanguageStore.load();
+    const language = guestLanguageStore.getState().value;
+    if (language && language !== profile.language) {
+      await runtime.outbox.enqueue({ kind: 'profileChange', changes: { language } });
+    }
+  }
 
   async function openAdult(
     { user, profile }: SignInResult,
@@ -78,7 +89,7 @@ export function createAuthOperations(
       user,
       (runtime) =>
         profile
-          ? cacheProfile(runtime, profile)
+          ? adoptProfile(runtime, profile)
           : queueProfileCreation(runtime, { ...details, email, language: getLanguage() }),
     );
     await wipeLocalData(environment, { userId: GUEST_ID, isDeleted: true }).catch(
@@ -126,7 +137,7 @@ export function createAuthOperations(
 
     async signOut() {
       const { adult } = registry.getState();
-      if (adult) await registry.closeAccount(adult.account.userId, { isDeleted: false });
+      if (adult) await registry.closeAccount(adult.account.userId, 'signedOut');
     },
 
     async deleteAccount() {
@@ -136,7 +147,7 @@ export function createAuthOperations(
       await runRequest((backend, connection) => backend.deleteAccount(connection), {
         timeoutMs: DELETION_TIMEOUT_MS,
       });
-      await registry.closeAccount(userId, { isDeleted: true });
+      await registry.closeAccount(userId, 'deleted');
       for (const deletedId of [userId, ...children.map(({ childId }) => childId)]) {
         await wipeLocalData(environment, { userId: deletedId, isDeleted: true });
       }

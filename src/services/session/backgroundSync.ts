@@ -16,8 +16,8 @@ const INITIAL_RETRY_DELAY_MS = 5_000;
 const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 /**
- * On sign-in and on reconnect: sends the waiting work of the whole family, and registers the
- * device for the adult's pushes.
+ * On sign-in and on reconnect: sends the waiting work of the whole family, closes former children's
+ * accounts, and registers the device for the adult's pushes.
  */
 export function startBackgroundSync(
   environment: SessionEnvironment,

@@ -75,8 +75,7 @@ export async function syncChildSignIns(
     if (signedOutIds.includes(childId)) await signInChild(environment, registry, childId);
   }
   for (const { account } of openChildren) {
-    if (!childIds.includes(account.userId))
-      await registry.closeAccount(account.userId, { isDeleted: false });
+    if (!childIds.includes(account.userId)) await registry.closeAccount(account.userId, 'revoked');
   }
 }
 
@@ -124,7 +123,7 @@ export function createFamilyOperations(
         (backend, connection) => backend.callFunction(connection, 'deleteChild', { childId }),
         { timeoutMs: DELETION_TIMEOUT_MS },
       );
-      await registry.closeAccount(childId, { isDeleted: true });
+      await registry.closeAccount(childId, 'deleted');
       await wipeLocalData(environment, { userId: childId, isDeleted: true });
       await guardian.invalidateQueries([CHILDREN_QUERY.key]);
     },
@@ -136,7 +135,7 @@ export function createFamilyOperations(
       await guardian.runRequest((backend, connection) =>
         backend.callFunction(connection, 'handOverChildAccount', input),
       );
-      await registry.closeAccount(input.childId, { isDeleted: false });
+      await registry.closeAccount(input.childId, 'revoked');
       await guardian.invalidateQueries([CHILDREN_QUERY.key]);
     },
   };

@@ -94,6 +94,13 @@ test("resending the profile's creation keeps later changes", async () => {
   expect(await device.fetchProfile()).toMatchObject(changes);
 });
 
+test('a late Clear all does not move inboxClearedAt backwards', async () => {
+  const { device } = await startSignedInDevice();
+  await sendOperation(device, { kind: 'profileChange', changes: { inboxClearedAt: 2_000 } });
+  await sendOperation(device, { kind: 'profileChange', changes: { inboxClearedAt: 1_000 } });
+  expect(await device.fetchProfile()).toMatchObject({ inboxClearedAt: 2_000 });
+});
+
 test('marking a deleted notification read counts as delivered', async () => {
   const { device } = await startSignedInDevice();
   const operation = { kind: 'notificationRead', notificationId: 'deleted' };

@@ -60,6 +60,16 @@ test("the end of the active child's guardianship does not open the adult's accou
   await pollValue(device.getAccount).toBeNull();
 });
 
+test('reconnecting closes an inactive child whose guardianship has ended', async () => {
+  const { device, credentials, guardianId, childId } = await startChildDevice();
+  await device.returnToAdult(credentials.password);
+  device.setOnline(false);
+  await adminDb.doc(`guardianships/${childId}`).delete();
+  device.setOnline(true);
+  await pollValue(() => device.findRows(childId)).toEqual([]);
+  expect(device.getAccount().userId).toBe(guardianId);
+});
+
 test('a child who was handed over signs in to the same account', async () => {
   const { device, credentials, childId } = await startChildDevice();
   const { email, password } = createSignUpInput();

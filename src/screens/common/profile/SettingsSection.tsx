@@ -5,25 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { UserDocument } from '../../../../domain/account/documents';
-import { LANGUAGES } from '../../../../domain/language';
+import { LanguageRow } from '../../../components/account/LanguageRow';
 import { SETTING_ICON_SIZE } from '../../../components/account/SettingRow';
 import {
   ErrorNotice,
   IconTile,
-  ListRow,
   Notice,
   RowGroup,
   Section,
-  SegmentedControl,
   SwitchRow,
 } from '../../../components/ui';
 import { useDueReminderPermission } from '../../../hooks/classroom/useDueReminders';
 import { useChangeProfile, type ProfileChanges } from '../../../hooks/useProfile';
-import { LANGUAGE_NAMES } from '../../../i18n/locale';
 import type { ErrorCode } from '../../../services/errors';
 import { DailyReminderRows } from '../../learner/DailyReminderRows';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SettingsSection({ profile }: { profile: UserDocument }): ReactElement {
   const { t } = useTranslation();
@@ -45,17 +40,9 @@ export function SettingsSection({ profile }: { profile: UserDocument }): ReactEl
   return (
     <Section title={t('account.profile.settingsSection')}>
       <RowGroup>
-        <ListRow
-          title={t('auth.language')}
-          leading={<IconTile icon={Languages} size={SETTING_ICON_SIZE} />}
-          trailing={
-            <SegmentedControl
-              label={t('auth.language')}
-              options={LANGUAGE_OPTIONS}
-              value={language}
-              onChange={(value) => void saveChanges({ language: value })}
-            />
-          }
+        <LanguageRow
+          language={language}
+          onChange={(value) => void saveChanges({ language: value })}
         />
         <SwitchRow
           title={t('account.profile.notifications')}

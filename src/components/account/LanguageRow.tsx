@@ -1,0 +1,37 @@
+import Languages from 'lucide-react-native/icons/languages';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { LANGUAGES, type Language } from '../../../domain/language';
+import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { SPACING } from '../../theme';
+import { IconTile, Row, SegmentedControl, Text } from '../ui';
+import { SETTING_ICON_SIZE } from './SettingRow';
+
+const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+interface LanguageRowProps {
+  language: Language;
+  onChange: (language: Language) => void;
+}
+
+export function LanguageRow({ language, onChange }: LanguageRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="sm" style={styles.row}>
+      <IconTile icon={Languages} size={SETTING_ICON_SIZE} />
+      <Text variant="subtitle" style={styles.title}>
+        {t('auth.language')}
+      </Text>
+      <SegmentedControl
+        label={t('auth.language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={onChange}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: SPACING.xs }, title: { flexGrow: 1 } });

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '../../components/ui';
+import { useLastCloseReason } from '../../hooks/useSession';
+
+/** Says why the app returned to Welcome, unless the user signed out. */
+export function SignOutNotice(): ReactElement | null {
+  const { t } = useTranslation();
+  const closeReason = useLastCloseReason();
+  if (closeReason === 'deleted') return <Notice message={t('errors.account_deleted')} />;
+  if (closeReason === 'revoked') return <Notice message={t('errors.session_ended')} />;
+  return null;
+}
