@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { AyahQuote } from '../../../domain/questions/question';
 import { formatAyahRef, parseTypedAyahRef } from '../../../domain/quran/ayahRef';
@@ -9,9 +10,11 @@ import { getSurah } from '../../../domain/quran/surahs';
 import { toAsciiDigits } from '../../../domain/text/digits';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { SPACING } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Button, Card, IconButton, Sheet, Text, TextField } from '../ui';
+import { FormScrollView } from '../ui/FormScrollView';
 import { HighlightedRules } from './HighlightedRules';
 import { SurahSelectField } from './SurahSelectField';
 
@@ -32,7 +35,8 @@ export function AyahPicker({ initialQuote, onPick, onClose }: AyahPickerProps): 
   );
   const [highlight, setHighlight] = useState(initialQuote);
 
-  const location = parseTypedAyahRef(typedText) ?? parseTypedAyahRef(`${surah}:${typedText}`);
+  const locationInSurah = surah === null ? undefined : parseTypedAyahRef(`${surah}:${typedText}`);
+  const location = parseTypedAyahRef(typedText) ?? locationInSurah;
   const ref = location && formatAyahRef(location);
   // Word indexes apply only to the ayah that they were tapped in.
   const quote = ref ? { ref, words: highlight?.ref === ref ? highlight.words : [] } : null;
@@ -67,57 +71,63 @@ export function AyahPicker({ initialQuote, onPick, onClose }: AyahPickerProps): 
   }
 
   return (
+    // At full height, the words do not move as the list of rules grows.
     <Sheet
+      isFullHeight
       title={t('authoring.ayah.quote')}
       onClose={onClose}
       footer={quote && <Button label={t('authoring.ayah.use')} onPress={() => onPick(quote)} />}
     >
-      <SurahSelectField
-        label={t('authoring.ayah.surah')}
-        placeholder={t('quiz.chooseSurah')}
-        value={surah}
-        onChange={selectSurah}
-      />
-      <TextField
-        label={t('authoring.ayah.number')}
-        hint={t('authoring.ayah.numberHint')}
-        error={getErrorMessage()}
-        value={typedText}
-        onChangeText={changeTypedText}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        selectTextOnFocus
-        enterKeyHint="done"
-        trailing={
-          location && (
-            <>
-              <IconButton
-                variant="plain"
-                icon={ChevronLeft}
-                label={t('authoring.ayah.previous')}
-                disabled={location.ayah === 1}
-                onPress={() => stepAyah(-1)}
-              />
-              <IconButton
-                variant="plain"
-                icon={ChevronRight}
-                label={t('authoring.ayah.next')}
-                disabled={location.ayah === ayahCount}
-                onPress={() => stepAyah(1)}
-              />
-            </>
-          )
-        }
-      />
-      {quote && (
-        <Card>
-          <Text variant="label" color="textBody" align="center">
-            {t('authoring.ayah.tapWords')}
-          </Text>
-          <QuotedAyah quote={quote} wordRole="checkbox" onWordPress={toggleWord} />
-        </Card>
-      )}
-      {quote && quote.words.length > 0 && <HighlightedRules quote={quote} />}
+      <FormScrollView contentContainerStyle={styles.content}>
+        <SurahSelectField
+          label={t('authoring.ayah.surah')}
+          placeholder={t('quiz.chooseSurah')}
+          value={surah}
+          onChange={selectSurah}
+        />
+        <TextField
+          label={t('authoring.ayah.number')}
+          hint={t('authoring.ayah.numberHint')}
+          error={getErrorMessage()}
+          value={typedText}
+          onChangeText={changeTypedText}
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          selectTextOnFocus
+          enterKeyHint="done"
+          trailing={
+            location && (
+              <>
+                <IconButton
+                  variant="plain"
+                  icon={ChevronLeft}
+                  label={t('authoring.ayah.previous')}
+                  disabled={location.ayah === 1}
+                  onPress={() => stepAyah(-1)}
+                />
+                <IconButton
+                  variant="plain"
+                  icon={ChevronRight}
+                  label={t('authoring.ayah.next')}
+                  disabled={location.ayah === ayahCount}
+                  onPress={() => stepAyah(1)}
+                />
+              </>
+            )
+          }
+        />
+        {quote && (
+          <Card>
+            <Text variant="label" color="textBody" align="center">
+              {t('authoring.ayah.tapWords')}
+            </Text>
+            <QuotedAyah quote={quote} wordRole="checkbox" onWordPress={toggleWord} />
+          </Card>
+        )}
+        {quote && quote.words.length > 0 && <HighlightedRules quote={quote} />}
+      </FormScrollView>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -60,7 +60,6 @@ export function KeyedOptions({
         ) : (
           <Text
             autoDirection
-            variant="label"
             weight={isKey ? 'semibold' : 'regular'}
             color={color}
             align="center"

@@ -1,10 +1,20 @@
-import { AnimatedFlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { AnimatedFlashList, type FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+// The library's type for AnimatedFlashList omits the ref that it forwards.
+const AnimatedList = AnimatedFlashList as typeof FlashList;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -13,7 +23,11 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   renderItem: (item: Item, index: number) => ReactNode;
   /** Lets rows of different shapes, such as headings, be recycled separately. */
   getItemType?: (item: Item) => string;
+  /** The row to scroll to the top, on load and whenever this key changes. */
+  scrollTargetKey?: string;
   onEndReached?: () => void;
+  /** Removes the space between rows, as in a grid. */
+  isDense?: boolean;
   /** Content above the rows, such as a summary or the loading, empty or error state. */
   children?: ReactNode;
   /** Content under the rows. */
@@ -26,22 +40,36 @@ export function ListScreen<Item>({
   getItemKey,
   renderItem,
   getItemType,
+  scrollTargetKey,
   onEndReached,
+  isDense = false,
   children,
   listFooter,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const scrollToItem = useEffectEvent((key: string) => {
+    const index = items.findIndex((item) => getItemKey(item) === key);
+    void listRef.current?.scrollToIndex({ index, viewOffset: -SPACING.xl });
+  });
+  useEffect(() => {
+    if (isLoaded && scrollTargetKey !== undefined) scrollToItem(scrollTargetKey);
+  }, [isLoaded, scrollTargetKey]);
+
   return (
     <ScreenFrame {...frameProps}>
       {({ scrollProps, heroElement, bottomPadding }) => (
-        <AnimatedFlashList
+        <AnimatedList
           {...scrollProps}
           {...SCROLL_REGION_PROPS}
+          ref={listRef}
+          onLoad={() => setIsLoaded(true)}
           data={items}
           keyExtractor={getItemKey}
           getItemType={getItemType}
           renderItem={({ item, index }) => (
-            <View style={[styles.column, styles.item]}>{renderItem(item, index)}</View>
+            <View style={[styles.column, !isDense && styles.item]}>{renderItem(item, index)}</View>
           )}
           onEndReached={onEndReached}
           keyboardShouldPersistTaps="handled"
@@ -50,7 +78,7 @@ export function ListScreen<Item>({
           ListHeaderComponent={
             <>
               {heroElement}
-              <View style={[styles.column, styles.header]}>{children}</View>
+              <View style={[styles.column, !isDense && styles.header]}>{children}</View>
             </>
           }
           ListFooterComponent={

@@ -51,10 +51,13 @@ export function useAiDraft(draft: OpenDraft): Action<DraftingRequest, number> {
   });
 }
 
-/** The latest drafting report, if it describes questions of `draft`. */
+/** The latest drafting report, if it describes pending questions of `draft`. */
 export function useDraftingReport(draft: QuizDraft): DraftingReport | null {
   const report = useStoredValue(DRAFTING_REPORT_STORE).data;
-  return report && draft.questions.some(({ id }) => report.questionIds.includes(id))
+  return report &&
+    draft.questions.some(
+      ({ id, reviewState }) => reviewState === 'pending' && report.questionIds.includes(id),
+    )
     ? report
     : null;
 }

@@ -242,9 +242,8 @@ export const authoring: ArabicCatalog<typeof english> = {
 
   review: {
     title: 'مراجعة المسودة',
-    progress: 'روجع {{reviewedCount}} من {{total}}',
+    progress: 'روجع {{reviewedCount}}\u00A0من\u00A0{{total}}',
     openBuilder: 'فتح إعداد الاختبار',
-    showEarlier: 'عرض السابقة ({{number}})',
     approve: 'اعتماد',
     reject: 'رفض',
     approved: 'اعتُمد السؤال {{number}}.',

@@ -233,9 +233,8 @@ export const authoring = {
 
   review: {
     title: 'Review draft',
-    progress: '{{reviewedCount}} of {{total}} reviewed',
+    progress: '{{reviewedCount}}\u00A0of\u00A0{{total}} reviewed',
     openBuilder: 'Open Quiz Builder',
-    showEarlier: 'Show {{number}} earlier',
     approve: 'Approve',
     reject: 'Reject',
     approved: 'Question {{number}} approved.',

@@ -10,7 +10,7 @@ import type { ReviewSection } from '../../../../domain/classroom/reviewSections'
 import { ReviewCard } from '../../../components/authoring/ReviewCard';
 import { ReviewRow } from '../../../components/authoring/ReviewRow';
 import { UndoBar } from '../../../components/authoring/UndoBar';
-import { Button, EmptyMessage, Notice, ProgressBar, RowGroup } from '../../../components/ui';
+import { Column, EmptyMessage, Notice, ProgressBar, RowGroup } from '../../../components/ui';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useDraftingReport } from '../../../hooks/authoring/useAiDraft';
 import { useDraftReview } from '../../../hooks/authoring/useDraftReview';
@@ -64,14 +64,16 @@ function ReviewList({ draft }: DraftProps): ReactElement {
   function renderSection(section: ReviewSection): ReactNode {
     if (section.isExpanded) {
       return section.questions.map((question) => (
-        <ReviewCard
-          key={question.id}
-          question={question}
-          number={getNumber(question)}
-          onReviewStateChange={(reviewState) => review.setReviewState(question, reviewState)}
-          onKeysChange={(answerKeys) => review.setAnswerKeys(question, answerKeys)}
-          onEdit={() => openEditor(question)}
-        />
+        <Column key={question.id} gap="xs">
+          {!lastDecided && <DraftingReportNotice draft={draft} />}
+          <ReviewCard
+            question={question}
+            number={getNumber(question)}
+            onReviewStateChange={(reviewState) => review.setReviewState(question, reviewState)}
+            onKeysChange={(answerKeys) => review.setAnswerKeys(question, answerKeys)}
+            onEdit={() => openEditor(question)}
+          />
+        </Column>
       ));
     }
     return (
@@ -81,7 +83,7 @@ function ReviewList({ draft }: DraftProps): ReactElement {
             key={question.id}
             question={question}
             number={getNumber(question)}
-            onPress={() => review.expandQuestion(question)}
+            onPress={() => review.expandQuestion(question.id)}
           />
         ))}
       </RowGroup>
@@ -103,6 +105,7 @@ function ReviewList({ draft }: DraftProps): ReactElement {
         getItemKey={({ id }) => id}
         getItemType={({ isExpanded }) => (isExpanded ? 'card' : 'rows')}
         renderItem={renderSection}
+        scrollTargetKey={review.expandedId}
         footer={
           <>
             {lastDecided && (
@@ -120,19 +123,11 @@ function ReviewList({ draft }: DraftProps): ReactElement {
           </>
         }
       >
-        {!lastDecided && <DraftingReportNotice draft={draft} />}
         {total === 0 && (
           <EmptyMessage
             icon={ListChecks}
             title={t('authoring.review.empty')}
             message={t('authoring.review.emptyHint')}
-          />
-        )}
-        {review.hiddenCount > 0 && (
-          <Button
-            variant="link"
-            label={t('authoring.review.showEarlier', { number: review.hiddenCount })}
-            onPress={review.showHiddenQuestions}
           />
         )}
       </ListScreen>
