@@ -31,7 +31,8 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
 
   const submitForm = handleSubmit(async (values) => {
     const result = await joinClass.run(values);
-    if (result.ok) navigation.replace('ClassDetail', { classId: result.value.classId });
+    if (!result.ok || !navigation.isFocused()) return;
+    navigation.replace('ClassDetail', { classId: result.value.classId });
   });
 
   function changeCode(text: string): void {

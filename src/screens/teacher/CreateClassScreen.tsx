@@ -32,7 +32,8 @@ export function CreateClassScreen({ navigation }: RouteProps<'CreateClass'>): Re
   });
   const submitForm = handleSubmit(async (values) => {
     const result = await createClass.run(values);
-    if (result.ok) navigation.replace('ClassDetail', { classId: result.value.classId });
+    if (!result.ok || !navigation.isFocused()) return;
+    navigation.replace('ClassDetail', { classId: result.value.classId });
   });
 
   if (account.kind === 'child') {
