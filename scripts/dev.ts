@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { createWriteStream, existsSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -70,12 +70,16 @@ runScript(async () => {
   }
 
   console.log('Starting the Firebase emulators…');
+  const logStream = createWriteStream(resolveFromRoot('dev-functions-debug.log'));
   const emulators = await startEmulators({
     ports: DEV_PORTS,
     isLanEnabled: values.lan,
     isReloadEnabled: true,
     dataDirectory: DATA_DIRECTORY,
-    onLine: printEmulatorLine,
+    onLine(line) {
+      logStream.write(`${line}\n`);
+      printEmulatorLine(line);
+    },
   });
   if (isFirstStart) await seedSampleSchool();
   await watchDevFunctions();
