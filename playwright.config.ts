@@ -17,6 +17,8 @@ export default defineConfig({
     {
       // The dev server bundles each screen on its first request.
       name: 'dev',
+      // Only an exported build has a manifest and a service worker.
+      testIgnore: 'installedWebApp.spec.ts',
       workers: 1,
       timeout: 300_000,
       expect: { timeout: 45_000 },

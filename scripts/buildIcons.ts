@@ -36,6 +36,8 @@ function drawBackground(cornerRadius: number = 0): string {
 
 // Android launchers show only the central 66/108 of an adaptive icon for certain.
 const ADAPTIVE_SCALE = 0.66;
+// The safe zone of a maskable web icon is a circle of 80% of its width.
+const MASKABLE_SCALE = 0.84;
 
 const ICONS: Icon[] = [
   // The App Store rejects an icon with an alpha channel.
@@ -50,6 +52,19 @@ const ICONS: Icon[] = [
   // Android keeps only a notification icon's alpha channel.
   { fileName: 'notificationIcon.png', sizePx: 96, elements: drawLogo(WHITE, 1.14, 56) },
   { fileName: 'favicon.png', sizePx: 96, elements: drawBackground(224) + drawLogo(GOLD, 1.08, 48) },
+  { fileName: 'web/icon192.png', sizePx: 192, elements: drawBackground(224) + drawLogo(GOLD, 1) },
+  { fileName: 'web/icon512.png', sizePx: 512, elements: drawBackground(224) + drawLogo(GOLD, 1) },
+  {
+    fileName: 'web/maskableIcon512.png',
+    sizePx: 512,
+    elements: drawBackground() + drawLogo(GOLD, MASKABLE_SCALE),
+  },
+  {
+    fileName: 'web/appleTouchIcon.png',
+    sizePx: 180,
+    elements: drawBackground() + drawLogo(GOLD, 1),
+    isOpaque: true,
+  },
 ];
 
 async function writeIcon({ fileName, sizePx, elements, isOpaque }: Icon): Promise<void> {

@@ -10,6 +10,8 @@ export interface DeviceOptions {
   viewport?: ViewportSize;
   colorScheme?: 'light' | 'dark';
   hasTouch?: boolean;
+  /** Defaults to `block`, so that a test does not download the whole app in the background. */
+  serviceWorkers?: 'allow' | 'block';
 }
 
 export interface Credentials {
@@ -52,6 +54,13 @@ export class Device {
     await this.setNetworkState('offline');
   }
 
+  /** Like `goOffline`, and the app's own files are unreachable and gone from the HTTP cache. */
+  async disconnectNetwork(): Promise<void> {
+    await this.setNetworkState('disconnected');
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Network.clearBrowserCache');
+  }
+
   /** The device reports a connection, but backend requests hang and never reach the server. */
   async stallNetwork(): Promise<void> {
     await this.setNetworkState('stalled');
@@ -76,7 +85,8 @@ export class Device {
   private async setNetworkState(state: NetworkState): Promise<void> {
     const context = this.page.context();
     this.proxy.setState(state);
-    if (state === 'offline') {
+    const isOffline = state === 'offline' || state === 'disconnected';
+    if (isOffline) {
       await context.addCookies([
         { name: OFFLINE_COOKIE_NAME, value: '1', url: readVariable('APP_URL') },
       ]);
@@ -84,7 +94,7 @@ export class Device {
       await context.clearCookies({ name: OFFLINE_COOKIE_NAME });
     }
     const appPages = context.pages().filter((page) => page.url().startsWith('http'));
-    await Promise.all(appPages.map((page) => dispatchConnectionEvent(page, state !== 'offline')));
+    await Promise.all(appPages.map((page) => dispatchConnectionEvent(page, !isOffline)));
   }
 }
 
@@ -108,6 +118,7 @@ export async function createDevice(browser: Browser, options: DeviceOptions = {}
     viewport,
     colorScheme: options.colorScheme,
     hasTouch: options.hasTouch,
+    serviceWorkers: options.serviceWorkers ?? 'block',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   await overrideOnlineStatus(context);

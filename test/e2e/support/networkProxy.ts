@@ -3,7 +3,8 @@ import { createServer, request as createRequest } from 'node:http';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export type NetworkState = 'online' | 'offline' | 'stalled';
+/** `disconnected` is `offline` with the app's own files unreachable too, as in a real browser. */
+export type NetworkState = 'online' | 'offline' | 'disconnected' | 'stalled';
 
 export interface NetworkProxy {
   url: string;
@@ -12,7 +13,7 @@ export interface NetworkProxy {
 }
 
 export interface ProxyHosts {
-  /** `host:port` of the app's own files, which a phone holds locally: served in every state. */
+  /** `host:port` of the app's own files, which a phone holds locally: served unless `disconnected`. */
   appHost: string;
   /** `host:port` of each emulator. A request to any other host is aborted. */
   backendHosts: readonly string[];
@@ -31,7 +32,9 @@ export async function startNetworkProxy({
 
   const server = createServer((request, response) => {
     const url = new URL(request.url ?? '', 'http://invalid');
-    if (url.host === appHost) {
+    if (state === 'disconnected') {
+      response.destroy();
+    } else if (url.host === appHost) {
       forwardRequest(url, request, response);
     } else if (!backendHosts.includes(url.host) || state === 'offline') {
       response.destroy();
