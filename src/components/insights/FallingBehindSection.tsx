@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StudentBehind } from '../../../domain/insights/classInsights';
-import { joinDetails } from '../../i18n/format';
 import { ScoreText } from '../classroom/ScoreText';
 import { Avatar, Button, IconTile, ListRow, RowGroup, Section } from '../ui';
 
@@ -21,6 +20,15 @@ export function FallingBehindSection({
 }: FallingBehindSectionProps): ReactElement {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+
+  function listReasons({ row, hasLowAverage, hasMissingWork }: StudentBehind): string[] {
+    const reasons: string[] = [];
+    if (hasLowAverage) reasons.push(t('insights.behind.lowAverage'));
+    if (hasMissingWork)
+      reasons.push(t('insights.behind.missingCount', { count: row.missingCount }));
+    return reasons;
+  }
+
   return (
     <Section title={t('insights.behind.title')}>
       <RowGroup>
@@ -31,17 +39,14 @@ export function FallingBehindSection({
             subtitle={t('insights.behind.emptyMessage')}
           />
         )}
-        {students.slice(0, rowCount).map(({ row, hasLowAverage, hasMissingWork }) => (
+        {students.slice(0, rowCount).map((studentBehind) => (
           <ListRow
-            key={row.student.userId}
-            leading={<Avatar name={row.student.name} />}
-            title={row.student.name}
-            subtitle={joinDetails(
-              hasLowAverage && t('insights.behind.lowAverage'),
-              hasMissingWork && t('insights.behind.missingCount', { count: row.missingCount }),
-            )}
-            trailing={<ScoreText score={row.average} />}
-            onPress={() => onOpenStudent(row.student.userId)}
+            key={studentBehind.row.student.userId}
+            leading={<Avatar name={studentBehind.row.student.name} />}
+            title={studentBehind.row.student.name}
+            subtitle={listReasons(studentBehind).join('\n')}
+            trailing={<ScoreText score={studentBehind.row.average} />}
+            onPress={() => onOpenStudent(studentBehind.row.student.userId)}
           />
         ))}
         {students.length > rowCount && (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Column, IconButton, Row, Text, Touchable } from '../ui';
-import { HEADING_OVERHANG } from './columnLayout';
+import { getHeadingMargin } from './columnLayout';
 import type { ColumnPage } from './useColumnPage';
 
 /** The header does not scroll, so a 120-character quiz title must not fill the screen. */
@@ -71,7 +71,7 @@ export function GridHeader({ headings, page }: GridHeaderProps): ReactElement {
             { width: page.columnWidth },
           ]}
         >
-          <Column style={styles.labels}>
+          <Column style={{ marginHorizontal: getHeadingMargin(label) }}>
             <Text
               variant="micro"
               color={isSelected ? 'primary' : 'textBody'}
@@ -102,5 +102,4 @@ const useStyles = createStyles((colors) => ({
     borderColor: 'transparent',
   },
   selectedHeading: { borderColor: colors.primary },
-  labels: { marginHorizontal: -HEADING_OVERHANG },
 }));

@@ -17,8 +17,17 @@ const PREFERRED_NAME_WIDTH = 130;
 const MAX_COLUMN_WIDTH = 96;
 /** The mean advance of a character in the `micro` text variant. */
 const CHARACTER_WIDTH = 6.3;
-/** How far a heading may extend past each side of its column. */
-export const HEADING_OVERHANG = 2;
+const HEADING_MARGIN = 2;
+
+/** A single word may overhang its column. Wrapped lines would then touch the next heading. */
+export function getHeadingMargin(heading: string): number {
+  return /\s/.test(heading) ? HEADING_MARGIN : -HEADING_MARGIN;
+}
+
+function estimateMinWidth(heading: string): number {
+  const maxWordLength = Math.max(...heading.split(/\s/).map((word) => word.length));
+  return maxWordLength * CHARACTER_WIDTH + 2 * getHeadingMargin(heading);
+}
 
 /** Fits as many equal columns as possible without breaking a word of a heading. */
 export function calculateColumnLayout({
@@ -27,12 +36,9 @@ export function calculateColumnLayout({
   minColumnWidth,
   fontScale,
 }: ColumnLayoutInput): ColumnLayout {
-  const maxWordLength = headings
-    .flatMap((heading) => heading.split(/\s/))
-    .reduce((maxLength, word) => Math.max(maxLength, word.length), 0);
-  const maxWordWidth = maxWordLength * CHARACTER_WIDTH - 2 * HEADING_OVERHANG;
+  const minWidth = Math.max(minColumnWidth, ...headings.map(estimateMinWidth));
   const maxWidth = MAX_COLUMN_WIDTH * fontScale;
-  const requiredWidth = Math.min(Math.max(maxWordWidth, minColumnWidth) * fontScale, maxWidth);
+  const requiredWidth = Math.min(minWidth * fontScale, maxWidth);
   const fittingCount = Math.floor(
     (gridWidth - MIN_NAME_WIDTH * Math.max(fontScale, 1)) / requiredWidth,
   );

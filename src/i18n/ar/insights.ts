@@ -65,7 +65,7 @@ export const insights: ArabicCatalog<typeof english> = {
   recentQuizzes: 'آخر الاختبارات',
   gradebook: {
     title: 'سجل الدرجات',
-    hint: 'كل الدرجات، وملف لإكسل، والتقارير',
+    hint: 'الدرجات والتصدير والتقارير',
     note: 'تحت كل اسم: المعدل وعدد الاختبارات المسلَّمة. لا يُحسب على الطالب اختبار ما زال مفتوحًا أو أُغلق قبل انضمامه.',
     exportCsv: 'تصدير CSV',
     reports: 'التقارير',
@@ -93,6 +93,7 @@ export const insights: ArabicCatalog<typeof english> = {
     omittedCount_few: '{{count}} اختبارات أقدم محسوبة في المجاميع وغير مذكورة هنا.',
     omittedCount_many: '{{count}} اختبارًا أقدم محسوبة في المجاميع وغير مذكورة هنا.',
     omittedCount_other: '{{count}} اختبار أقدم محسوبة في المجاميع وغير مذكورة هنا.',
+    noneMissing: 'لا شيء',
     averageNote: 'يُحسب المعدل من الاختبارات المصحَّحة فقط.',
   },
 };

@@ -54,7 +54,7 @@ export const insights = {
   recentQuizzes: 'Recent quizzes',
   gradebook: {
     title: 'Gradebook',
-    hint: 'Every score, a file for Excel, and reports',
+    hint: 'Every score, export and reports',
     note: 'Under each name: the average, and how many quizzes were handed in. A quiz that is still open, or closed before the student joined, isn’t counted against them.',
     exportCsv: 'Export CSV',
     reports: 'Reports',
@@ -78,6 +78,7 @@ export const insights = {
     statuses: { ungraded: 'Not graded yet', missing: 'Not handed in' },
     omittedCount_one: '{{count}} earlier quiz counts in the totals but isn’t listed.',
     omittedCount_other: '{{count}} earlier quizzes count in the totals but aren’t listed.',
+    noneMissing: 'None',
     averageNote: 'The average counts graded quizzes only.',
   },
 };

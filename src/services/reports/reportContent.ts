@@ -61,7 +61,7 @@ export function buildReportContent(
   { language, institutionName, now, getTopicName }: ReportOptions,
 ): ReportContent {
   const { t } = I18N[language];
-  const { student, handedInCount, expectedCount } = row;
+  const { student, handedInCount, expectedCount, missingCount } = row;
   const { topics, entries, omittedQuizCount } = buildStudentReport(row);
   const notes: string[] = [t('insights.report.averageNote')];
   if (omittedQuizCount > 0)
@@ -83,7 +83,10 @@ export function buildReportContent(
       },
       {
         label: t('insights.report.statuses.missing'),
-        value: formatNumber(row.missingCount, language),
+        value:
+          missingCount > 0
+            ? formatNumber(missingCount, language)
+            : t('insights.report.noneMissing'),
       },
     ],
     topicsHeading: t('insights.topics.title'),

@@ -37,7 +37,7 @@ li { display: flex; align-items: center; gap: 8px; min-width: 0; }
 .quizzes .name { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .quizzes.dense { font-size: 10px; line-height: 13px; }
 .quizzes.dense li { height: 28px; }
-.date { color: ${colors.textMuted}; min-width: 4.4em; white-space: nowrap; }
+.date { color: ${colors.textMuted}; min-width: 5.2em; white-space: nowrap; }
 .result { min-width: 4em; padding: 2px 4px; border: 1px solid transparent; border-radius: 7px; font-weight: 600; text-align: center; white-space: nowrap; }
 .result.missing { color: ${colors.danger}; }
 .result.pending { color: ${colors.textMuted}; font-weight: 400; }
