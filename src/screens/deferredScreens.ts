@@ -45,3 +45,5 @@ export { ClassInsightsScreen } from './teacher/insights/ClassInsightsScreen';
 export { TopicScoresScreen } from './teacher/insights/TopicScoresScreen';
 export { GradebookScreen } from './teacher/insights/GradebookScreen';
 export { StudentReportScreen } from './teacher/insights/StudentReportScreen';
+// Not a screen: it is here to keep the core text out of the first chunk.
+export { QuranTextDownload } from '../components/quran/QuranTextDownload';

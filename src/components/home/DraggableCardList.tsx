@@ -1,10 +1,11 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
   type RenderItemParams,
 } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
 import { cardListStyles, type CardListProps } from './cardList';
@@ -23,12 +24,20 @@ export function DraggableCardList({
 }: CardListProps): ReactElement {
   const [isDragging, setIsDragging] = useState(false);
   useTouchScrollLock(isDragging);
+  const touchTranslation = useRef<SharedValue<number>>(null);
   const renderItem = useCallback(
-    ({ item, drag }: RenderItemParams<HomeCardId>) => (
-      <ScaleDecorator activeScale={DRAGGED_CARD_SCALE}>
-        <View style={cardListStyles.cell}>{renderCard(item, drag)}</View>
-      </ScaleDecorator>
-    ),
+    ({ item, drag }: RenderItemParams<HomeCardId>) => {
+      function startDrag(): void {
+        // The list keeps the translation of a swipe that dragged nothing, which would offset this drag.
+        touchTranslation.current?.set(0);
+        drag();
+      }
+      return (
+        <ScaleDecorator activeScale={DRAGGED_CARD_SCALE}>
+          <View style={cardListStyles.cell}>{renderCard(item, startDrag)}</View>
+        </ScaleDecorator>
+      );
+    },
     [renderCard],
   );
   return (
@@ -40,6 +49,9 @@ export function DraggableCardList({
         renderItem={renderItem}
         activationDistance={ACTIVATION_DISTANCE}
         showsVerticalScrollIndicator={false}
+        onAnimValInit={({ touchTranslate }) => {
+          touchTranslation.current = touchTranslate;
+        }}
         onDragBegin={() => {
           setIsDragging(true);
           onDragStart();

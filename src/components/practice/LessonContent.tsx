@@ -20,7 +20,9 @@ export function LessonContent({ topic }: { topic: Topic }): ReactElement {
   return (
     <>
       <Card style={styles.ruleCard}>
-        <Text variant="subtitle">{topic.summary[language]}</Text>
+        <Text role="heading" variant="subtitle">
+          {t('practice.lesson.rule')}
+        </Text>
         <Text color="textBody">{language === 'ar' ? topic.ruleTextAr : topic.ruleTextEn}</Text>
         {topic.counts.length > 0 && (
           <Row>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { getFamilyId, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
-import { useTopicName } from '../../hooks/topics/useTopic';
+import { useTopicName } from '../../hooks/topics/useTopicSummary';
 import { useColors } from '../../theme';
 import { Badge } from '../ui';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FAMILIES } from '../../../content/topics';
 import type { TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
-import { useTopicName } from '../../hooks/topics/useTopic';
+import { useTopicName } from '../../hooks/topics/useTopicSummary';
 import { Chip, ChoiceCard, Column, Row, SelectField, Sheet, Text } from '../ui';
 
 interface TopicSelectFieldProps {

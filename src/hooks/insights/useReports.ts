@@ -10,7 +10,7 @@ import {
 } from '../../services/reports/reportContent';
 import { renderReportsHtml } from '../../services/reports/reportHtml';
 import { useClass } from '../classroom/useClass';
-import { useTopicName } from '../topics/useTopic';
+import { useTopicName } from '../topics/useTopicSummary';
 import { useAction, type Action } from '../useAction';
 import { useCurrentTime } from '../useCurrentTime';
 

@@ -41,11 +41,13 @@ export function useRecentSelfAttempts(): QueryResult<SavedAttempt[]> {
   return { ...query, data: useMergedAttempts(query)?.slice(0, RECENT_ATTEMPT_COUNT) };
 }
 
+/** Until the first page is read, `data` is the recent attempts that the Practice tab cached. */
 export function useSelfAttempts(): PagedQueryResult<SavedAttempt> {
+  const recentQuery = useRecentSelfAttempts();
   const query = usePagedQuery({
     key: [COLLECTIONS.selfAttempts, 'all'],
     fetchPage: (backend, connection, cursor) =>
       backend.fetchSelfAttemptPage(connection, PAGE_SIZE, cursor),
   });
-  return { ...query, data: useMergedAttempts(query) };
+  return { ...query, data: useMergedAttempts(query.data ? query : recentQuery) };
 }

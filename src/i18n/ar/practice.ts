@@ -46,6 +46,7 @@ export const practice: ArabicCatalog<typeof english> = {
     emptyHint: 'أكمل اختبارًا ذاتيًا ليظهر هنا.',
   },
   lesson: {
+    rule: 'الشرح',
     letters: 'حروفه',
     length: 'مقداره {{lengths}} حركات',
     twoCounts: 'مقداره حركتان',
@@ -54,6 +55,7 @@ export const practice: ArabicCatalog<typeof english> = {
     commonMistake: 'خطأ شائع',
     mastery: 'الإتقان: {{percent}}',
     nextLesson: 'الدرس التالي',
+    flashcards: 'البطاقات',
     quiz: 'اختبرني',
   },
   setup: {
@@ -106,7 +108,7 @@ export const practice: ArabicCatalog<typeof english> = {
     revealed: 'الجواب',
     question: 'هل تذكّرته؟',
     knewIt: 'عرفته',
-    neededHelp: 'احتجت مساعدة',
+    neededHelp: 'لم أعرفه',
     summary: '{{withoutHelp}} من {{total}} دون مساعدة',
     studyMissed: 'أعد ما فاتك',
     studyAgain: 'راجع مرة أخرى',

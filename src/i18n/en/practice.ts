@@ -32,6 +32,7 @@ export const practice = {
     emptyHint: 'Finish a self-quiz and it appears here.',
   },
   lesson: {
+    rule: 'The rule',
     letters: 'Its letters',
     length: 'Held for {{lengths}} counts',
     twoCounts: 'Held for 2 counts',
@@ -40,6 +41,7 @@ export const practice = {
     commonMistake: 'A common mistake',
     mastery: 'Mastery: {{percent}}',
     nextLesson: 'Next lesson',
+    flashcards: 'Flashcards',
     quiz: 'Quiz me',
   },
   setup: {

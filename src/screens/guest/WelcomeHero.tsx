@@ -1,4 +1,3 @@
-import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +17,6 @@ export function WelcomeHero(): ReactElement {
         <Button
           variant="heroSecondary"
           size="compact"
-          icon={Languages}
           label={LANGUAGE_NAMES[otherLanguage]}
           onPress={() => void setLanguage(otherLanguage)}
         />

@@ -11,7 +11,9 @@ import { HomeCard } from '../../components/home/HomeCard';
 import { LessonContent } from '../../components/practice/LessonContent';
 import { Button, Column, Row, Screen, Text } from '../../components/ui';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
-import { useTopic, useTopicName } from '../../hooks/topics/useTopic';
+import { useCorrectionDownload } from '../../hooks/topics/useCorrectedTopics';
+import { useTopic } from '../../hooks/topics/useTopic';
+import { useTopicName } from '../../hooks/topics/useTopicSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
@@ -61,7 +63,7 @@ function Lesson({ topicId, onOpenLesson }: LessonProps): ReactElement {
             grow
             variant="secondary"
             icon={Layers}
-            label={t('practice.flashcards.title')}
+            label={t('practice.lesson.flashcards')}
             // A deck of this topic alone would give its answer away.
             onPress={() => startFlashcards([familyId])}
           />
@@ -89,6 +91,7 @@ function Lesson({ topicId, onOpenLesson }: LessonProps): ReactElement {
 
 export function LessonScreen({ navigation, route }: RouteProps<'Lesson'>): ReactElement {
   const { topicId } = route.params;
+  useCorrectionDownload();
   if (!isTopicId(topicId)) return <NotFoundScreen />;
   return (
     <Lesson

@@ -16,7 +16,7 @@ import { ScoreSummary } from '../../../components/quiz/ScoreSummary';
 import { IconTile, ListRow, RowGroup, Screen } from '../../../components/ui';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
 import { useStartPractice } from '../../../hooks/practice/useStartPractice';
-import { useTopicName } from '../../../hooks/topics/useTopic';
+import { useTopicName } from '../../../hooks/topics/useTopicSummary';
 import { useProfile } from '../../../hooks/useProfile';
 import { useSession } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';

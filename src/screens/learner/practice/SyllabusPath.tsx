@@ -23,7 +23,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/ui';
-import { useTopicName } from '../../../hooks/topics/useTopic';
+import { useTopicName } from '../../../hooks/topics/useTopicSummary';
 import { useColors } from '../../../theme';
 import { TopicStep } from './TopicStep';
 

@@ -19,7 +19,7 @@ import {
   SegmentedControl,
   Text,
 } from '../../../components/ui';
-import { useTopicName } from '../../../hooks/topics/useTopic';
+import { useTopicName } from '../../../hooks/topics/useTopicSummary';
 import { useColors } from '../../../theme';
 
 const VIEWS = ['families', 'singleTopics'] as const;

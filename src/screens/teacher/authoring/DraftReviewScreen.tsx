@@ -16,7 +16,7 @@ import { useDraftingReport } from '../../../hooks/authoring/useAiDraft';
 import { useDraftReview } from '../../../hooks/authoring/useDraftReview';
 import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEditor';
 import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
-import { useTopicName } from '../../../hooks/topics/useTopic';
+import { useTopicName } from '../../../hooks/topics/useTopicSummary';
 import { joinDetails } from '../../../i18n/format';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
