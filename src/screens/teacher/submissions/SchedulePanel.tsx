@@ -13,6 +13,7 @@ import { DeadlineSheet } from '../../../components/grading/DeadlineSheet';
 import { Button, Column, ConfirmDialog, HeroPanel, Row, Text } from '../../../components/ui';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
 
@@ -27,6 +28,7 @@ interface SchedulePanelProps {
 export function SchedulePanel({ taughtQuiz, now }: SchedulePanelProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
+  const isOnline = useIsOnline();
   const { quiz, isArchived } = taughtQuiz;
   const updateQuiz = useFunctionMutation('updateQuiz', { invalidates: [[COLLECTIONS.quizzes]] });
   const [dialog, setDialog] = useState<ScheduleDialog | null>(null);
@@ -71,6 +73,7 @@ export function SchedulePanel({ taughtQuiz, now }: SchedulePanelProps): ReactEle
             variant="heroPrimary"
             icon={isOpen ? CalendarClock : LockOpen}
             label={getDueDateLabel()}
+            disabled={!isOnline}
             onPress={() => openDialog('dueDate')}
           />
           {isOpen && (
@@ -80,6 +83,7 @@ export function SchedulePanel({ taughtQuiz, now }: SchedulePanelProps): ReactEle
               variant="heroSecondary"
               icon={Lock}
               label={t('grading.schedule.closeEarly')}
+              disabled={!isOnline}
               onPress={() => openDialog('close')}
             />
           )}
