@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { createObservable } from '../services/observable';
-import { DELIVERIES_STORE, selectUnsyncedOperations } from '../services/outbox/deliveries';
+import { DELIVERIES_STORE } from '../services/outbox/deliveries';
+import { observeUnsyncedOperations } from '../services/outbox/observeUnsyncedOperations';
 import type { Operation, OperationKind, OperationOf } from '../services/outbox/operations';
 import type { OutboxEntry } from '../services/outbox/outbox';
 import { captureResult, type ActionResult } from './actionResult';
 import { useObservable } from './useObservable';
 import { requireRuntime, useAccountRuntime, useServices } from './useServices';
-import { useStoredValue } from './useStoredValue';
+import { useStore } from './useStoredValue';
 
 export interface OutboxActions {
   /** Resolves once `operation` is stored on the device, with or without a connection. */
@@ -53,14 +54,11 @@ export function useUnsyncedOperations<Kind extends OperationKind>(
   kinds: readonly Kind[],
   fetchedAt: number,
 ): OperationOf<Kind>[] {
-  const entries = useOutboxEntries();
-  const deliveries = useStoredValue(DELIVERIES_STORE).data;
-  return useMemo(
-    () =>
-      selectUnsyncedOperations(deliveries ?? [], entries, fetchedAt).filter(
-        (operation): operation is OperationOf<Kind> =>
-          kinds.some((kind) => kind === operation.kind),
-      ),
-    [deliveries, entries, fetchedAt, kinds],
+  const outbox = useAccountRuntime()?.outbox ?? EMPTY_LIST;
+  const deliveries = useStore(DELIVERIES_STORE);
+  const operations = useMemo(
+    () => observeUnsyncedOperations(outbox, deliveries, kinds, fetchedAt),
+    [outbox, deliveries, kinds, fetchedAt],
   );
+  return useObservable(operations);
 }

@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
@@ -46,8 +47,13 @@ export function ReorderableCardList({
   ...listProps
 }: CardListProps & { canLoadLibraries: boolean }): ReactElement {
   const { t } = useTranslation();
-  const draggableList = useLazyResource(draggableListResource, canLoadLibraries).value;
+  const draggableList = useLazyResource(draggableListResource, false).value;
   const { isPointerActive, handlers } = usePointerActivity();
+  useFocusEffect(
+    useCallback(() => {
+      if (canLoadLibraries) draggableListResource.load();
+    }, [canLoadLibraries]),
+  );
 
   if (!draggableList || isPointerActive) {
     return (

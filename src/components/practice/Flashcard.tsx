@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -48,7 +48,11 @@ interface FlashcardProps {
   isRevealed: boolean;
 }
 
-export function Flashcard({ topic, example, isRevealed }: FlashcardProps): ReactElement {
+export const Flashcard = memo(function Flashcard({
+  topic,
+  example,
+  isRevealed,
+}: FlashcardProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const colors = useColors();
@@ -91,7 +95,7 @@ export function Flashcard({ topic, example, isRevealed }: FlashcardProps): React
       </Card>
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   deck: { flexGrow: 1, paddingBottom: SPACING.md },

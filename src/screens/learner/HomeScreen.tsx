@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +38,6 @@ export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { cardIds, isDragging, error, startDrag, saveOrder } = useHomeCardOrder();
   const [isOrderSheetOpen, setIsOrderSheetOpen] = useState(false);
-  const isFocused = useIsFocused();
   const areScreensLoaded = useLazyResource(deferredScreensResource, false).value !== undefined;
   useCorrectionDownload();
 
@@ -48,7 +46,7 @@ export function HomeScreen(): ReactElement {
       <ErrorNotice error={error} />
       <ReorderableCardList
         // Evaluating the drag libraries must not delay a tap into a quiz.
-        canLoadLibraries={areScreensLoaded && isFocused}
+        canLoadLibraries={areScreensLoaded}
         cardIds={cardIds}
         renderCard={renderCard}
         onDragStart={startDrag}

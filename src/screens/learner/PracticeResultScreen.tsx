@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toLocalDay } from '../../../domain/practice/days';
 import { PendingScreen } from '../../components/practice/PendingScreen';
+import { useStreakDays } from '../../hooks/practice/useStreakDays';
 import { useSubmittedQuiz } from '../../hooks/practice/useSubmittedQuiz';
+import { useToday } from '../../hooks/useToday';
 import type { RouteProps } from '../../navigation/routes';
 import { NoQuizScreen } from './quiz/NoQuizScreen';
 import { PracticeQuizResult } from './quiz/PracticeQuizResult';
@@ -10,8 +13,12 @@ import { PracticeQuizResult } from './quiz/PracticeQuizResult';
 export function PracticeResultScreen({ route }: RouteProps<'PracticeResult'>): ReactElement {
   const { t } = useTranslation();
   const query = useSubmittedQuiz(route.params.attemptId);
+  const streakDays = useStreakDays();
+  const today = useToday();
   if (query.data === undefined)
     return <PendingScreen title={t('quiz.resultTitle')} query={query} />;
   if (query.data === null) return <NoQuizScreen reason={t('practice.result.missing')} />;
-  return <PracticeQuizResult quiz={query.data} />;
+  const { submittedAt } = query.data;
+  const isFromToday = submittedAt !== null && toLocalDay(submittedAt) === today;
+  return <PracticeQuizResult quiz={query.data} streakDays={isFromToday ? streakDays : 0} />;
 }

@@ -10,23 +10,21 @@ import {
   listMissedCards,
   type FlashcardDeck,
 } from '../../../../domain/practice/flashcardDeck';
-import { getCurrentStreak } from '../../../../domain/practice/streak';
 import { ResultFooter } from '../../../components/practice/ResultFooter';
 import { ScoreSummary } from '../../../components/quiz/ScoreSummary';
 import { IconTile, ListRow, RowGroup, Screen } from '../../../components/ui';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
 import { useStartPractice } from '../../../hooks/practice/useStartPractice';
+import { useStreakDays } from '../../../hooks/practice/useStreakDays';
 import { useTopicName } from '../../../hooks/topics/useTopicSummary';
-import { useProfile } from '../../../hooks/useProfile';
 import { useSession } from '../../../hooks/useSession';
-import { useToday } from '../../../hooks/useToday';
 import { SPACING } from '../../../theme';
 
 export function FlashcardSummary({ deck }: { deck: FlashcardDeck }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { account } = useSession();
-  const streakDays = getCurrentStreak(useProfile().data?.practiceDays ?? [], useToday());
+  const streakDays = useStreakDays();
   const getTopicName = useTopicName();
   const { formatTopics } = usePracticeLabels();
   const { startFlashcards } = useStartPractice();
