@@ -79,17 +79,33 @@ export function createDataSource<Target extends Connection>({
     return task(await loadBackend(), connection);
   }
 
-  const unsubscribeFromConnectivity = connectivity.subscribe(() => {
-    if (!connectivity.getState() || !isConnectionRequested) return;
+  function restartStreams(): void {
     runTask((backend, connection) => backend.restartStreams(connection)).catch((error: unknown) =>
       logError('Failed to restart the Firestore streams', error),
     );
+  }
+
+  async function runRequest<Result>(
+    task: BackendTask<Result, Target>,
+    options?: RequestOptions,
+  ): Promise<Result> {
+    try {
+      return await connectivity.runRequest(() => runTask(task), options);
+    } catch (error) {
+      // Firestore joins a repeated read to the pending one, so a retry alone would hang as well.
+      if (toErrorCode(error) === 'timeout' && !isStopped) restartStreams();
+      throw error;
+    }
+  }
+
+  const unsubscribeFromConnectivity = connectivity.subscribe(() => {
+    if (connectivity.getState() && isConnectionRequested) restartStreams();
   });
 
   return {
     queryClient,
     liveQueries,
-    runRequest: (task, options) => connectivity.runRequest(() => runTask(task), options),
+    runRequest,
     invalidateQueries(keys) {
       const refetches = keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }));
       return waitAtMost(Promise.all(refetches), REFETCH_WAIT_MS);
