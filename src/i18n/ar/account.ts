@@ -24,6 +24,7 @@ export const account: ArabicCatalog<typeof english> = {
   },
   refused: {
     title: 'تعذّر الحفظ',
+    notAccepted: 'لم يقبله الخادم، وما زال محفوظًا على هذا الجهاز.',
     retryLabel: 'إعادة المحاولة: {{subject}}',
     discardLabel: 'تجاهل: {{subject}}',
     discardTitle: 'هل تريد تجاهله نهائيًا؟',

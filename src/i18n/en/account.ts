@@ -21,6 +21,7 @@ export const account = {
   },
   refused: {
     title: 'Couldn’t be saved',
+    notAccepted: 'The server didn’t accept this. It is still on this device.',
     retryLabel: 'Retry: {{subject}}',
     discardLabel: 'Discard: {{subject}}',
     discardTitle: 'Discard this for good?',

@@ -6,6 +6,7 @@ import {
   Card,
   ConfirmDialog,
   ErrorNotice,
+  Notice,
   Row,
   Section,
   Text,
@@ -27,6 +28,7 @@ function RefusedWorkCard({ kind, entries }: RefusedWorkCardProps): ReactElement 
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [actionError, setActionError] = useState<ErrorCode | null>(null);
   const subject = t(`account.refused.kinds.${kind}`);
+  const error = actionError ?? entries[0]?.error;
 
   async function applyToEntries(action: (entryId: string) => Promise<ActionResult>): Promise<void> {
     setIsConfirmingDiscard(false);
@@ -37,7 +39,12 @@ function RefusedWorkCard({ kind, entries }: RefusedWorkCardProps): ReactElement 
   return (
     <Card>
       <Text variant="subtitle">{subject}</Text>
-      <ErrorNotice error={actionError ?? entries[0]?.error} />
+      {/* The general message for `forbidden` describes a denied read. */}
+      {error === 'forbidden' ? (
+        <Notice tone="danger" message={t('account.refused.notAccepted')} />
+      ) : (
+        <ErrorNotice error={error} />
+      )}
       <Row wrap gap="sm">
         <Button
           grow

@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Languages from 'lucide-react-native/icons/languages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
