@@ -26,7 +26,7 @@ function markUncertainWords(
   const uncertainWords = new Set(
     lines
       .flatMap((line) => line.segments.flat())
-      .filter((word) => word.isUncertain && /[\p{L}\p{N}]/u.test(word.text))
+      .filter((word) => word.isUncertain && /[^.,،:?؟()/-]/.test(word.text))
       .map((word) => removePunctuation(word.text)),
   );
   uncertainWords.add(UNREAD_MARK);

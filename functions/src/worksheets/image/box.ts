@@ -55,16 +55,58 @@ export function splitAtGaps<Item extends Box>(boxes: readonly Item[], maxGap: nu
   return groups;
 }
 
-/** Chains `boxes` from left to right. A box joins a chain if it continues one of its last three. */
+/** Chains `boxes` from left to right. A box joins a chain if it lines up with one of its last three. */
 export function chainBoxes<Item extends Box>(
   boxes: readonly Item[],
-  continuesBox: (previous: Item, next: Item) => boolean,
+  maxGap: number,
+  areAligned: (previous: Item, next: Item) => boolean,
 ): Item[][] {
-  const chains: Item[][] = [];
+  const chains: { items: Item[]; right: number }[] = [];
+  let openChains: typeof chains = [];
   for (const box of [...boxes].sort((a, b) => a.left - b.left)) {
-    const chain = chains.find((items) => items.slice(-3).some((item) => continuesBox(item, box)));
-    if (chain) chain.push(box);
-    else chains.push([box]);
+    openChains = openChains.filter(({ right }) => box.left - right < maxGap);
+    let chain = openChains.find(({ items }) =>
+      items.slice(-3).some((item) => areAligned(item, box)),
+    );
+    if (!chain) {
+      chain = { items: [], right: box.right };
+      chains.push(chain);
+      openChains.push(chain);
+    }
+    chain.items.push(box);
+    chain.right = Math.max(chain.right, box.right);
   }
-  return chains;
+  return chains.map((chain) => chain.items);
+}
+
+/** Indexes `boxes` in a grid. The result lists at least those within `distance` of a box, with repeats. */
+export function createNeighborSearch<Item extends Box>(
+  boxes: readonly Item[],
+  distance: number,
+): (box: Box) => Item[] {
+  const cellSize = Math.max(1, 4 * distance);
+  function listCellKeys({ left, top, right, bottom }: Box, padding: number): string[] {
+    const keys: string[] = [];
+    for (
+      let row = Math.floor((top - padding) / cellSize);
+      row * cellSize <= bottom + padding;
+      row++
+    ) {
+      for (
+        let column = Math.floor((left - padding) / cellSize);
+        column * cellSize <= right + padding;
+        column++
+      ) {
+        keys.push(`${row} ${column}`);
+      }
+    }
+    return keys;
+  }
+
+  const boxesByCell = new Map<string, Item[]>();
+  for (const box of boxes) {
+    for (const key of listCellKeys(box, distance))
+      boxesByCell.set(key, [...(boxesByCell.get(key) ?? []), box]);
+  }
+  return (box) => listCellKeys(box, 0).flatMap((key) => boxesByCell.get(key) ?? []);
 }

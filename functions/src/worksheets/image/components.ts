@@ -22,7 +22,10 @@ export function getArea(component: Component): number {
   return component.pixelIndexes.length;
 }
 
-export function findComponents({ pixels, width }: GrayImage, threshold: number): Component[] {
+export function findComponents(
+  { pixels, width, height }: GrayImage,
+  threshold: number,
+): Component[] {
   const unvisited = new Uint8Array(pixels);
   const queue = new Int32Array(pixels.length);
   const components: Component[] = [];
@@ -40,7 +43,7 @@ export function findComponents({ pixels, width }: GrayImage, threshold: number):
       bounds.right = Math.max(bounds.right, x + 1);
       bounds.bottom = Math.max(bounds.bottom, y + 1);
       bounds.peakInk = Math.max(bounds.peakInk, pixels[index] ?? 0);
-      for (let nextY = Math.max(0, y - 1); nextY <= y + 1; nextY++) {
+      for (let nextY = Math.max(0, y - 1); nextY <= Math.min(height - 1, y + 1); nextY++) {
         for (let nextX = Math.max(0, x - 1); nextX <= Math.min(width - 1, x + 1); nextX++) {
           const nextIndex = nextY * width + nextX;
           if ((unvisited[nextIndex] ?? 0) <= threshold) continue;

@@ -19,8 +19,11 @@ const DEGREE = Math.PI / 180;
 const SAMPLE_POINT_COUNT = 8000;
 const PROFILE_BIN_SIZE = 2;
 const PROFILE_BIN_COUNT = 2048;
+const PROFILE_LAG = 4;
+const SAMPLE_LETTER_COUNT = 300;
 const TARGET_GLYPH_HEIGHT = 30;
 const MAX_SCALE = 2;
+const MAX_OUTPUT_PIXEL_COUNT = 9_000_000;
 
 function toPoint(pixelIndex: number, { width, height }: GrayImage): Point {
   return { x: (pixelIndex % width) - width / 2, y: Math.floor(pixelIndex / width) - height / 2 };
@@ -47,15 +50,24 @@ function removeSkew(points: Point[], { angle, convergence }: Skew): Point[] {
 }
 
 /** The row profile changes most abruptly when `skew` aligns the text lines with the rows. */
-function scoreSkew(points: Point[], skew: Skew): number {
-  const profile = new Float64Array(PROFILE_BIN_COUNT);
-  for (const { y } of removeSkew(points, skew)) {
-    const position = y / PROFILE_BIN_SIZE + PROFILE_BIN_COUNT / 2;
+function scoreSkew(points: Point[], { angle, convergence }: Skew): number {
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  const profile = new Float32Array(PROFILE_BIN_COUNT);
+  // `removeSkew` is inlined because this loop runs millions of times a page.
+  for (const { x, y } of points) {
+    const rowY = (y * cos - x * sin) / (1 + convergence * (x * cos + y * sin));
+    const position = rowY / PROFILE_BIN_SIZE + PROFILE_BIN_COUNT / 2;
     const bin = Math.floor(position);
     profile[bin] = (profile[bin] ?? 0) + bin + 1 - position;
     profile[bin + 1] = (profile[bin + 1] ?? 0) + position - bin;
   }
-  return profile.reduce((score, count, bin) => score + (count - (profile[bin + 4] ?? 0)) ** 2, 0);
+  let score = 0;
+  for (let bin = PROFILE_LAG; bin < PROFILE_BIN_COUNT; bin++) {
+    const difference = (profile[bin] ?? 0) - (profile[bin - PROFILE_LAG] ?? 0);
+    score += difference * difference;
+  }
+  return score;
 }
 
 function estimateSkew(points: Point[]): Skew {
@@ -91,6 +103,16 @@ function getRange(values: number[], padding: number): { start: number; length: n
   return { start, length: Math.max(...values) + padding - start };
 }
 
+function estimateGlyphHeight(letters: Component[], ink: GrayImage, skew: Skew): number {
+  const stride = Math.ceil(letters.length / SAMPLE_LETTER_COUNT);
+  const heights = letters
+    .filter((_, index) => index % stride === 0)
+    .map((letter) => Array.from(letter.pixelIndexes, (index) => toPoint(index, ink)))
+    .map((points) => removeSkew(points, skew).map(({ y }) => y))
+    .map((rows) => getRange(rows, 0.5).length);
+  return getQuantile(heights, 0.75, (height) => height);
+}
+
 /**
  * Crops `ink` to `letters`, makes its lines horizontal and scales its text to a standard size.
  * The result may be upside down.
@@ -98,15 +120,7 @@ function getRange(values: number[], padding: number): { start: number; length: n
 export async function deskewInk(ink: GrayImage, letters: Component[]): Promise<GrayImage> {
   const points = samplePoints(letters, ink);
   const skew = estimateSkew(points);
-  const letterHeights = letters.map((letter) => {
-    const letterPoints = Array.from(letter.pixelIndexes, (index) => toPoint(index, ink));
-    return getRange(
-      removeSkew(letterPoints, skew).map(({ y }) => y),
-      0.5,
-    ).length;
-  });
-  const glyphHeight = getQuantile(letterHeights, 0.75, (height) => height);
-  const scale = Math.min(MAX_SCALE, TARGET_GLYPH_HEIGHT / glyphHeight);
+  const glyphHeight = estimateGlyphHeight(letters, ink, skew);
 
   const deskewedPoints = removeSkew(points, skew);
   // The horizontal padding keeps a blank that extends past the last letter of the longest line.
@@ -117,6 +131,11 @@ export async function deskewInk(ink: GrayImage, letters: Component[]): Promise<G
   const rangeY = getRange(
     deskewedPoints.map(({ y }) => y),
     2 * glyphHeight,
+  );
+  const scale = Math.min(
+    MAX_SCALE,
+    TARGET_GLYPH_HEIGHT / glyphHeight,
+    Math.sqrt(MAX_OUTPUT_PIXEL_COUNT / (rangeX.length * rangeY.length)),
   );
   const source = await scaleImage(ink, scale);
   const output = createImage(Math.ceil(rangeX.length * scale), Math.ceil(rangeY.length * scale));

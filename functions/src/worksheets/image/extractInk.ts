@@ -4,16 +4,15 @@ const BACKGROUND_SCALE = 1 / 4;
 /** In background pixels. It exceeds half the stroke width of a bold title. */
 const CLOSING_RADIUS = 4;
 
-/** Applies `select` over a horizontal window and transposes, so two passes cover a square. */
-function filterAndTranspose(image: GrayImage, select: (a: number, b: number) => number): GrayImage {
-  const { pixels, width, height } = image;
+/** Takes the maximum over a horizontal window and transposes, so two passes cover a square. */
+function dilateAndTranspose({ pixels, width, height }: GrayImage): GrayImage {
   const output = createImage(height, width);
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
-      let value = pixels[y * width + x] ?? 0;
+      let value = 0;
       const endX = Math.min(width - 1, x + CLOSING_RADIUS);
       for (let windowX = Math.max(0, x - CLOSING_RADIUS); windowX <= endX; windowX++) {
-        value = select(value, pixels[y * width + windowX] ?? 0);
+        value = Math.max(value, pixels[y * width + windowX] ?? 0);
       }
       output.pixels[x * height + y] = value;
     }
@@ -21,12 +20,14 @@ function filterAndTranspose(image: GrayImage, select: (a: number, b: number) => 
   return output;
 }
 
+function dilateAndInvert(image: GrayImage): GrayImage {
+  const dilated = dilateAndTranspose(dilateAndTranspose(image));
+  return { ...dilated, pixels: dilated.pixels.map((value) => 255 - value) };
+}
+
 /** A morphological closing removes the text but keeps the edges of shadows and of the page. */
 async function estimateBackground(photo: GrayImage): Promise<GrayImage> {
-  let background = await scaleImage(photo, BACKGROUND_SCALE);
-  for (const select of [Math.max, Math.max, Math.min, Math.min]) {
-    background = filterAndTranspose(background, select);
-  }
+  const background = dilateAndInvert(dilateAndInvert(await scaleImage(photo, BACKGROUND_SCALE)));
   return toGrayImage(
     toSharp(background).resize(photo.width, photo.height, { fit: 'fill', kernel: 'linear' }),
   );

@@ -17,10 +17,19 @@ export function toSharp({ pixels, width, height }: GrayImage): Sharp {
 
 export async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
+  return {
+    pixels: new Uint8Array(data.buffer, data.byteOffset, data.length),
+    width: info.width,
+    height: info.height,
+  };
 }
 
-export function scaleImage(image: GrayImage, scaleX: number, scaleY = scaleX): Promise<GrayImage> {
+export async function scaleImage(
+  image: GrayImage,
+  scaleX: number,
+  scaleY: number = scaleX,
+): Promise<GrayImage> {
+  if (scaleX === 1 && scaleY === 1) return image;
   const [width, height] = [Math.ceil(image.width * scaleX), Math.ceil(image.height * scaleY)];
   return toGrayImage(toSharp(image).resize(width, height, { fit: 'fill' }));
 }

@@ -1,5 +1,6 @@
 import {
   chainBoxes,
+  createNeighborSearch,
   getBoundingBox,
   getCenterY,
   getHeight,
@@ -55,9 +56,11 @@ function isLetter(component: Component, { glyphHeight, inkLevel }: TextMetrics):
 }
 
 function chainStrokes(strokes: Component[], glyphHeight: number, minWidth: number): TextRun[] {
-  const continuesRule = (previous: Box, next: Box): boolean =>
-    getHorizontalGap(previous, next) < 0.6 * glyphHeight && getVerticalGap(previous, next) < 1;
-  return chainBoxes(strokes, continuesRule)
+  return chainBoxes(
+    strokes,
+    0.6 * glyphHeight,
+    (previous, next) => getVerticalGap(previous, next) < 1,
+  )
     .map(createRun)
     .filter((rule) => getWidth(rule) > minWidth * glyphHeight);
 }
@@ -68,8 +71,9 @@ function findRules(components: Component[], { glyphHeight, inkLevel }: TextMetri
     (component) =>
       component.peakInk > 0.55 * inkLevel && getHeight(component) < MAX_LETTER_HEIGHT * glyphHeight,
   );
+  const findNearbyGlyphs = createNeighborSearch(glyphs, 0.5 * glyphHeight);
   const isNearGlyph = (stroke: Component): boolean =>
-    glyphs.some(
+    findNearbyGlyphs(stroke).some(
       (glyph) =>
         glyph !== stroke &&
         getHorizontalGap(glyph, stroke) < 0 &&
@@ -98,15 +102,17 @@ export function findPageElements(
   const rules = findRules([...components, ...faintStrokes], metrics);
   const chains = chainBoxes(
     letters,
+    MAX_WORD_GAP * glyphHeight,
     (previous, next) =>
-      getHorizontalGap(previous, next) < MAX_WORD_GAP * glyphHeight &&
       Math.abs(getCenterY(previous) - getCenterY(next)) < 0.8 * glyphHeight &&
       getVerticalGap(previous, next) < -0.25 * glyphHeight,
   );
 
   const chainByLetter = new Map(chains.flatMap((chain) => chain.map((item) => [item, chain])));
+  const findNearbyLetters = createNeighborSearch(letters, MAX_MARK_DISTANCE * glyphHeight);
+  const findNearbyRules = createNeighborSearch(rules, glyphHeight);
   const isInRule = (mark: Component): boolean =>
-    rules.some(
+    findNearbyRules(mark).some(
       (rule) =>
         getHorizontalGap(rule, mark) < 0 && rule.top <= mark.top && mark.bottom <= rule.bottom,
     );
@@ -115,7 +121,7 @@ export function findPageElements(
       mark.peakInk > 0.36 * inkLevel &&
       Math.max(getHeight(mark), getWidth(mark)) < MIN_RULE_WIDTH * glyphHeight;
     if (!isMark || chainByLetter.has(mark) || isInRule(mark)) continue;
-    const letter = findMaxBy(letters, (candidate) => -getDistance(candidate, mark));
+    const letter = findMaxBy(findNearbyLetters(mark), (candidate) => -getDistance(candidate, mark));
     if (letter && getDistance(letter, mark) < MAX_MARK_DISTANCE * glyphHeight) {
       chainByLetter.get(letter)?.push(mark);
     }

@@ -62,6 +62,8 @@ export async function readComponents(
   { horizontalScale, whiteLevel, isRawLine }: Rendering = DEFAULT_RENDERING,
 ): Promise<OcrWord[]> {
   if (components.length === 0) return [];
+  page.remainingOcrJobCount--;
+  if (page.remainingOcrJobCount < 0) return [];
   const image = await scaleImage(drawComponents(page, components, whiteLevel), horizontalScale, 1);
   const offset = getBoundingBox(components).left - PADDING;
   const words = await recognizeWords(image, language, isRawLine);

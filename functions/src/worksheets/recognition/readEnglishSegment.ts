@@ -1,4 +1,4 @@
-import { getHorizontalGap, splitAtGaps } from '../image/box';
+import { getHorizontalGap, getWidth, splitAtGaps } from '../image/box';
 import type { Component } from '../image/components';
 import { createRun, type TextRun } from '../layout/textRuns';
 import { findMaxBy, groupConsecutive, sumBy } from '../collections';
@@ -22,6 +22,7 @@ interface Cluster extends TextRun {
 }
 
 const CONFIDENT = 85;
+const MIN_ARABIC_CONFIDENCE = 50;
 const LIST_MARKER = /^(?:\(?[\w©¢€]{1,2}[.)]|Q\S{1,3})$/;
 /** How many points of confidence one dot or vowel sign adds to the Arabic reading. */
 const MARK_WEIGHT = 40;
@@ -66,6 +67,15 @@ function isEnglish({ page, lexicon }: ReadingContext, cluster: Cluster): boolean
   return cluster.words.length > 0 && cluster.words.every(isEnglishWord);
 }
 
+/** In "the letter 3", the single character is a misread Arabic letter. */
+function distrustNamedLetters(words: OcrWord[]): OcrWord[] {
+  return words.map((word, index) =>
+    word.text.length === 1 && words[index - 1]?.text === 'letter'
+      ? { ...word, confidence: 0 }
+      : word,
+  );
+}
+
 /** Tesseract's word boxes are unreliable beside Arabic, so a doubtful cluster is read by itself. */
 async function readCluster(
   context: ReadingContext,
@@ -73,11 +83,15 @@ async function readCluster(
   lineWords: OcrWord[],
 ): Promise<Cluster> {
   const words = lineWords.filter((word) => word.left < run.right - 2 && word.right > run.left + 2);
-  if (isEnglish(context, { ...run, words })) return { ...run, words };
+  const spansOtherCluster = (word: OcrWord): boolean =>
+    word.confidence < CONFIDENT &&
+    word.right - word.left > getWidth(run) + 0.7 * context.page.glyphHeight;
+  if (isEnglish(context, { ...run, words }) && !words.some(spansOtherCluster))
+    return { ...run, words };
   const ownWords = await readComponents(context.page, run.components, 'en');
   // A single character counts only if the reading of the whole line agrees.
   const isConfirmed = ({ text }: OcrWord): boolean =>
-    text.length > 1 || words.some((word) => word.text.includes(text));
+    text.length > 1 || words.some((word) => word.confidence > 0 && word.text.includes(text));
   return {
     ...run,
     words: ownWords.map((word) => (isConfirmed(word) ? word : { ...word, confidence: 0 })),
@@ -122,7 +136,10 @@ async function readAsArabic(
     .some(({ text }) => text.length > 3 && isKnownWord(lexicon, text));
   const arabicConfidence =
     Math.max(...readings.map(getMeanConfidence)) + (hasKnownWord ? KNOWN_WORD_WEIGHT : 0);
-  if (arabicConfidence + MARK_WEIGHT * markCount < Math.max(60, englishConfidence + 10))
+  if (
+    arabicConfidence + MARK_WEIGHT * markCount <
+    Math.max(MIN_ARABIC_CONFIDENCE, englishConfidence + 10)
+  )
     return null;
 
   const quotation = resolveQuotation(
@@ -141,7 +158,7 @@ export async function readEnglishSegment(
 ): Promise<ScannedWord[]> {
   const correctWords = (words: OcrWord[]): ScannedWord[] =>
     words.map((word) => correctWord(word, context.lexicon));
-  const lineWords = await readBestWords(context, segment.components);
+  const lineWords = distrustNamedLetters(await readBestWords(context, segment.components));
   const runs = splitIntoClusters(segment.components, context.page.glyphHeight);
   const clusters = await Promise.all(runs.map((run) => readCluster(context, run, lineWords)));
 

@@ -1,9 +1,9 @@
 import { getBoundingBox, getHeight, getHorizontalGap, getWidth, type Box } from '../image/box';
 import { splitIntoRegions } from '../layout/columns';
 import { findTextLines, type TextLine } from '../layout/textLines';
-import type { TextRun } from '../layout/textRuns';
-import { findMaxBy, listSteps, sumBy } from '../collections';
-import type { ScannedWord } from '../text/correctWord';
+import { findMaxBy, listSteps } from '../collections';
+import { joinWords, type ScannedWord } from '../text/correctWord';
+import { parseListMarker } from '../text/listMarkers';
 import type { ReadingContext } from './orientPage';
 import { readArabicSegment } from './readArabicSegment';
 import { readEnglishSegment } from './readEnglishSegment';
@@ -20,10 +20,8 @@ export interface ScannedLine {
   distanceAbove: number;
 }
 
+type RecognizedSegment = Box & { words: ScannedWord[] };
 type RecognizedLine = TextLine & { words: ScannedWord[][] };
-
-/** About four times the segments of a dense page. It bounds the OCR time of any photo. */
-const MAX_SEGMENT_COUNT = 400;
 
 function isBracket(box: Box | undefined, glyphHeight: number): boolean {
   return (
@@ -39,19 +37,33 @@ function endsWithEmptyBrackets({ segments }: TextLine, glyphHeight: number): boo
   return isBracket(opening, glyphHeight) && getHorizontalGap(previous, last) < 6 * glyphHeight;
 }
 
-async function readLine(context: ReadingContext, line: TextLine): Promise<ScannedWord[][]> {
+/** Whether a line starts with a mark on the paper's edge, well before its number or label. */
+function startsWithStrayMark(
+  [first, second]: RecognizedSegment[],
+  { page, language }: ReadingContext,
+): boolean {
+  if (!first || !second || getHorizontalGap(first, second) < 2.5 * page.glyphHeight) return false;
+  return (
+    /^(?:.|[^\p{L}\p{N}]{2})$/u.test(joinWords(first.words)) &&
+    parseListMarker(joinWords(second.words), language) !== null
+  );
+}
+
+async function readLine(context: ReadingContext, line: TextLine): Promise<RecognizedLine> {
   const { glyphHeight } = context.page;
   const readSegment = context.language === 'ar' ? readArabicSegment : readEnglishSegment;
-  const segments: ScannedWord[][] = [];
+  const segments: RecognizedSegment[] = [];
   for (const segment of line.segments.filter((candidate) => !isBracket(candidate, glyphHeight))) {
     const isBlank = segment.components.length === 0;
-    segments.push(
-      isBlank ? [{ text: '___', isUncertain: false }] : await readSegment(context, segment),
-    );
+    const words = isBlank
+      ? [{ text: '___', isUncertain: false }]
+      : await readSegment(context, segment);
+    if (words.length > 0) segments.push({ ...segment, words });
   }
-  if (endsWithEmptyBrackets(line, glyphHeight))
-    segments.push([{ text: '( )', isUncertain: false }]);
-  return segments.filter((words) => words.length > 0);
+  if (startsWithStrayMark(segments, context)) segments.shift();
+  const words = segments.map((segment) => segment.words);
+  if (endsWithEmptyBrackets(line, glyphHeight)) words.push([{ text: '( )', isUncertain: false }]);
+  return { ...line, ...getBoundingBox(segments), words };
 }
 
 /** Fits the margin, which perspective may slant, as the line that the most legible `lines` start on. */
@@ -60,7 +72,9 @@ function measureIndents(
   glyphHeight: number,
   isRightToLeft: boolean,
 ): number[] {
-  const legibleLines = lines.filter((line) => line.words.flat().some(isLegibleWord));
+  const legibleLines = lines.filter(
+    (line) => line.words[0]?.[0]?.text !== '|' && line.words.flat().some(isLegibleWord),
+  );
   const candidates = listSteps(0, 0.08, 0.004).map((slope) => {
     const getOffset = (line: TextLine): number =>
       (isRightToLeft ? -line.right : line.left) - slope * line.centerY;
@@ -106,22 +120,19 @@ function toScannedLines(
   }));
 }
 
-/** Reads every line of the page in reading order. */
+/** Reads every line of the page in reading order. Returns none if the page exceeds its job limit. */
 export async function readPage(context: ReadingContext): Promise<ScannedLine[]> {
   const { glyphHeight } = context.page;
   const isRightToLeft = context.language === 'ar';
   const scannedLines: ScannedLine[] = [];
-  let segmentCount = 0;
+
   for (const region of splitIntoRegions(context.page, glyphHeight, isRightToLeft)) {
     const lines = findTextLines(region, glyphHeight, isRightToLeft);
-    segmentCount += sumBy(lines, (line) => line.segments.length);
-    if (segmentCount > MAX_SEGMENT_COUNT) return [];
+
     // Reading the lines concurrently keeps the English and the Arabic worker busy at once.
-    const recognizedLines = await Promise.all(
-      lines.map(async (line) => ({ ...line, words: await readLine(context, line) })),
-    );
+    const recognizedLines = await Promise.all(lines.map((line) => readLine(context, line)));
     const textLines = recognizedLines.filter((line) => !isNoise(line.words.flat()));
     scannedLines.push(...toScannedLines(textLines, glyphHeight, isRightToLeft));
   }
-  return scannedLines;
+  return context.page.remainingOcrJobCount < 0 ? [] : scannedLines;
 }

@@ -9,6 +9,10 @@ export interface ScannedWord {
   isUncertain: boolean;
 }
 
+export function joinWords(words: ScannedWord[]): string {
+  return words.map((word) => word.text).join(' ');
+}
+
 const MIN_KNOWN_WORD_CONFIDENCE = 45;
 const MIN_SHORT_WORD_CONFIDENCE = 75;
 const MIN_UNKNOWN_WORD_CONFIDENCE = 85;
@@ -54,9 +58,19 @@ function correctArabicWord(word: string, { vocabulary, wordsBySkeleton }: Lexico
   );
 }
 
+/** OCR often misses the space after a letter that does not join the next one. */
+function restoreSpace(word: string, { vocabulary }: Lexicon): string | undefined {
+  const splits = [...word.matchAll(/(?<=.[ادذرزوة])(?=.{3})/g)]
+    .map(({ index }) => [word.slice(0, index), word.slice(index)])
+    .filter((parts) => parts.every((part) => vocabulary.has(part)));
+  return getOnlyItem(splits.map((parts) => parts.join(' ')));
+}
+
 /** Corrects a misread Tajweed term. A guess at an Arabic word stays marked as uncertain. */
 export function correctWord({ text, confidence }: OcrWord, lexicon: Lexicon): ScannedWord {
-  const { prefix, word, suffix } = splitToken(text.replace(/^[1|](?=[dkqgz][a-z]{3})/, 'I'));
+  const { prefix, word, suffix } = splitToken(
+    text.replace(/^[1|](?=[dkqgz][a-z]{3}|[fnst]$)/, 'I'),
+  );
   if (word === '' || isVocabularyWord(lexicon, word)) {
     // Nearly any misreading of one or two Arabic letters is also a word.
     const isShortArabic = word.length <= 2 && hasLetters(word, 'rtl');
@@ -68,6 +82,8 @@ export function correctWord({ text, confidence }: OcrWord, lexicon: Lexicon): Sc
     const corrected = correctLatinWord(word, lexicon);
     return { text: prefix + corrected + suffix, isUncertain: isUncertain && corrected === word };
   }
-  if (!isUncertain || isKnownWord(lexicon, word)) return { text, isUncertain };
-  return { text: prefix + correctArabicWord(word, lexicon) + suffix, isUncertain };
+  if (isKnownWord(lexicon, word)) return { text, isUncertain };
+  const corrected =
+    restoreSpace(word, lexicon) ?? (isUncertain ? correctArabicWord(word, lexicon) : word);
+  return { text: prefix + corrected + suffix, isUncertain: isUncertain || corrected !== word };
 }

@@ -12,9 +12,10 @@ export interface ListMarker {
 }
 
 const LATIN_NUMBER =
-  /^(?:(?:Question |Q[@Q]{0,2} ?|[O0](?=\d))([\dlIS]{1,2})(?:[.,:)]+ ?| |$|(?=[A-Z]))|[({[]?(\d{1,2}|[lIS|])[.,:)}\]-]{1,2}(?!\d{2}) ?|(\d{1,2})$)/;
+  /^(?:(?:Question |[@Q]{1,3} ?|[O0](?=\d))([\dlILS]{1,2})(?:[.,:)]+ ?| |$|(?=[A-Z]))|[({[]?(\d{1,2}|[lIS|])[.,:)}\]-]{1,2}(?!\d{2}) ?|(\d{1,2})$)/;
 const LATIN_LABEL = /^[({[]?(?:([a-fA-F])|[Cc©¢€]{1,2})(?:[)}\]]{1,2} ?|[.,](?: |$|(?=[A-Z\d])))/;
-const LATIN_BULLET = /^(?:[O0o©®«»•*+°[\]|_-]{1,2}|\(\)|[[L][J\]1]|\(?\S{1,2}\)|\(\w) (?=\S)/;
+const LATIN_BULLET =
+  /^(?:[O0o©®«»•*+°[\]|_-]{1,2}|\(\)|[[L][J\]1]|\(?\S{1,2}\)|\(\w|\S?\d{1,2}\S?(?= [A-Z][a-z]* \S+ )) (?=\S)/;
 
 const ARABIC_LABEL = /^[()]{0,2}([أاإآبجدهو])ـ?(?: ?[().:-]{1,2} ?|$)|^-([أاإبجد]) /;
 /** The Arabic model lacks most Arabic-Indic digits, and reads them as any symbol or letter. */
@@ -25,7 +26,7 @@ function parseLatinMarker(text: string): ListMarker | null {
   const number = LATIN_NUMBER.exec(text);
   if (number) {
     const digits = (number[1] ?? number[2] ?? number[3] ?? '')
-      .replace(/[lI|]/g, '1')
+      .replace(/[lIL|]/g, '1')
       .replace(/S/g, '5');
     return { kind: 'number', value: Number(digits), content: text.slice(number[0].length) };
   }

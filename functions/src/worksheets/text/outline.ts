@@ -8,7 +8,7 @@ import {
 import { getLabelIndex, parseOptionLine } from '../../../../domain/questions/parsing/optionSyntax';
 import { hasLetters } from '../../../../domain/text/direction';
 import type { ScannedLine } from '../recognition/readPage';
-import type { ScannedWord } from './correctWord';
+import { joinWords } from './correctWord';
 import { parseListMarker, type ListMarker } from './listMarkers';
 import { joinPromptSegments, TRUE_FALSE_MARKER } from './trueFalseMarker';
 
@@ -38,10 +38,7 @@ const MAX_LINE_DISTANCE = 3.4;
 const MAX_OPTION_DISTANCE = 5;
 const MAX_WRAPPED_WORD_WIDTH = 7;
 const MAX_QUESTION_INDENT = 4;
-
-export function joinWords(words: ScannedWord[]): string {
-  return words.map((word) => word.text).join(' ');
-}
+const MAX_LABEL_WIDTH = 1.8;
 
 function isOptionLine(
   line: MarkedLine,
@@ -69,8 +66,11 @@ function isOptionLine(
   }
   if (!isIndented || isInstruction(item.text)) return false;
   if (precedesSecondOption) return true;
-  if (item.options.length > 0)
-    return marker !== null || Math.abs(indent - previous.indent) < INDENT_TOLERANCE;
+  if (item.options.length > 0) {
+    const offset = indent - previous.indent;
+    // A line whose label is partly lost starts later. One that starts well earlier is a question.
+    return marker ? offset > -MAX_LABEL_WIDTH : Math.abs(offset) < INDENT_TOLERANCE;
+  }
   const hasLaterLabel = texts
     .slice(1)
     .some((text) => parseListMarker(text, language)?.kind === 'label');
@@ -138,7 +138,7 @@ function toOptions(texts: string[], language: Language): OutlineOption[] {
 }
 
 function startItem({ marker, indent, texts }: MarkedLine): OutlineItem {
-  if (!marker || indent > MAX_QUESTION_INDENT) {
+  if (!marker || (marker.kind !== 'number' && indent > MAX_QUESTION_INDENT)) {
     return { marker: null, indent, text: joinPromptSegments(texts), options: [] };
   }
   return {

@@ -7,9 +7,9 @@ import {
 } from '../../../../domain/questions/parsing/phrases';
 import { tokenizeLines } from '../../../../domain/questions/parsing/tokenizeLines';
 import type { ScannedLine } from '../recognition/readPage';
-import type { ScannedWord } from './correctWord';
+import { joinWords, type ScannedWord } from './correctWord';
 import { parseListMarker } from './listMarkers';
-import { buildOutline, joinWords, type OutlineItem, type OutlineOption } from './outline';
+import { buildOutline, type OutlineItem, type OutlineOption } from './outline';
 
 import { TRUE_FALSE_MARKER } from './trueFalseMarker';
 
