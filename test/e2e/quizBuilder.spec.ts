@@ -134,7 +134,6 @@ test('moving, deleting and undoing change the saved list', async ({ driver, open
 test('a deleted draft is removed from its class', async ({ driver, openDraft, page, school }) => {
   await openDraft('edit', { questions: [mcq] });
 
-  await getButton(page, 'Draft options').click();
   await getButton(page, 'Delete draft').click();
   await getButton(page, 'Delete').click();
 

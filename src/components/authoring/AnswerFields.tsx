@@ -33,11 +33,11 @@ interface AnswerFieldsProps {
   getError: (path: string) => string | undefined;
 }
 
-function replaceAt<Item>(items: readonly Item[], replacedIndex: number, newItem: Item): Item[] {
+function replaceItem<Item>(items: readonly Item[], replacedIndex: number, newItem: Item): Item[] {
   return items.map((item, index) => (index === replacedIndex ? newItem : item));
 }
 
-function removeAt<Item>(items: readonly Item[], removedIndex: number): Item[] {
+function removeItem<Item>(items: readonly Item[], removedIndex: number): Item[] {
   return items.filter((_item, index) => index !== removedIndex);
 }
 
@@ -64,7 +64,7 @@ function OptionFields({ form, onChange, getError }: AnswerFieldsProps): ReactEle
           error={getError(`options.${index}`)}
           autoCorrect={false}
           onChangeText={(text) =>
-            onChange({ ...form, options: replaceAt(options, index, { ...option, text }) })
+            onChange({ ...form, options: replaceItem(options, index, { ...option, text }) })
           }
           style={styles.optionInput}
           leading={
@@ -84,7 +84,7 @@ function OptionFields({ form, onChange, getError }: AnswerFieldsProps): ReactEle
                 variant="plain"
                 icon={X}
                 label={t('authoring.editor.removeOption', { number: index + 1 })}
-                onPress={() => onChange({ ...form, options: removeAt(options, index) })}
+                onPress={() => onChange({ ...form, options: removeItem(options, index) })}
               />
             )
           }
@@ -142,7 +142,7 @@ function AcceptedAnswerFields({ form, onChange, getError }: AnswerFieldsProps): 
           error={getError(`answerKeys.${index}`)}
           autoCorrect={false}
           onChangeText={(text) =>
-            onChange({ ...form, acceptedAnswers: replaceAt(answers, index, text) })
+            onChange({ ...form, acceptedAnswers: replaceItem(answers, index, text) })
           }
           trailing={
             answers.length > 1 && (
@@ -150,7 +150,7 @@ function AcceptedAnswerFields({ form, onChange, getError }: AnswerFieldsProps): 
                 variant="plain"
                 icon={X}
                 label={t('authoring.editor.removeAnswer', { number: index + 1 })}
-                onPress={() => onChange({ ...form, acceptedAnswers: removeAt(answers, index) })}
+                onPress={() => onChange({ ...form, acceptedAnswers: removeItem(answers, index) })}
               />
             )
           }

@@ -29,7 +29,7 @@ export function SelectionFooter({
         hint={
           remainingCount < 0
             ? t('authoring.selection.excess', { number: -remainingCount })
-            : t('authoring.selection.room', { number: remainingCount })
+            : t('authoring.selection.remainingCapacity', { number: remainingCount })
         }
         action={{
           label: actionLabel,

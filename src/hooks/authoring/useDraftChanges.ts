@@ -15,6 +15,8 @@ export type SaveStatus = 'unedited' | 'saving' | 'saved' | 'waiting' | 'refused'
 
 export interface DraftWriter {
   saveStatus: SaveStatus;
+  /** Some changes could not be sent, or were refused. */
+  hasSaveFailed: boolean;
   /** Why the last `applyChanges` call stored nothing. */
   storageError: ErrorCode | null;
   /** Shows `changes` at once and queues them. Resolves to whether they are stored on the device. */
@@ -53,6 +55,7 @@ export function useDraftChanges(quizId: string): DraftChangesState {
   const [storageError, setStorageError] = useState<ErrorCode | null>(null);
   const uneditedDraft = uneditedStore.data?.quizId === quizId ? uneditedStore.data : undefined;
   const entry = findDraftEntry(entries, quizId);
+  const saveStatus = uneditedDraft ? 'unedited' : getSaveStatus(entry, isOnline);
 
   async function applyChanges(newChanges: DraftChanges): Promise<boolean> {
     // Read from the outbox, because `entry` misses a call made since the last render.
@@ -70,7 +73,8 @@ export function useDraftChanges(quizId: string): DraftChangesState {
     isLoaded: uneditedStore.data !== undefined || uneditedStore.error !== null,
     unsavedChanges: (entry?.operation ?? uneditedDraft)?.changes,
     writer: {
-      saveStatus: uneditedDraft ? 'unedited' : getSaveStatus(entry, isOnline),
+      saveStatus,
+      hasSaveFailed: saveStatus === 'waiting' || saveStatus === 'refused',
       storageError,
       applyChanges,
       retrySave() {

@@ -16,7 +16,7 @@ export const authoring: ArabicCatalog<typeof english> = {
   reviewStates: { pending: 'للمراجعة', approved: 'معتمَد', rejected: 'مرفوض' },
   selection: {
     chosen: 'المختار: {{number}}',
-    room: 'المتاح بعدها: {{number}}',
+    remainingCapacity: 'المتاح بعدها: {{number}}',
     excess: 'الزائد على سعة الاختبار: {{number}}',
   },
 

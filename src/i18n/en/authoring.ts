@@ -15,7 +15,7 @@ export const authoring = {
   reviewStates: { pending: 'Pending', approved: 'Approved', rejected: 'Rejected' },
   selection: {
     chosen: '{{number}} chosen',
-    room: 'Room for {{number}} more',
+    remainingCapacity: 'Room for {{number}} more',
     excess: 'That’s {{number}} more than this quiz holds',
   },
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
@@ -22,7 +21,7 @@ import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import type { DraftProps } from './DraftLoader';
-import { DraftOptionsSheet } from './DraftOptionsSheet';
+import { DraftOptionsSection } from './DraftOptionsSection';
 import { PublishFooter } from './PublishFooter';
 import { StoredQuestionEditor } from './StoredQuestionEditor';
 
@@ -89,14 +88,8 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
   const openEditor = useOpenQuestionEditor(quizId);
   const { questions, canUndoDeletion, moveQuestion, deleteQuestion, undoDeletion } =
     useQuestionList(draft);
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const [menuQuestionId, setMenuQuestionId] = useState<string | null>(null);
   const menuQuestion = questions.find(({ id }) => id === menuQuestionId);
-  const optionsAction = {
-    icon: Ellipsis,
-    label: t('authoring.builder.options'),
-    onPress: () => setAreOptionsOpen(true),
-  };
   useDeleteEmptyDraftOnExit(draft);
 
   return (
@@ -104,7 +97,6 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
       <ListScreen
         title={t('authoring.builder.title')}
         subtitle={t(`authoring.saving.${draft.saveStatus}`)}
-        actions={draft.saveStatus === 'unedited' ? [] : [optionsAction]}
         items={questions}
         getItemKey={({ id }) => id}
         renderItem={(question, index) => (
@@ -117,7 +109,12 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
             onOpenMenu={() => setMenuQuestionId(question.id)}
           />
         )}
-        listFooter={<AddQuestionsSection draft={draft} />}
+        listFooter={
+          <>
+            <AddQuestionsSection draft={draft} />
+            {draft.saveStatus !== 'unedited' && <DraftOptionsSection draft={draft} />}
+          </>
+        }
         footer={
           <>
             {canUndoDeletion && (
@@ -143,9 +140,6 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
         )}
       </ListScreen>
       <StoredQuestionEditor draft={draft} />
-      {areOptionsOpen && (
-        <DraftOptionsSheet draft={draft} onClose={() => setAreOptionsOpen(false)} />
-      )}
       {menuQuestion && (
         <QuestionMenu
           index={questions.indexOf(menuQuestion)}

@@ -48,8 +48,7 @@ export function usePublishStatus(
 
   function getConnectionReason(): string | undefined {
     if (!isOnline) return t('common.needsConnection');
-    const hasSaveFailed = draft.saveStatus === 'waiting' || draft.saveStatus === 'refused';
-    return hasSaveFailed ? t('authoring.builder.saveFirst') : undefined;
+    return draft.hasSaveFailed ? t('authoring.builder.saveFirst') : undefined;
   }
 
   return {
