@@ -21,13 +21,15 @@ function writeQuizRow(page: Page, ownerId: string, text: string) {
 
 /** A stored quiz of ten unanswered questions, of which only the eighth is typed. */
 function buildQuizRow() {
-  const questionIds = WRITTEN_QUESTIONS.filter(({ type }) => type === 'mcq')
+  const questions = WRITTEN_QUESTIONS.filter(({ topicId }) => topicId.startsWith('madd-'));
+  const questionIds = questions
+    .filter(({ type }) => type === 'mcq')
     .slice(0, 10)
     .map(({ id }) => id);
-  questionIds[7] = WRITTEN_QUESTIONS.find(({ type }) => type === 'short')!.id;
+  questionIds[7] = questions.find(({ type }) => type === 'short')!.id;
   const data = {
     id: crypto.randomUUID(),
-    request: { kind: 'self', topicIds: ['letters'], count: 10 },
+    request: { kind: 'self', topicIds: ['madd'], count: 10 },
     language: 'en',
     questionIds,
     questionIndex: 0,

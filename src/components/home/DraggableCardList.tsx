@@ -28,7 +28,7 @@ export function DraggableCardList({
   const renderItem = useCallback(
     ({ item, drag }: RenderItemParams<HomeCardId>) => {
       function startDrag(): void {
-        // The list keeps the translation of a swipe that dragged nothing, which would offset this drag.
+        // The list keeps the translation of an earlier swipe, which would offset this drag.
         touchTranslation.current?.set(0);
         drag();
       }

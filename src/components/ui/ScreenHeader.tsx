@@ -59,7 +59,7 @@ export function ScreenHeader({
           </Text>
         ) : null}
       </Column>
-      <Row gap="xs" style={styles.actions}>
+      <Row gap="xs" style={[styles.actions, leading !== 'none' && styles.balanced]}>
         {actions.map((action) => (
           <IconButton key={action.label} variant={buttonVariant} {...action} />
         ))}
@@ -69,8 +69,9 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
+  actions: { minHeight: MIN_TOUCH_SIZE },
   // Balances the leading button, so that the title is centered.
-  actions: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
+  balanced: { minWidth: MIN_TOUCH_SIZE },
   // Balances a second action, and shrinks to nothing before the title wraps.
   spacer: { width: MIN_TOUCH_SIZE, flexShrink: 100_000 },
   titles: { flexGrow: 1, flexShrink: 1 },
