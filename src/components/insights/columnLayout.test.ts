@@ -20,6 +20,19 @@ test.each([
   expect(layout.columnsPerPage).toBe(expected);
 });
 
+test('a column fits a word of wide letters', () => {
+  const homeworkWidthWithMargins = 62;
+
+  const { columnWidth } = calculateColumnLayout({
+    headings: Array(12).fill('Week 1 homework'),
+    gridWidth: 280,
+    minColumnWidth: 44,
+    fontScale: 1,
+  });
+
+  expect(columnWidth).toBeGreaterThanOrEqual(homeworkWidthWithMargins);
+});
+
 test('the columns always leave room for the two paging buttons', () => {
   const inputs = fc.record({
     headings: fc.array(fc.string({ maxLength: 120 }), { maxLength: 40 }),

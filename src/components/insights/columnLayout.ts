@@ -15,8 +15,10 @@ export interface ColumnLayout {
 const MIN_NAME_WIDTH = 88;
 const PREFERRED_NAME_WIDTH = 130;
 const MAX_COLUMN_WIDTH = 96;
-/** The mean advance of a character in the `micro` text variant. */
-const CHARACTER_WIDTH = 6.3;
+/** Approximate character widths in the `micro` text variant. */
+const CHARACTER_WIDTHS = { narrow: 3.8, regular: 7, wide: 10 };
+const NARROW_CHARACTERS = "fijlrtI'.,اأإل";
+const WIDE_CHARACTERS = 'mwMWسشصض';
 const HEADING_MARGIN = 2;
 
 /** A single word may overhang its column. Wrapped lines would then touch the next heading. */
@@ -24,9 +26,17 @@ export function getHeadingMargin(heading: string): number {
   return /\s/.test(heading) ? HEADING_MARGIN : -HEADING_MARGIN;
 }
 
+function estimateCharacterWidth(character: string): number {
+  if (NARROW_CHARACTERS.includes(character)) return CHARACTER_WIDTHS.narrow;
+  return WIDE_CHARACTERS.includes(character) ? CHARACTER_WIDTHS.wide : CHARACTER_WIDTHS.regular;
+}
+
+function estimateWordWidth(word: string): number {
+  return [...word].reduce((width, character) => width + estimateCharacterWidth(character), 0);
+}
+
 function estimateMinWidth(heading: string): number {
-  const maxWordLength = Math.max(...heading.split(/\s/).map((word) => word.length));
-  return maxWordLength * CHARACTER_WIDTH + 2 * getHeadingMargin(heading);
+  return Math.max(...heading.split(/\s/).map(estimateWordWidth)) + 2 * getHeadingMargin(heading);
 }
 
 /** Fits as many equal columns as possible without breaking a word of a heading. */

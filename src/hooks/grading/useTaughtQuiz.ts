@@ -1,9 +1,9 @@
-import { COLLECTIONS, type WithId } from '../../../domain/api/collections';
+import type { WithId } from '../../../domain/api/collections';
 import type { MembershipDocument, QuizDocument } from '../../../domain/classroom/documents';
 import type { QueryState } from '../../components/ui';
+import { useLiveRoster } from '../classroom/useLiveRoster';
 import { useOwnMembership } from '../classroom/useOwnMembership';
 import { useLiveQuiz } from '../classroom/useQuiz';
-import { useLiveQuery } from '../useLiveQuery';
 
 export interface TaughtQuiz {
   quiz: WithId<QuizDocument>;
@@ -18,15 +18,7 @@ export function useTaughtQuiz(quizId: string): QueryState<TaughtQuiz> {
   const quiz = useLiveQuiz(quizId);
   const membership = useOwnMembership(quiz.data?.classId);
   const classId = membership.data?.role === 'teacher' ? membership.data.classId : null;
-  const roster = useLiveQuery<MembershipDocument[]>(
-    classId === null
-      ? null
-      : {
-          key: [COLLECTIONS.memberships, 'liveRoster', classId],
-          watch: (backend, connection, listener) =>
-            backend.watchClassRoster(connection, classId, listener),
-        },
-  );
+  const roster = useLiveRoster(classId);
 
   function refetch(): Promise<unknown> {
     return Promise.all([quiz.refetch(), membership.refetch(), roster.refetch()]);

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { MembershipDocument, TopicStats } from '../../../domain/classroom/documents';
 import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import { sumTopicStats } from '../../../domain/classroom/scores';
-import { useClassRoster } from '../classroom/useClassMembers';
+import { useLiveRoster } from '../classroom/useLiveRoster';
 import { combineQueries, type CombinedQuery } from './combineQueries';
 import { useTeacherMembership } from './useTeacherMembership';
 
@@ -14,7 +14,7 @@ export interface ClassTopicStats {
 /** The active students and the sum of their topic results. Teachers only. */
 export function useClassTopicStats(classId: string): CombinedQuery<ClassTopicStats> {
   const membershipQuery = useTeacherMembership(classId);
-  const rosterQuery = useClassRoster(membershipQuery.data?.classId);
+  const rosterQuery = useLiveRoster(membershipQuery.data?.classId);
   const roster = rosterQuery.data;
   const data = useMemo(() => {
     if (!roster) return undefined;

@@ -9,7 +9,7 @@ import {
   type Gradebook,
   type GradebookRow,
 } from '../../../domain/insights/gradebook';
-import { useClassRoster } from '../classroom/useClassMembers';
+import { useLiveRoster } from '../classroom/useLiveRoster';
 import { createMemberQuery } from '../classroom/useMember';
 import type { QueryResult } from '../queryResult';
 import { useCurrentTime } from '../useCurrentTime';
@@ -45,7 +45,7 @@ export function useGradebook(
 ): CombinedQuery<ClassGradebook> {
   const membershipQuery = useTeacherMembership(classId);
   const membership = membershipQuery.data;
-  const rosterQuery = useClassRoster(membership?.classId);
+  const rosterQuery = useLiveRoster(membership?.classId);
   const quizzesQuery = useNewestQuizzes(membership?.classId, maxQuizCount);
   const roster = rosterQuery.data;
   const quizzes = quizzesQuery.data;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Table from 'lucide-react-native/icons/table';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildClassInsights, RECENT_QUIZ_COUNT } from '../../../../domain/insights/classInsights';
@@ -10,6 +10,7 @@ import { NoGradesMessage } from '../../../components/insights/NoGradesMessage';
 import { RecentQuizzesSection } from '../../../components/insights/RecentQuizzesSection';
 import { IconTile, ListRow, RowGroup, Screen } from '../../../components/ui';
 import { HeroStats } from '../../../components/ui/HeroStats';
+import { useRefreshClass } from '../../../hooks/classroom/useRefreshClass';
 import { useGradebook, type ClassGradebook } from '../../../hooks/insights/useGradebook';
 import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { formatPercent, joinDetails } from '../../../i18n/format';
@@ -20,14 +21,15 @@ import { RevisitFooter } from './RevisitFooter';
 
 const HERO_OVERLAP = 64;
 
-function ClassInsights({
+// Memoized, because each refetch renders the screen even when the data is unchanged.
+const ClassInsights = memo(function ClassInsights({
   membership,
   gradebook,
-  onRefresh,
-}: ClassGradebook & { onRefresh: () => unknown }): ReactElement {
+}: ClassGradebook): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const navigation = useNavigation();
+  const refreshClass = useRefreshClass();
   const getShortName = useShortTopicName();
   const { classId, className, classArchived } = membership;
   const { gradedQuizCount, columns, strongestTopic, weakestTopic, studentsBehind } = useMemo(
@@ -72,7 +74,7 @@ function ClassInsights({
       footer={
         weakestTopic && !classArchived && <RevisitFooter classId={classId} topic={weakestTopic} />
       }
-      onRefresh={onRefresh}
+      onRefresh={refreshClass}
     >
       {columns.length === 0 ? (
         <NoGradesMessage />
@@ -103,11 +105,11 @@ function ClassInsights({
       )}
     </Screen>
   );
-}
+});
 
 export function ClassInsightsScreen({ route }: RouteProps<'ClassInsights'>): ReactElement {
   const { t } = useTranslation();
   const query = useGradebook(route.params.classId, RECENT_QUIZ_COUNT);
   if (!query.data) return <InsightsFallback title={t('classroom.detail.insights')} query={query} />;
-  return <ClassInsights {...query.data} onRefresh={query.refetch} />;
+  return <ClassInsights {...query.data} />;
 }
