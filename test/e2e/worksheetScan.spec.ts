@@ -1,0 +1,65 @@
+import { createWorksheetPhoto, WORKSHEET_QUESTIONS } from '../support/worksheetPhoto';
+import { chooseFile, expect, getTextbox, readQuestions, test } from './support/authoring';
+import { getButton, getVisibleText } from './support/classroom';
+import {
+  containsImage,
+  findImageDocuments,
+  findImageFiles,
+  readEmulatorLogs,
+} from './support/findImageCopies';
+
+/** A cold function loads its OCR models first. */
+const EXTRACTION_TIMEOUT_MS = 60_000;
+const EXTRACTION_LOG_PATTERN = /Finished "[\w-]*extractWorksheet"/;
+
+/** Returns the image that the app uploaded. */
+async function scanPhoto(page, buttonName, buffer) {
+  const response = page.waitForResponse('**/extractWorksheet', { timeout: EXTRACTION_TIMEOUT_MS });
+  await chooseFile(page, buttonName, { name: 'worksheet.jpg', mimeType: 'image/jpeg', buffer });
+  return Buffer.from((await response).request().postDataJSON().data.image, 'base64');
+}
+
+test('acceptance 7: a photo of four questions gives four pending drafts, and no image is kept', async ({
+  driver,
+  openDraft,
+  page,
+}) => {
+  const quizId = await openDraft('scan');
+
+  const image = await scanPhoto(page, 'Take a photo', await createWorksheetPhoto());
+
+  await expect(getVisibleText(page, /^Pending$/)).toHaveCount(4);
+  await expect
+    .poll(() => readQuestions(driver, quizId))
+    .toMatchObject(
+      WORKSHEET_QUESTIONS.map((question) => ({
+        ...question,
+        source: 'ai_scan',
+        reviewState: 'pending',
+        answerKeys: [],
+      })),
+    );
+  expect(findImageFiles(image)).toEqual([]);
+  expect(await findImageDocuments(driver, image)).toEqual([]);
+  const deviceStorage = await page.evaluate(() => JSON.stringify(localStorage));
+  expect(containsImage(deviceStorage, image), 'the device stores the image').toBe(false);
+  await expect
+    .poll(() => EXTRACTION_LOG_PATTERN.test(readEmulatorLogs()), 'the logs cover the call')
+    .toBe(true);
+  expect(containsImage(readEmulatorLogs(), image), 'the logs contain the image').toBe(false);
+});
+
+test('a blank page gives the no-questions message and offers manual entry', async ({
+  openDraft,
+  page,
+}) => {
+  await openDraft('scan');
+
+  await scanPhoto(page, 'Choose a picture', await createWorksheetPhoto({ lines: [] }));
+
+  await expect(page.getByRole('alert')).toHaveText(
+    'No questions found — retake or write them yourself.',
+  );
+  await getButton(page, 'Write them yourself').click();
+  await expect(getTextbox(page, 'Question')).toBeVisible();
+});
