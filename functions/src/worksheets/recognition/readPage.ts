@@ -37,19 +37,7 @@ function endsWithEmptyBrackets({ segments }: TextLine, glyphHeight: number): boo
   return isBracket(opening, glyphHeight) && getHorizontalGap(previous, last) < 6 * glyphHeight;
 }
 
-/** Whether a line starts with a mark on the paper's edge, well before its number or label. */
-function startsWithStrayMark(
-  [first, second]: RecognizedSegment[],
-  { page, language }: ReadingContext,
-): boolean {
-  if (!first || !second || getHorizontalGap(first, second) < 2.5 * page.glyphHeight) return false;
-  return (
-    /^(?:.|[^\p{L}\p{N}]{2})$/u.test(joinWords(first.words)) &&
-    parseListMarker(joinWords(second.words), language) !== null
-  );
-}
-
-async function readLine(context: ReadingContext, line: TextLine): Promise<RecognizedLine> {
+async function readSegments(context: ReadingContext, line: TextLine): Promise<RecognizedSegment[]> {
   const { glyphHeight } = context.page;
   const readSegment = context.language === 'ar' ? readArabicSegment : readEnglishSegment;
   const segments: RecognizedSegment[] = [];
@@ -58,12 +46,46 @@ async function readLine(context: ReadingContext, line: TextLine): Promise<Recogn
     const words = isBlank
       ? [{ text: '___', isUncertain: false }]
       : await readSegment(context, segment);
-    if (words.length > 0) segments.push({ ...segment, words });
+    segments.push({ ...segment, words });
   }
-  if (startsWithStrayMark(segments, context)) segments.shift();
-  const words = segments.map((segment) => segment.words);
-  if (endsWithEmptyBrackets(line, glyphHeight)) words.push([{ text: '( )', isUncertain: false }]);
-  return { ...line, ...getBoundingBox(segments), words };
+  if (endsWithEmptyBrackets(line, glyphHeight)) {
+    segments.push({
+      ...getBoundingBox(line.segments.slice(-2)),
+      words: [{ text: '( )', isUncertain: false }],
+    });
+  }
+  return segments;
+}
+
+/** Whether a line starts with a mark on the paper's edge: outside all text, or before its number. */
+function startsWithStrayMark(
+  [first, second]: RecognizedSegment[],
+  textBounds: Box,
+  { page, language }: ReadingContext,
+): boolean {
+  if (!first || !second || getHorizontalGap(first, second) < 2.5 * page.glyphHeight) return false;
+  if (getHorizontalGap(first, textBounds) > 4 * page.glyphHeight) return true;
+  const isSymbol = /^(?:.?|[^\p{L}\p{N}]{2})$/u.test(joinWords(first.words));
+  return isSymbol && parseListMarker(joinWords(second.words), language) !== null;
+}
+
+async function readLines(context: ReadingContext, lines: TextLine[]): Promise<RecognizedLine[]> {
+  // Reading the lines concurrently keeps the English and the Arabic worker busy at once.
+  const readings = await Promise.all(
+    lines.map(async (line) => ({ line, segments: await readSegments(context, line) })),
+  );
+  const textBounds = getBoundingBox(
+    readings.flatMap(({ segments }) => segments).filter(({ words }) => words.some(isLegibleWord)),
+  );
+  return readings
+    .map(({ line, segments }) => {
+      const textSegments = startsWithStrayMark(segments, textBounds, context)
+        ? segments.slice(1)
+        : segments;
+      const words = textSegments.map((segment) => segment.words).filter(({ length }) => length > 0);
+      return { ...line, ...getBoundingBox(textSegments), words };
+    })
+    .filter((line) => !isNoise(line.words.flat()));
 }
 
 /** Fits the margin, which perspective may slant, as the line that the most legible `lines` start on. */
@@ -72,9 +94,7 @@ function measureIndents(
   glyphHeight: number,
   isRightToLeft: boolean,
 ): number[] {
-  const legibleLines = lines.filter(
-    (line) => line.words[0]?.[0]?.text !== '|' && line.words.flat().some(isLegibleWord),
-  );
+  const legibleLines = lines.filter((line) => line.words.flat().some(isLegibleWord));
   const candidates = listSteps(0, 0.08, 0.004).map((slope) => {
     const getOffset = (line: TextLine): number =>
       (isRightToLeft ? -line.right : line.left) - slope * line.centerY;
@@ -127,12 +147,8 @@ export async function readPage(context: ReadingContext): Promise<ScannedLine[]> 
   const scannedLines: ScannedLine[] = [];
 
   for (const region of splitIntoRegions(context.page, glyphHeight, isRightToLeft)) {
-    const lines = findTextLines(region, glyphHeight, isRightToLeft);
-
-    // Reading the lines concurrently keeps the English and the Arabic worker busy at once.
-    const recognizedLines = await Promise.all(lines.map((line) => readLine(context, line)));
-    const textLines = recognizedLines.filter((line) => !isNoise(line.words.flat()));
-    scannedLines.push(...toScannedLines(textLines, glyphHeight, isRightToLeft));
+    const lines = await readLines(context, findTextLines(region, glyphHeight, isRightToLeft));
+    scannedLines.push(...toScannedLines(lines, glyphHeight, isRightToLeft));
   }
   return context.page.remainingOcrJobCount < 0 ? [] : scannedLines;
 }
