@@ -1,15 +1,15 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { useLocale } from '../../i18n/locale';
 import { LocaleView } from '../../i18n/LocaleView';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING } from '../../theme';
-import { MODAL_ANIMATION } from './animation';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -35,14 +35,7 @@ export function Sheet({
   const { language } = useLocale();
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={MODAL_ANIMATION}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <SheetModal label={title} onRequestClose={onClose}>
       {/* A modal is a separate native window, so it needs its own direction and insets. */}
       <SafeAreaProvider>
         <LocaleView language={language} style={styles.fill}>
@@ -70,7 +63,7 @@ export function Sheet({
           </KeyboardAvoidingView>
         </LocaleView>
       </SafeAreaProvider>
-    </Modal>
+    </SheetModal>
   );
 }
 
