@@ -17,7 +17,7 @@ import { LOCALES } from './i18n/locale';
 import { LocaleView } from './i18n/LocaleView';
 import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './navigation/CrashBoundary';
-import { markInitialStateHandled } from './navigation/linking';
+import { markInitialStateHandled, resetLaunchState } from './navigation/linking';
 import { createStyles, ThemeProvider } from './theme';
 import { FONT_ASSETS } from './theme/fontAssets';
 
@@ -56,6 +56,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactE
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   // A browser redraws text when its font arrives; a native text view does not.
   const canDrawText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  useEffect(() => () => resetLaunchState(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ThemeProvider>

@@ -1,4 +1,5 @@
 import { getStateFromPath, type InitialState, type LinkingOptions } from '@react-navigation/native';
+import { Linking } from 'react-native';
 
 import { ROUTE_PATHS } from './routePaths';
 import type { RouteParams } from './routes';
@@ -31,6 +32,8 @@ function resolveLinkedRoutes(route: LinkedRoute, isSignedIn: boolean): LinkedRou
 export function createLinking(webUrl: string, isSignedIn: boolean): LinkingOptions<RouteParams> {
   return {
     prefixes: [APP_SCHEME_PREFIX, webUrl],
+    // The default drops the URL after a 150 ms timeout, which a cold start can exceed.
+    getInitialURL: () => Linking.getInitialURL(),
     config: { initialRouteName: isSignedIn ? 'Tabs' : 'Welcome', screens: ROUTE_PATHS },
     getStateFromPath: (path, config) => {
       const route = getStateFromPath(path, config)?.routes.at(-1);
@@ -49,6 +52,12 @@ export function getInitialState(isSignedIn: boolean): InitialState | undefined {
 export function markInitialStateHandled(isSignedIn: boolean): void {
   isLaunchUrlHandled = true;
   if (isSignedIn) routeAfterSignIn = null;
+}
+
+/** Android can start a new activity, with a new launch URL, in a process that is still running. */
+export function resetLaunchState(): void {
+  isLaunchUrlHandled = false;
+  routeAfterSignIn = null;
 }
 
 /** Whether a guest followed a link that needs an account. */
