@@ -1,7 +1,7 @@
 import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
 import { QUESTION_LIMITS } from '../../../domain/questions/question';
 
-const MAX_CHUNK_SIZE = 50;
+export const MAX_CHUNK_SIZE = 50;
 /** Firestore refuses a commit over 10 MiB. */
 const MAX_COMMIT_BYTES = 9_000_000;
 const MAX_BYTES_PER_CHARACTER = 3;

@@ -12,7 +12,7 @@ import { readDocuments, splitIntoChunks } from '../core/firestore';
 import { requirePublishedQuiz } from '../quizzes/access';
 import { readQuizContent, type QuizContent } from '../quizzes/quizContent';
 import { closeQuiz } from '../quizzes/updateQuiz';
-import { getReleaseChunkSize } from './chunkSize';
+import { getReleaseChunkSize, MAX_CHUNK_SIZE } from './chunkSize';
 import { releaseGrade } from './releaseGrade';
 import { readStudentRecords, type StudentRecord } from './studentRecords';
 
@@ -107,8 +107,9 @@ export async function gradeSubmissions(
   const quiz = await requirePublishedQuiz(context, context.db.firestore, input.quizId);
   if (input.closeQuiz) await closeQuiz(context, quiz.id);
 
+  const chunkSize = input.release ? getReleaseChunkSize(quiz.questionCount) : MAX_CHUNK_SIZE;
   const result: GradingResult = { releasedUserIds: [], skipped: [] };
-  for (const grades of splitIntoChunks(input.grades, getReleaseChunkSize(quiz.questionCount))) {
+  for (const grades of splitIntoChunks(input.grades, chunkSize)) {
     for (const { userId, outcome } of await gradeChunk(context, { ...input, grades })) {
       if (outcome === 'released') result.releasedUserIds.push(userId);
       else if (outcome !== 'saved') result.skipped.push({ userId, reason: outcome });

@@ -1,13 +1,9 @@
 import { COLLECTIONS } from '../../../domain/api/collections';
 import type { FunctionInput, FunctionOutput } from '../../../domain/api/contract';
-import { MINUTE_MS } from '../../../domain/api/time';
-import { flushMarkChanges } from '../../services/grading/marksQueue';
+import { flushMarkChanges, GRADING_TIMEOUT_MS } from '../../services/grading/marksQueue';
 import { runMutation } from '../../services/queries/runMutation';
 import { useAction, type Action } from '../useAction';
 import { requireRuntime, useAccountRuntime } from '../useServices';
-
-/** Scoring a large class takes many transactions. */
-const SCORING_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** Calls the function only after the server has every mark that was made before the call. */
 export function useScoringMutation<Name extends 'gradeSubmissions' | 'correctKey'>(
@@ -20,7 +16,7 @@ export function useScoringMutation<Name extends 'gradeSubmissions' | 'correctKey
     return runMutation(
       runtime,
       (backend, connection) => backend.callFunction(connection, name, input),
-      { invalidates: [[COLLECTIONS.marks, input.quizId]], timeoutMs: SCORING_TIMEOUT_MS },
+      { invalidates: [[COLLECTIONS.marks, input.quizId]], timeoutMs: GRADING_TIMEOUT_MS },
     );
   });
 }

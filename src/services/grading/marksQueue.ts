@@ -1,7 +1,12 @@
+import { MINUTE_MS } from '../../../domain/api/time';
 import { mergeMarkChanges, type MarkChange } from '../../../domain/grading/markChanges';
 import { AppError } from '../errors';
 import type { Operation, OperationOf } from '../outbox/operations';
 import type { Outbox, OutboxEntry } from '../outbox/outbox';
+
+/** Saving or scoring the marks of a large class takes many transactions. */
+export const GRADING_TIMEOUT_MS = 2 * MINUTE_MS;
+const LARGE_SAVE_STUDENT_COUNT = 50;
 
 export type MarksEntry = OutboxEntry<OperationOf<'markChanges'>>;
 
@@ -37,4 +42,11 @@ export async function flushMarkChanges(outbox: Outbox<Operation>, quizId: string
   const unsentEntry = findMarksEntry(outbox.getState(), quizId);
   // The outbox makes no attempt, and so records no error, while the device is offline.
   if (unsentEntry) throw new AppError(unsentEntry.error ?? 'offline');
+}
+
+/** `undefined` selects the default timeout, under which a dead connection is reported sooner. */
+export function getSendTimeout(operation: Operation): number | undefined {
+  const isLargeSave =
+    operation.kind === 'markChanges' && operation.changes.length > LARGE_SAVE_STUDENT_COUNT;
+  return isLargeSave ? GRADING_TIMEOUT_MS : undefined;
 }

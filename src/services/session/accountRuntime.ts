@@ -5,6 +5,7 @@ import type { RequestOptions } from '../connectivity/connectivity';
 import { cacheDraftDelivery } from '../drafts/draftCache';
 import { AppError, isPossibleSessionError, logError, toErrorCode } from '../errors';
 import { cacheMarksDelivery } from '../grading/marksCache';
+import { getSendTimeout } from '../grading/marksQueue';
 import { appendDelivery, DELIVERIES_STORE } from '../outbox/deliveries';
 import {
   COLLECTIONS_BY_OPERATION_KIND,
@@ -96,7 +97,9 @@ export function createAccountRuntime(
     isUrgent,
     isOnline: connectivity.getState,
     send: (operation) =>
-      runRequest((backend, connection) => backend.sendOperation(connection, operation)),
+      runRequest((backend, connection) => backend.sendOperation(connection, operation), {
+        timeoutMs: getSendTimeout(operation),
+      }),
     onDelivered: recordDelivery,
     createId,
     getNow: () => Date.now(),
