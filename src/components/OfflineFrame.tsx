@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SPACING, useColors } from '../theme';
-import { Icon, Row, Text } from './ui';
+import { Icon, Row, Text, useAnnouncement } from './ui';
 import { ScreenTopOffsetContext } from './ui/ScreenFrame';
 
 interface OfflineFrameProps {
@@ -23,6 +23,7 @@ export function OfflineFrame({ isOffline, children }: OfflineFrameProps): ReactE
     () => (isOffline ? { ...insets, top: 0 } : insets),
     [insets, isOffline],
   );
+  useAnnouncement(isOffline ? t('common.offline') : undefined);
   return (
     <>
       {isOffline && (

@@ -6,7 +6,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable, type IconSource } from '../components/ui';
 import { MAX_BADGE_COUNT, useUnreadNotifications } from '../hooks/inbox/useUnreadNotifications';
@@ -24,6 +24,9 @@ const TAB_ICONS: Record<TabName, IconSource> = {
   Inbox: Bell,
   Profile: UserRound,
 };
+
+/** iOS has no trait for `tab`, so VoiceOver would read the control as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabButtonProps {
   name: TabName;
@@ -45,7 +48,7 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
     (unreadCount > MAX_BADGE_COUNT ? '+' : '');
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         unreadCount > 0 ? t('common.tabWithUnread', { label, unreadCount: badgeText }) : label

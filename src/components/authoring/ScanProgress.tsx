@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ScanStage } from '../../services/worksheets/scanFlow';
 import { SPACING, useColors } from '../../theme';
-import { Card, Column, ProgressBar, Text } from '../ui';
+import { Card, Column, ProgressBar, Text, useAnnouncement } from '../ui';
 
 /** The steps are taking the photo, resizing it and extracting its questions. */
 const STEP_COUNT = 3;
@@ -13,12 +13,14 @@ const COMPLETED_STEP_COUNTS: Record<ScanStage, number> = { resizing: 1, extracti
 export function ScanProgress({ stage }: { stage: ScanStage }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const stageLabel = t(`authoring.scan.stages.${stage}`);
+  useAnnouncement(stageLabel);
   return (
     <Card style={styles.card}>
       <ActivityIndicator aria-hidden size="large" color={colors.primary} />
       <Column gap="xxs" role="status" aria-live="polite">
         <Text variant="heading" align="center">
-          {t(`authoring.scan.stages.${stage}`)}
+          {stageLabel}
         </Text>
         <Text color="textBody" align="center">
           {t('authoring.scan.progressHint')}

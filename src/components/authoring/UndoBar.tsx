@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createStyles, RADIUS, SPACING } from '../../theme';
-import { Button, Row, Text } from '../ui';
+import { Button, Row, Text, useAnnouncement } from '../ui';
 
 export function UndoBar({
   message,
@@ -14,6 +14,7 @@ export function UndoBar({
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <Row gap="xs" style={styles.bar}>
       <Text

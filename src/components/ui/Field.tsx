@@ -6,6 +6,7 @@ import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -24,6 +25,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <Column style={useFieldStyles().field}>
       {!isLabelHidden && <Text variant="label">{label}</Text>}

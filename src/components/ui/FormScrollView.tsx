@@ -4,7 +4,8 @@ import { Animated, type ScrollView, type ScrollViewProps } from 'react-native';
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 import { revealInput } from './revealInput';
 
-export const RevealFocusedInputContext = createContext<() => void>(() => undefined);
+/** Lets an input report focus and blur to the nearest `FormScrollView`. */
+export const InputFocusContext = createContext<(isFocused: boolean) => void>(() => undefined);
 
 interface FormScrollViewProps extends ScrollViewProps {
   scrollRef?: RefObject<ScrollView | null>;
@@ -14,13 +15,20 @@ interface FormScrollViewProps extends ScrollViewProps {
 export function FormScrollView({ scrollRef, ...props }: FormScrollViewProps): ReactElement {
   const ownScrollRef = useRef<ScrollView>(null);
   const activeScrollRef = scrollRef ?? ownScrollRef;
+  // A sheet's input is a descendant of the screen's scroll view too, and must not scroll it.
+  const hasFocusedInput = useRef(false);
 
   function revealFocusedInput(): void {
-    if (activeScrollRef.current) revealInput(activeScrollRef.current);
+    if (hasFocusedInput.current && activeScrollRef.current) revealInput(activeScrollRef.current);
+  }
+
+  function handleFocusChange(isFocused: boolean): void {
+    hasFocusedInput.current = isFocused;
+    revealFocusedInput();
   }
 
   return (
-    <RevealFocusedInputContext value={revealFocusedInput}>
+    <InputFocusContext value={handleFocusChange}>
       <Animated.ScrollView
         ref={activeScrollRef}
         keyboardShouldPersistTaps="handled"
@@ -28,6 +36,6 @@ export function FormScrollView({ scrollRef, ...props }: FormScrollViewProps): Re
         {...props}
         onLayout={revealFocusedInput}
       />
-    </RevealFocusedInputContext>
+    </InputFocusContext>
   );
 }

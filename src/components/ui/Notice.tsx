@@ -2,8 +2,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useErrorMessage } from '../../i18n/useErrorMessage';
 import { RADIUS, SPACING, useColors, type Tone } from '../../theme';
@@ -11,6 +11,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconSource } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const ICONS_BY_TONE: Record<Tone, IconSource> = {
   success: CircleCheck,
@@ -34,10 +35,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { foreground, background } = useColors().tones[tone];
-  useEffect(() => {
-    if (tone === 'danger' || tone === 'success')
-      AccessibilityInfo.announceForAccessibility(message);
-  }, [message, tone]);
+  useAnnouncement(tone === 'danger' || tone === 'success' ? message : undefined);
 
   return (
     <Row wrap gap="xs" justify="flex-end" style={[styles.notice, { backgroundColor: background }]}>

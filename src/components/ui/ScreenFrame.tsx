@@ -13,15 +13,17 @@ import {
 import {
   Animated,
   KeyboardAvoidingView,
+  Platform,
   RefreshControl,
   View,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_STYLE, createStyles, SPACING } from '../../theme';
+import { COLUMN_STYLE, createStyles, SPACING, useColors } from '../../theme';
 import { USE_NATIVE_DRIVER } from './animation';
 import { Hero } from './Hero';
+import { HeroOverscroll } from './HeroOverscroll';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** The height of the offline strip above the screen, which keyboard avoidance must add. */
@@ -48,14 +50,27 @@ export interface ScrollSlots {
 
 function useRefreshControl(
   onRefresh: ScreenFrameProps['onRefresh'],
+  hasHero: boolean,
 ): ScrollViewProps['refreshControl'] {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
   async function refreshContent(): Promise<void> {
     setIsRefreshing(true);
     await Promise.allSettled([onRefresh?.()]);
     setIsRefreshing(false);
   }
-  return onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={refreshContent} />;
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refreshContent}
+        tintColor={hasHero ? colors.onHero : colors.primary}
+        // A hero scrolls under the status bar, which would hide the indicator.
+        progressViewOffset={hasHero ? insets.top : 0}
+      />
+    )
+  );
 }
 
 /** The header, hero, footer and insets that `Screen` and `ListScreen` put around their scroller. */
@@ -75,7 +90,7 @@ export function ScreenFrame({
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const hasHero = Boolean(hero);
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, hasHero);
   const [scrollOffset] = useState(() => new Animated.Value(0));
   const onScroll = useMemo(
     () =>
@@ -102,6 +117,7 @@ export function ScreenFrame({
       keyboardVerticalOffset={topOffset}
       style={styles.screen}
     >
+      {hasHero && Platform.OS === 'ios' && <HeroOverscroll scrollOffset={scrollOffset} />}
       {!hasHero && (
         <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
           {header}

@@ -10,6 +10,7 @@ import { MIN_TOUCH_SIZE } from '../../theme';
 import { IconButton, type IconButtonProps } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -31,6 +32,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps & { isOnHero: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useHardwareBack(onLeadingPress);
   const buttonVariant = isOnHero ? 'hero' : 'outline';
   const align = leading === 'none' ? 'start' : 'center';
   return (

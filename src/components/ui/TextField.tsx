@@ -6,7 +6,7 @@ import { getTextDirectionProps } from '../../i18n/bidi';
 import { useLocale } from '../../i18n/locale';
 import { FONT_FAMILIES, SPACING, useColors } from '../../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
-import { RevealFocusedInputContext } from './FormScrollView';
+import { InputFocusContext } from './FormScrollView';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
@@ -38,7 +38,7 @@ export function TextField({
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const layoutDirection = useLocale().direction;
-  const revealFocusedInput = useContext(RevealFocusedInputContext);
+  const reportFocusChange = useContext(InputFocusContext);
   const [isFocused, setIsFocused] = useState(false);
   const direction = fixedDirection ?? detectDirection(inputProps.value, layoutDirection);
   // An input has one font, and only the Arabic one covers both scripts.
@@ -67,11 +67,12 @@ export function TextField({
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
-            revealFocusedInput();
+            reportFocusChange(true);
             onFocus?.(event);
           }}
           onBlur={(event) => {
             setIsFocused(false);
+            reportFocusChange(false);
             onBlur?.(event);
           }}
           style={[
@@ -81,6 +82,8 @@ export function TextField({
               color: colors.text,
               fontFamily: FONT_FAMILIES[hasArabic ? 'arabic' : 'latin'].regular,
               writingDirection: direction,
+              // On phones the default follows the system's language, and inputs mirror neither value.
+              textAlign: direction === 'rtl' ? 'right' : 'left',
             },
             style,
           ]}

@@ -27,4 +27,5 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';
 export { useReducedMotion } from './useReducedMotion';

@@ -29,7 +29,7 @@ export function subscribeToResponses<Payload>(
   function handleResponse(response: Notifications.NotificationResponse | null): void {
     const payload = schema.safeParse(response?.notification.request.content.data?.[field]);
     if (!payload.success) return;
-    // Otherwise the tap is reported again after the app reloads to change its layout direction.
+    // Otherwise the tap is reported again after the JavaScript bundle reloads.
     Notifications.clearLastNotificationResponse();
     listener(payload.data);
   }
