@@ -133,6 +133,7 @@ test('term: an archived class is read-only until it is restored', async ({
 
   await getButton(page, 'Class settings').click();
   await getButton(page, 'Restore class').click();
+  await getButton(page, 'Archive class').waitFor();
   await getButton(page, 'Go back').click();
 
   await expect(getButton(page, 'New quiz')).toBeVisible();

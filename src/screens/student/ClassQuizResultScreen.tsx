@@ -27,7 +27,8 @@ export function ClassQuizResultScreen({
   if (localSubmission && localSubmission.status !== 'received') {
     return <QueuedResult submission={localSubmission} />;
   }
-  if (quizQuery.error === 'forbidden' || quizQuery.error === 'not_found') {
+  const isQuizUnavailable = quizQuery.error === 'forbidden' || quizQuery.error === 'not_found';
+  if (isQuizUnavailable && !submission) {
     return <FallbackScreen subject="player" query={quizQuery} />;
   }
   if (localSubmission) {
