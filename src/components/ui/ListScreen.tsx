@@ -10,6 +10,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
+import { FocusBoundary } from './FocusBoundary';
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
@@ -60,31 +61,35 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       {({ scrollProps, heroElement, bottomPadding }) => (
-        <AnimatedList
-          {...scrollProps}
-          {...SCROLL_REGION_PROPS}
-          ref={listRef}
-          onLoad={() => setIsLoaded(true)}
-          data={items}
-          keyExtractor={getItemKey}
-          getItemType={getItemType}
-          renderItem={({ item, index }) => (
-            <View style={[styles.column, !isDense && styles.item]}>{renderItem(item, index)}</View>
-          )}
-          onEndReached={onEndReached}
-          keyboardShouldPersistTaps="handled"
-          // A row inserted at the top must come into view, not scroll the others to stay put.
-          maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={
-            <>
-              {heroElement}
-              <View style={[styles.column, !isDense && styles.header]}>{children}</View>
-            </>
-          }
-          ListFooterComponent={
-            <View style={[styles.column, { paddingBottom: bottomPadding }]}>{listFooter}</View>
-          }
-        />
+        <FocusBoundary>
+          <AnimatedList
+            {...scrollProps}
+            {...SCROLL_REGION_PROPS}
+            ref={listRef}
+            onLoad={() => setIsLoaded(true)}
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            renderItem={({ item, index }) => (
+              <View style={[styles.column, !isDense && styles.item]}>
+                {renderItem(item, index)}
+              </View>
+            )}
+            onEndReached={onEndReached}
+            keyboardShouldPersistTaps="handled"
+            // A row inserted at the top must come into view, not scroll the others to stay put.
+            maintainVisibleContentPosition={{ disabled: true }}
+            ListHeaderComponent={
+              <>
+                {heroElement}
+                <View style={[styles.column, !isDense && styles.header]}>{children}</View>
+              </>
+            }
+            ListFooterComponent={
+              <View style={[styles.column, { paddingBottom: bottomPadding }]}>{listFooter}</View>
+            }
+          />
+        </FocusBoundary>
       )}
     </ScreenFrame>
   );
