@@ -1,7 +1,5 @@
-import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineFrame } from './components/OfflineFrame';
@@ -19,7 +17,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { markInitialStateHandled, resetLaunchState } from './navigation/linking';
 import { createStyles, ThemeProvider } from './theme';
-import { FONT_ASSETS } from './theme/fontAssets';
+import { useAppFonts } from './theme/useAppFonts';
 
 void preventAutoHideAsync();
 
@@ -53,9 +51,7 @@ function AppContent({ webUrl }: { webUrl: string }): ReactElement | null {
 }
 
 export function App({ dependencies }: { dependencies: AppDependencies }): ReactElement {
-  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  // A browser redraws text when its font arrives; a native text view does not.
-  const canDrawText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  const canDrawText = useAppFonts();
   useEffect(() => () => resetLaunchState(), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { resolveFromRoot } from '../support/paths';
 import { runProcessQuietly, type ProcessOptions } from '../support/processes';
 import { addInstallationTags } from './indexHtml';
+import { copyLatinFonts } from './latinFonts';
 import { ICON_DIRECTORY_NAME, MANIFEST_FILE_NAME, WEB_MANIFEST } from './manifest';
 import { generateServiceWorker, INDEX_FILE_NAME } from './serviceWorker';
 
@@ -14,6 +15,7 @@ export async function makeExportInstallable(outputDirectory: string): Promise<vo
   cpSync(resolveFromRoot('src/assets/web'), path.join(outputDirectory, ICON_DIRECTORY_NAME), {
     recursive: true,
   });
+  copyLatinFonts(outputDirectory);
   // Last, because the service worker holds a hash of every other file.
   await generateServiceWorker(outputDirectory);
 }

@@ -1,5 +1,6 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
 import { ScriptError } from '../support/lifecycle';
+import { LATIN_FONT_TAGS } from './latinFonts';
 import { ICON_DIRECTORY_NAME, MANIFEST_FILE_NAME } from './manifest';
 import { SERVICE_WORKER_FILE_NAME } from './serviceWorker';
 
@@ -12,6 +13,7 @@ const HEAD_TAGS = `<meta name="viewport" content="width=device-width, initial-sc
     <meta name="color-scheme" content="light dark" />
     <link rel="manifest" href="/${MANIFEST_FILE_NAME}" />
     <link rel="apple-touch-icon" href="/${ICON_DIRECTORY_NAME}/appleTouchIcon.png" />
+    ${LATIN_FONT_TAGS}
     <style>
       html { background-color: ${LIGHT_COLORS.background}; overscroll-behavior-y: none; }
       @media (prefers-color-scheme: dark) { html { background-color: ${DARK_COLORS.background}; } }

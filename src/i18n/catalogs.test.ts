@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { ar } from './ar';
 import { en } from './en';
 import { I18N } from './i18n';
+import { TEACHER_CATALOGS } from './teacherCatalogs';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
@@ -23,7 +24,9 @@ function listPlaceholders(catalog) {
 }
 
 test('each Arabic message has the placeholders of its English message', () => {
-  expect(listPlaceholders(ar)).toEqual(listPlaceholders(en));
+  expect(listPlaceholders({ ...ar, ...TEACHER_CATALOGS.ar })).toEqual(
+    listPlaceholders({ ...en, ...TEACHER_CATALOGS.en }),
+  );
 });
 
 test.each([

@@ -1,5 +1,7 @@
 // Every screen that a cold start does not open. They form one chunk of the web build, because
 // Metro loads whatever two chunks share before the first screen.
+import '../i18n/teacherCatalogs';
+
 export { NotFoundScreen } from './common/NotFoundScreen';
 export { ForgotPasswordScreen } from './guest/ForgotPasswordScreen';
 export { SignInScreen } from './guest/SignInScreen';

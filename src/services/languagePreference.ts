@@ -1,6 +1,6 @@
-import { getLocales } from 'expo-localization';
 import { z } from 'zod/v3';
 import { LANGUAGES, type Language } from '../../domain/language';
+import { listDeviceLanguages } from './deviceLanguages';
 import type { StoreDefinition } from './storage/store';
 
 /** The language last chosen or used on this device. `null` follows the device's language. */
@@ -14,7 +14,7 @@ export const LANGUAGE_STORE: StoreDefinition<Language | null> = {
 
 /** The first of the device's preferred languages that the app has. */
 export function getDeviceLanguage(): Language {
-  const supportedLanguages = getLocales().flatMap(({ languageCode }) =>
+  const supportedLanguages = listDeviceLanguages().flatMap((languageCode) =>
     LANGUAGES.filter((language) => language === languageCode),
   );
   return supportedLanguages[0] ?? 'en';

@@ -11,6 +11,12 @@ export const FONT_FAMILIES = {
   quran: 'AmiriQuran_400Regular',
 } as const;
 
+/** The code points of the web build's Latin font subsets, and all others. */
+export const UNICODE_RANGES = {
+  latin: 'U+0-FF, U+2000-206F',
+  nonLatin: 'U+100-1FFF, U+2070-10FFFF',
+};
+
 /** Multiples of the font size. The Qur'anic ratios leave room for stacked marks. */
 export const LINE_HEIGHT_RATIOS = { latin: 1.35, arabic: 1.6, inlineQuran: 2.2, quran: 2.8 };
 

@@ -1,3 +1,5 @@
+import '../../i18n/teacherCatalogs';
+
 import type { CsvLabels } from '../../../domain/insights/gradebookCsv';
 import type { Language } from '../../../domain/language';
 import { toLocalDay } from '../../../domain/practice/days';

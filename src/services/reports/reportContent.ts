@@ -1,3 +1,5 @@
+import '../../i18n/teacherCatalogs';
+
 import type { GradebookRow, GradeEntry } from '../../../domain/insights/gradebook';
 import { getScoreBand, type ScoreBand } from '../../../domain/insights/scoreBands';
 import { buildStudentReport } from '../../../domain/insights/studentReport';
