@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING, type SpacingName } from '../../theme';
+import { cacheStyle } from './cacheStyle';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -12,12 +13,12 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, align, justify, fill, style, ...props }: StackProps): ReactElement {
-  const layout = {
+  const layout = cacheStyle({
     gap: gap && SPACING[gap],
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,
-  };
+  });
   return <View {...props} style={[layout, style]} />;
 }
 
@@ -27,6 +28,6 @@ export function Row({
   style,
   ...props
 }: StackProps & { wrap?: boolean }): ReactElement {
-  const layout: ViewStyle = { flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined };
+  const layout = cacheStyle({ flexDirection: 'row', flexWrap: wrap ? 'wrap' : undefined });
   return <Column {...props} align={align} style={[layout, style]} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -25,6 +25,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../../theme';
+import { cacheStyle } from './cacheStyle';
 
 export interface TextProps extends Omit<NativeTextProps, 'children'> {
   children: string;
@@ -81,7 +82,7 @@ function renderWords(
 }
 
 /** Draws each script of a string in its own font, with embedded phrases bidi-isolated. */
-export function Text({
+export const Text = memo(function Text({
   children: text,
   variant = 'body',
   weight = TEXT_VARIANTS[variant].weight,
@@ -99,13 +100,13 @@ export function Text({
     : getBaseDirection(text, layoutDirection);
   const edge = align ?? (autoDirection && direction !== layoutDirection ? 'end' : 'start');
   const { fontSize } = TEXT_VARIANTS[variant];
-  const textStyle = {
+  const textStyle = cacheStyle({
     color: colors[color],
     fontFamily: getFontFamily(direction, variant, weight),
     fontSize,
     lineHeight: Math.round(fontSize * getLineHeightRatio(text, direction)),
     textAlign: edge === 'center' ? edge : getTextAlign(edge, layoutDirection),
-  };
+  });
   const markStyle: TextStyle = {
     color: colors.tones.warning.foreground,
     backgroundColor: colors.tones.warning.background,
@@ -129,6 +130,6 @@ export function Text({
       )}
     </NativeText>
   );
-}
+});
 
 const styles = StyleSheet.create({ quran: { fontFamily: FONT_FAMILIES.quran } });
