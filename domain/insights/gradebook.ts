@@ -52,7 +52,7 @@ export function getGradeStatus(quiz: Quiz, student: MembershipDocument, now: num
   return quiz.closesAt !== null && quiz.closesAt < student.joinedAt ? 'beforeJoining' : 'missing';
 }
 
-function countCompletion(entries: readonly GradeEntry[]): Completion {
+export function countCompletion(entries: readonly GradeEntry[]): Completion {
   const counts = { graded: 0, ungraded: 0, missing: 0, open: 0, beforeJoining: 0 };
   for (const { status } of entries) counts[status] += 1;
   const handedInCount = counts.graded + counts.ungraded;

@@ -1,14 +1,15 @@
-import type { GradebookRow, GradeEntry } from './gradebook';
+import { countCompletion, type Completion, type GradebookRow, type GradeEntry } from './gradebook';
 import { listOverviewColumns, type TopicColumn } from './topicColumns';
 
 /** The most quizzes that fit on one printed page. */
 export const MAX_REPORT_QUIZ_COUNT = 40;
 
-export interface StudentReport {
+/** The counts cover `entries` only, so a report needs no older quiz. */
+export interface StudentReport extends Completion {
   topics: TopicColumn[];
   /** The newest quizzes that were set for the student, oldest first. */
   entries: GradeEntry[];
-  /** Older quizzes, which count in the row's totals but are not listed. */
+  /** Older graded quizzes, which count in the average but are not listed. */
   omittedQuizCount: number;
 }
 
@@ -17,9 +18,11 @@ export function buildStudentReport(row: GradebookRow): StudentReport {
     .filter(({ status }) => status !== 'beforeJoining')
     .sort((first, second) => (first.quiz.publishedAt ?? 0) - (second.quiz.publishedAt ?? 0));
   const entries = assignedEntries.slice(-MAX_REPORT_QUIZ_COUNT);
+  const listedScoreCount = entries.filter(({ score }) => score !== null).length;
   return {
+    ...countCompletion(entries),
     topics: listOverviewColumns(row.student.topicStats),
     entries,
-    omittedQuizCount: assignedEntries.length - entries.length,
+    omittedQuizCount: Object.keys(row.student.scores).length - listedScoreCount,
   };
 }

@@ -6,7 +6,7 @@ import { LANGUAGES } from '../../domain/language';
 import { buildReportContent } from '../../src/services/reports/reportContent';
 import { renderReportsHtml } from '../../src/services/reports/reportHtml';
 import { buildLargeClass } from '../support/largeClass';
-import { chooseOption, getButton } from './support/classroom';
+import { chooseOption, getButton, publishClassQuiz } from './support/classroom';
 import { expect, test } from './support/fixtures';
 import {
   addStudent,
@@ -44,6 +44,28 @@ test('term: the gradebook tells missing work from ungraded work and late joining
   ]) {
     await expect(getButton(page, rowName)).toBeVisible();
   }
+});
+
+test('term: the CSV has the quizzes that the gradebook has not loaded', async ({
+  page,
+  device,
+  driver,
+  school,
+}) => {
+  await publishClassQuiz(driver, school, { title: 'Oldest quiz' });
+  // Copies, because publishing 50 quizzes would queue 50 triggers on the emulator.
+  const newerQuiz = await driver.db.quizzes.doc(await publishClassQuiz(driver, school)).get();
+  await Promise.all(Array.from({ length: 49 }, () => driver.db.quizzes.add(newerQuiz.data()!)));
+  await device.signIn(school.teacher);
+  await page.goto(`/classes/${school.classId}/gradebook`);
+  await expect(getButton(page, 'Include quizzes before these 50')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export CSV').click(),
+  ]);
+
+  expect(await readFile(await download.path(), 'utf8')).toContain('Oldest quiz');
 });
 
 test('term: the gradebook downloads as a CSV for Excel', async ({

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
 import { COLLECTIONS, type WithId } from '../../../domain/api/collections';
 import type { MembershipDocument, QuizDocument } from '../../../domain/classroom/documents';
-import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
 import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import {
   buildGradebook,
@@ -9,6 +8,7 @@ import {
   type Gradebook,
   type GradebookRow,
 } from '../../../domain/insights/gradebook';
+import { MAX_REPORT_QUIZ_COUNT } from '../../../domain/insights/studentReport';
 import { useLiveRoster } from '../classroom/useLiveRoster';
 import { createMemberQuery } from '../classroom/useMember';
 import type { QueryResult } from '../queryResult';
@@ -39,10 +39,7 @@ function useNewestQuizzes(
 }
 
 /** The gradebook of the newest `maxQuizCount` quizzes, newest first. Teachers only. */
-export function useGradebook(
-  classId: string,
-  maxQuizCount: number = CLASSROOM_LIMITS.quizzesPerClass,
-): CombinedQuery<ClassGradebook> {
+export function useGradebook(classId: string, maxQuizCount: number): CombinedQuery<ClassGradebook> {
   const membershipQuery = useTeacherMembership(classId);
   const membership = membershipQuery.data;
   const rosterQuery = useLiveRoster(membership?.classId);
@@ -61,7 +58,7 @@ export function useGradebook(
   ]);
 }
 
-/** One student's row, or `null` if `userId` is not an active student. Teachers only. */
+/** A report's row, or `null` if `userId` is not an active student. Teachers only. */
 export function useGradebookRow(
   classId: string,
   userId: string,
@@ -69,7 +66,7 @@ export function useGradebookRow(
   const membershipQuery = useTeacherMembership(classId);
   const membership = membershipQuery.data;
   const memberQuery = useServerQuery(membership ? createMemberQuery(classId, userId) : null);
-  const quizzesQuery = useNewestQuizzes(membership?.classId, CLASSROOM_LIMITS.quizzesPerClass);
+  const quizzesQuery = useNewestQuizzes(membership?.classId, MAX_REPORT_QUIZ_COUNT);
   const member = memberQuery.data;
   const quizzes = quizzesQuery.data;
   const now = useCurrentTime(quizzes?.map(({ closesAt }) => closesAt));

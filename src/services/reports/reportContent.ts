@@ -63,8 +63,9 @@ export function buildReportContent(
   { language, institutionName, now, getTopicName }: ReportOptions,
 ): ReportContent {
   const { t } = I18N[language];
-  const { student, handedInCount, expectedCount, missingCount } = row;
-  const { topics, entries, omittedQuizCount } = buildStudentReport(row);
+  const { student } = row;
+  const { topics, entries, omittedQuizCount, handedInCount, expectedCount, missingCount } =
+    buildStudentReport(row);
   const notes: string[] = [t('insights.report.averageNote')];
   if (omittedQuizCount > 0)
     notes.push(t('insights.report.omittedCount', { count: omittedQuizCount }));

@@ -10,16 +10,32 @@ import type { ClassGradebook } from '../../../hooks/insights/useGradebook';
 import { useLocale } from '../../../i18n/locale';
 import { ReportButtons } from './ReportButtons';
 
-export function GradebookFooter({ membership, gradebook }: ClassGradebook): ReactElement {
+interface GradebookFooterProps extends ClassGradebook {
+  /** Set while `gradebook` may lack earlier quizzes. */
+  onShowEarlier?: () => void;
+}
+
+export function GradebookFooter({
+  membership,
+  gradebook,
+  onShowEarlier,
+}: GradebookFooterProps): ReactElement {
   const { t } = useTranslation();
   const { classId, className } = membership;
-  const csvExport = useCsvExport(gradebook, className);
+  const csvExport = useCsvExport({ membership, gradebook }, onShowEarlier !== undefined);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [reportLanguage, setReportLanguage] = useState(useLocale().language);
 
   return (
     <>
       <ErrorNotice error={csvExport.error} />
+      {onShowEarlier && (
+        <Button
+          variant="link"
+          label={t('insights.gradebook.showEarlier', { quizCount: gradebook.quizSummaries.length })}
+          onPress={onShowEarlier}
+        />
+      )}
       <Row wrap gap="sm">
         <Button
           grow

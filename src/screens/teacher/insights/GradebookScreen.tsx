@@ -1,8 +1,9 @@
 import Table from 'lucide-react-native/icons/table';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { CLASSROOM_LIMITS } from '../../../../domain/classroom/limits';
 import { GradebookClassRow, GradebookStudentRow } from '../../../components/insights/GradebookRows';
 import { GridHeader } from '../../../components/insights/GridHeader';
 import { useColumnPage } from '../../../components/insights/useColumnPage';
@@ -18,12 +19,15 @@ import { InsightsFallback } from './InsightsFallback';
 
 /** Fits the longest word of a cell's status. */
 const MIN_COLUMN_WIDTH = 60;
+/** Earlier quizzes are read on request, so that opening the screen has a fixed cost. */
+const INITIAL_QUIZ_COUNT = 50;
 
 export function GradebookScreen({ navigation, route }: RouteProps<'Gradebook'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const { classId } = route.params;
-  const query = useGradebook(classId);
+  const [maxQuizCount, setMaxQuizCount] = useState(INITIAL_QUIZ_COUNT);
+  const query = useGradebook(classId, maxQuizCount);
   const quizzes = query.data?.gradebook.quizSummaries.map(({ quiz }) => quiz) ?? [];
   const page = useColumnPage(
     quizzes.map((quiz) => quiz.title),
@@ -48,6 +52,7 @@ export function GradebookScreen({ navigation, route }: RouteProps<'Gradebook'>):
     );
   }
 
+  const isPartial = maxQuizCount === INITIAL_QUIZ_COUNT && quizzes.length === maxQuizCount;
   const headings = page.selectVisible(quizzes).map((quiz) => ({
     id: quiz.id,
     label: quiz.title,
@@ -74,7 +79,14 @@ export function GradebookScreen({ navigation, route }: RouteProps<'Gradebook'>):
           {t('insights.gradebook.note')}
         </Text>
       }
-      footer={<GradebookFooter {...query.data} />}
+      footer={
+        <GradebookFooter
+          {...query.data}
+          onShowEarlier={
+            isPartial ? () => setMaxQuizCount(CLASSROOM_LIMITS.quizzesPerClass) : undefined
+          }
+        />
+      }
       onRefresh={query.refetch}
     >
       <GradebookClassRow gradebook={gradebook} page={page} />
