@@ -1,5 +1,6 @@
 import { getHorizontalGap, getWidth, splitAtGaps } from '../image/box';
 import type { Component } from '../image/components';
+import type { Page } from '../layout/page';
 import { createRun, type TextRun } from '../layout/textRuns';
 import { findMaxBy, groupConsecutive, sumBy } from '../collections';
 import { correctWord, type ScannedWord } from '../text/correctWord';
@@ -98,6 +99,23 @@ async function readCluster(
   };
 }
 
+/** Reads with and without the vowel signs, unless the first two readings confidently agree. */
+async function readQuotation(page: Page, components: Component[]): Promise<OcrWord[][]> {
+  const letters = removeVowelSigns(components, page.glyphHeight);
+  const readings: OcrWord[][] = [];
+  for (const selection of letters.length < components.length
+    ? [letters, components]
+    : [components]) {
+    for (const rendering of [DEFAULT_RENDERING, ...ALTERNATIVE_RENDERINGS]) {
+      readings.push(await readComponents(page, selection, 'ar', rendering));
+      const texts = new Set(readings.map((words) => words.map((word) => word.text).join(' ')));
+      const isConfident = readings.every((words) => getMeanConfidence(words) >= CONFIDENT);
+      if (readings.length === 2 && texts.size === 1 && isConfident) return readings;
+    }
+  }
+  return readings;
+}
+
 /** `null` if `clusters` are more likely misread English than Arabic. */
 async function readAsArabic(
   { page, lexicon }: ReadingContext,
@@ -116,15 +134,10 @@ async function readAsArabic(
   );
   const hasQuestionMark = glyphs.length > 1 && words.at(-1)?.text.endsWith('?');
   const components = (hasQuestionMark ? glyphs.slice(0, -1) : glyphs).flat();
-  const letters = removeVowelSigns(components, page.glyphHeight);
+
   const markCount = sumBy(clusters, (cluster) => countUnexplainedMarks(cluster, page.glyphHeight));
 
-  const selections = letters.length < components.length ? [letters, components] : [components];
-  const allReadings = await Promise.all(
-    [DEFAULT_RENDERING, ...ALTERNATIVE_RENDERINGS].flatMap((rendering) =>
-      selections.map((selection) => readComponents(page, selection, 'ar', rendering)),
-    ),
-  );
+  const allReadings = await readQuotation(page, components);
   const readings = allReadings.map((reading) =>
     reading.filter((word) => /^\D*[ء-ي]\D*$/.test(word.text)),
   );
