@@ -3,6 +3,7 @@ import type { Connection } from '../services/backend';
 import type { DataSource } from '../services/queries/dataSource';
 import { toQueryOptions, type QueryDefinition } from '../services/queries/queryDefinition';
 import { toQueryResult, type QueryResult } from './queryResult';
+import { useChangeFilter } from './useChangeFilter';
 import { useRefetchOnScreenFocus } from './useRefetchOnScreenFocus';
 import { useAccountRuntime, useServices } from './useServices';
 
@@ -11,7 +12,8 @@ export function useSourceQuery<Value, Target extends Connection>(
   definition: QueryDefinition<Value, Target> | null,
 ): QueryResult<Value> {
   const options = toQueryOptions(source, definition);
-  const query = useQuery(options, source?.queryClient);
+  const notifyOnChangeProps = useChangeFilter(source?.queryClient, options.queryKey);
+  const query = useQuery({ ...options, notifyOnChangeProps }, source?.queryClient);
   useRefetchOnScreenFocus(source?.queryClient, [options.queryKey]);
   return toQueryResult(query, query.data);
 }

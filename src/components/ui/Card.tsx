@@ -1,8 +1,11 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { createStyles, RADIUS, SHADOW, SPACING } from '../../theme';
 import { Touchable } from './Touchable';
+import { useProgressiveChildren } from './useProgressiveChildren';
+
+const INITIAL_ROW_COUNT = 4;
 
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. It must then contain no other control. */
@@ -32,7 +35,7 @@ export function Divider(): ReactElement {
 
 /** A card of rows with a divider between each pair. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  const rows = Children.toArray(children) as ReactElement[];
+  const rows = useProgressiveChildren(children, INITIAL_ROW_COUNT);
   return (
     <Card style={useStyles().rowGroup}>
       {rows.map((row, index) => (

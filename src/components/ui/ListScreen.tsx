@@ -1,12 +1,5 @@
 import { AnimatedFlashList, type FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
@@ -49,14 +42,22 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
-  const scrollToItem = useEffectEvent((key: string) => {
-    const index = items.findIndex((item) => getItemKey(item) === key);
+  // Not state, which would render every row again.
+  const isLoaded = useRef(false);
+
+  function scrollToTarget(): void {
+    if (!isLoaded.current || scrollTargetKey === undefined) return;
+    const index = items.findIndex((item) => getItemKey(item) === scrollTargetKey);
     void listRef.current?.scrollToIndex({ index, viewOffset: -SPACING.xl });
-  });
-  useEffect(() => {
-    if (isLoaded && scrollTargetKey !== undefined) scrollToItem(scrollTargetKey);
-  }, [isLoaded, scrollTargetKey]);
+  }
+
+  function handleLoad(): void {
+    isLoaded.current = true;
+    scrollToTarget();
+  }
+
+  const handleTargetChange = useEffectEvent(scrollToTarget);
+  useEffect(() => handleTargetChange(), [scrollTargetKey]);
 
   return (
     <ScreenFrame {...frameProps}>
@@ -66,7 +67,7 @@ export function ListScreen<Item>({
             {...scrollProps}
             {...SCROLL_REGION_PROPS}
             ref={listRef}
-            onLoad={() => setIsLoaded(true)}
+            onLoad={handleLoad}
             data={items}
             keyExtractor={getItemKey}
             getItemType={getItemType}

@@ -1,42 +1,25 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '../../theme';
-import { USE_NATIVE_DRIVER } from './animation';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
+import { usePulseStyle } from './usePulseStyle';
 import { useReducedMotion } from './useReducedMotion';
-
-const PULSE_DURATION_MS = 700;
 
 /** Skeleton cards shown while content loads. */
 export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const steps = [0.5, 1].map((toValue) =>
-      Animated.timing(opacity, {
-        toValue,
-        duration: PULSE_DURATION_MS,
-        useNativeDriver: USE_NATIVE_DRIVER,
-      }),
-    );
-    const pulse = Animated.loop(Animated.sequence(steps));
-    pulse.start();
-    return () => pulse.stop();
-  }, [isMotionReduced, opacity]);
+  const pulseStyle = usePulseStyle(!useReducedMotion());
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.list, { opacity }]}
+      style={[styles.list, pulseStyle]}
     >
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>

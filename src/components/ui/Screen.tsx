@@ -4,6 +4,9 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { COLUMN_STYLE, SPACING, type SpacingName } from '../../theme';
 import { FormScrollView } from './FormScrollView';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useProgressiveChildren } from './useProgressiveChildren';
+
+const INITIAL_CHILD_COUNT = 4;
 
 export interface ScreenProps extends ScreenFrameProps {
   /** The space between children. */
@@ -11,6 +14,10 @@ export interface ScreenProps extends ScreenFrameProps {
   scrollRef?: RefObject<ScrollView | null>;
   isScrollEnabled?: boolean;
   children?: ReactNode;
+}
+
+function ScreenContent({ children }: { children: ReactNode }): ReactNode {
+  return useProgressiveChildren(children, INITIAL_CHILD_COUNT);
 }
 
 /** A scrolling screen whose children sit in one centered column. */
@@ -32,7 +39,7 @@ export function Screen({
         >
           {heroElement}
           <View style={[styles.column, { gap: SPACING[gap], paddingBottom: bottomPadding }]}>
-            {children}
+            <ScreenContent>{children}</ScreenContent>
           </View>
         </FormScrollView>
       )}

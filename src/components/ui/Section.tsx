@@ -5,6 +5,9 @@ import { MIN_TOUCH_SIZE } from '../../theme';
 import { Button, type ButtonProps } from './Button';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
+import { useProgressiveChildren } from './useProgressiveChildren';
+
+const INITIAL_CHILD_COUNT = 2;
 
 interface SectionProps {
   title: string;
@@ -13,6 +16,7 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children }: SectionProps): ReactElement {
+  const visibleChildren = useProgressiveChildren(children, INITIAL_CHILD_COUNT);
   return (
     <Column>
       <Row wrap justify="space-between" style={styles.header}>
@@ -21,7 +25,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         </Text>
         {action && <Button variant="link" {...action} />}
       </Row>
-      <Column gap="sm">{children}</Column>
+      <Column gap="sm">{visibleChildren}</Column>
     </Column>
   );
 }
