@@ -2,12 +2,31 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+import { useSystemFontScale } from './useSystemFontScale';
+
+const MIN_LARGE_FONT_SCALE = 1.5;
 
 const ColorsContext = createContext(LIGHT_COLORS);
+const FontScaleContext = createContext(1);
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-  return <ColorsContext value={colors}>{children}</ColorsContext>;
+  const fontScale = useSystemFontScale();
+  return (
+    <ColorsContext value={colors}>
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+    </ColorsContext>
+  );
+}
+
+/** The user's text size setting, as a multiple of the default. */
+export function useFontScale(): number {
+  return useContext(FontScaleContext);
+}
+
+/** Whether text is so large that layouts should stack and drop their decoration. */
+export function useIsLargeText(): boolean {
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }
 
 export function useColors(): Colors {

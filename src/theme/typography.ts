@@ -20,6 +20,9 @@ export const UNICODE_RANGES = {
 /** Multiples of the font size. The Qur'anic ratios leave room for stacked marks. */
 export const LINE_HEIGHT_RATIOS = { latin: 1.35, arabic: 1.6, inlineQuran: 2.2, quran: 2.8 };
 
+/** Points. Text stops growing here, so that a long word still fits the narrowest phone. */
+export const MAX_FONT_SIZE = 40;
+
 export const TEXT_VARIANTS = {
   display: { fontSize: 30, weight: 'bold' },
   italic: { fontSize: 34, weight: 'bold' },

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { createStyles, SPACING } from '../../theme';
+import { createStyles, SPACING, useFontScale } from '../../theme';
 import { Card, Column, Row, Text } from '../ui';
 import { MarkButtons, type MarkControlProps } from './MarkButtons';
 import { ResponseBesideKey, type ResponseBesideKeyProps } from './ResponseBesideKey';
@@ -53,7 +53,8 @@ export function MarkableResponse({
   ...comparison
 }: MarkableResponseProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasLongText = [...comparison.responses.flat(), ...comparison.question.answerKeys].some(
     (text) => text.length > MAX_INLINE_TEXT_LENGTH,
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING, useFontScale } from '../../theme';
 import { calculateColumnLayout } from './columnLayout';
 
 export interface ColumnPage {
@@ -24,7 +24,8 @@ export function useColumnPage(
   headings: readonly string[],
   { minColumnWidth = MIN_TOUCH_SIZE, inset = 0 }: ColumnPageOptions = {},
 ): ColumnPage {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [requestedIndex, setIndex] = useState(0);
   const gridWidth = Math.min(width, COLUMN_STYLE.maxWidth) - 2 * (SPACING.gutter + inset);
   const { columnsPerPage, columnWidth } = calculateColumnLayout({

@@ -1,15 +1,21 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, type ScrollView } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type ScrollView,
+  type Text as NativeText,
+} from 'react-native';
 
 import type { QuestionPrompt, QuestionResponse } from '../../../domain/questions/question';
 import { isAnswered } from '../../../domain/questions/questionTypes';
 import { joinDetails } from '../../i18n/format';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Button, Card, ConfirmDialog, Notice, ProgressBar, Row, Screen, Text } from '../ui';
+import { focusHeading } from '../ui/keyboardFocus';
 import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 import { ResponseInput } from './ResponseInput';
 
@@ -53,6 +59,8 @@ export function QuizPlayer({
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const scrollRef = useRef<ScrollView>(null);
+  const promptRef = useRef<NativeText>(null);
+  useEffect(() => focusHeading(promptRef.current), [questionIndex]);
   const [isConfirming, setIsConfirming] = useState(false);
   const question = questions[questionIndex];
   if (!question) {
@@ -106,6 +114,7 @@ export function QuizPlayer({
     >
       {notice}
       <Text
+        ref={promptRef}
         autoDirection
         role="heading"
         variant={question.prompt.length > LONG_PROMPT_LENGTH ? 'heading' : 'title'}

@@ -2,8 +2,12 @@ import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { FONT_FAMILIES, LINE_HEIGHT_RATIOS, useColors } from '../../theme';
+import { useScaledFont } from '../ui/useScaledFont';
 
 export const QURAN_FONT_SIZES = { small: 22, medium: 27, large: 32 };
+
+/** Points. Above this size, the longest words would not fit a card on the narrowest phone. */
+const MAX_QURAN_FONT_SIZE = 48;
 
 export type QuranTextSize = keyof typeof QURAN_FONT_SIZES;
 
@@ -18,10 +22,14 @@ interface QuranicTextProps {
 /** Never bold, letter-spaced or truncated. */
 export function QuranicText({ children, size, color }: QuranicTextProps): ReactElement {
   const colors = useColors();
-  const fontSize = QURAN_FONT_SIZES[size];
+  const { fontSize, maxFontSizeMultiplier } = useScaledFont(
+    QURAN_FONT_SIZES[size],
+    MAX_QURAN_FONT_SIZE,
+  );
   return (
     <NativeText
       accessibilityLanguage="ar"
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={{
         color: color ?? colors.text,
         fontFamily: FONT_FAMILIES.quran,

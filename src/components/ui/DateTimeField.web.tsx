@@ -5,6 +5,10 @@ import { useColorScheme, View } from 'react-native';
 import { FONT_FAMILIES, RADIUS, SPACING, useColors } from '../../theme';
 import type { DateTimeFieldProps } from './dateTimeFieldProps';
 import { Field, useFieldStyles } from './Field';
+import { useScaledFont } from './useScaledFont';
+
+/** Points. The input cannot wrap, and a larger date and time would not fit the narrowest phone. */
+const MAX_INPUT_FONT_SIZE = 20;
 
 export function DateTimeField({
   value,
@@ -15,6 +19,7 @@ export function DateTimeField({
   const colors = useColors();
   const colorScheme = useColorScheme();
   const fieldStyles = useFieldStyles();
+  const { fontSize } = useScaledFont(16, MAX_INPUT_FONT_SIZE);
   // While a part is being retyped the input's value is empty; restoring it would erase the typing.
   const [isIncomplete, setIsIncomplete] = useState(false);
   const datePrefix = lightFormat(value, "yyyy-MM-dd'T'");
@@ -46,7 +51,7 @@ export function DateTimeField({
             background: 'none',
             color: colors.text,
             colorScheme,
-            font: `16px ${FONT_FAMILIES.latin.regular}`,
+            font: `${fontSize}px ${FONT_FAMILIES.latin.regular}`,
           }}
         />
       </View>

@@ -61,7 +61,7 @@ export function ListScreen<Item>({
 
   return (
     <ScreenFrame {...frameProps}>
-      {({ scrollProps, heroElement, bottomPadding }) => (
+      {({ scrollProps, scrollingHeader, bottomPadding }) => (
         <FocusBoundary>
           <AnimatedList
             {...scrollProps}
@@ -82,7 +82,7 @@ export function ListScreen<Item>({
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
               <>
-                {heroElement}
+                {scrollingHeader}
                 <View style={[styles.column, !isDense && styles.header]}>{children}</View>
               </>
             }

@@ -30,14 +30,14 @@ export function Screen({
 }: ScreenProps): ReactElement {
   return (
     <ScreenFrame {...frameProps}>
-      {({ scrollProps, heroElement, bottomPadding }) => (
+      {({ scrollProps, scrollingHeader, bottomPadding }) => (
         <FormScrollView
           {...scrollProps}
           scrollRef={scrollRef}
           scrollEnabled={isScrollEnabled}
           contentContainerStyle={styles.scrollContent}
         >
-          {heroElement}
+          {scrollingHeader}
           <View style={[styles.column, { gap: SPACING[gap], paddingBottom: bottomPadding }]}>
             <ScreenContent>{children}</ScreenContent>
           </View>

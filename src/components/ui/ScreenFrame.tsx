@@ -15,22 +15,23 @@ import {
   KeyboardAvoidingView,
   Platform,
   RefreshControl,
-  View,
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLUMN_STYLE, createStyles, SPACING, useColors } from '../../theme';
+import { COLUMN_STYLE, createStyles, SPACING, useColors, useIsLargeText } from '../../theme';
 import { USE_NATIVE_DRIVER } from './animation';
+import { Bar } from './Bar';
 import { Hero } from './Hero';
 import { HeroOverscroll } from './HeroOverscroll';
+import { recoverLostFocus } from './keyboardFocus';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** The height of the offline strip above the screen, which keyboard avoidance must add. */
 export const ScreenTopOffsetContext = createContext(0);
 
 export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
-  /** Shown under the header of a screen without a hero, and does not scroll. */
+  /** Shown under the header of a screen without a hero. It scrolls only with large text. */
   toolbar?: ReactNode;
   /** Content of the dark green hero, which then holds the header and scrolls with the page. */
   hero?: ReactNode;
@@ -44,7 +45,7 @@ export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
 
 export interface ScrollSlots {
   scrollProps: Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle' | 'refreshControl'>;
-  heroElement: ReactNode;
+  scrollingHeader: ReactNode;
   bottomPadding: number;
 }
 
@@ -101,9 +102,23 @@ export function ScreenFrame({
   );
   const statusBarStyle = hasHero || topOffset > 0 ? 'light' : 'auto';
   useFocusEffect(useCallback(() => setStatusBarStyle(statusBarStyle), [statusBarStyle]));
+  useFocusEffect(recoverLostFocus);
+  // Large text leaves the content too little room between a fixed header and the footer.
+  const isHeaderFixed = !useIsLargeText() && !hasHero;
 
-  const header = title !== undefined && (
+  const titleRow = title !== undefined && (
     <ScreenHeader {...headerProps} title={title} isOnHero={hasHero} />
+  );
+  const header = hasHero ? (
+    <Hero overlap={heroOverlap} scrollOffset={scrollOffset}>
+      {titleRow && <Bar>{titleRow}</Bar>}
+      {hero}
+    </Hero>
+  ) : (
+    <Bar style={styles.header}>
+      {titleRow}
+      {toolbar}
+    </Bar>
   );
   const statusBarOpacity = scrollOffset.interpolate({
     inputRange: [0, SPACING.md],
@@ -115,29 +130,19 @@ export function ScreenFrame({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={topOffset}
-      style={styles.screen}
+      style={[styles.screen, !hasHero && { paddingTop: insets.top }]}
     >
       {hasHero && Platform.OS === 'ios' && <HeroOverscroll scrollOffset={scrollOffset} />}
-      {!hasHero && (
-        <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
-          {header}
-          {toolbar}
-        </View>
-      )}
+      {isHeaderFixed && header}
       {renderScroller({
         scrollProps: { onScroll, scrollEventThrottle: 16, refreshControl },
-        heroElement: hasHero && (
-          <Hero overlap={heroOverlap} scrollOffset={scrollOffset}>
-            {header}
-            {hero}
-          </Hero>
-        ),
+        scrollingHeader: !isHeaderFixed && header,
         bottomPadding: SPACING.md + (footer ? 0 : bottomInset),
       })}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
+        <Bar style={[styles.footer, { paddingBottom: Math.max(bottomInset, SPACING.md) }]}>
           {footer}
-        </View>
+        </Bar>
       ) : null}
       {hasHero && insets.top > 0 && (
         <Animated.View
@@ -154,6 +159,7 @@ const useStyles = createStyles((colors) => ({
     ...COLUMN_STYLE,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
   footer: {

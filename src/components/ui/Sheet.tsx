@@ -7,11 +7,12 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { useLocale } from '../../i18n/locale';
 import { LocaleView } from '../../i18n/LocaleView';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING } from '../../theme';
+import { Bar } from './Bar';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { SheetModal } from './SheetModal';
-import { Row } from './Stack';
 import { Text } from './Text';
+import { MaxFontScaleContext } from './useScaledFont';
 
 interface SheetProps {
   title: string;
@@ -47,18 +48,21 @@ export function Sheet({
           <KeyboardAvoidingView behavior="padding" style={styles.container}>
             <SafeAreaView edges={['top']} style={styles.topGap} />
             <SafeAreaView edges={['bottom']} style={[styles.sheet, isFullHeight && styles.fill]}>
-              <Row gap="sm" style={styles.header}>
+              <Bar style={styles.header}>
                 <Text role="heading" variant="heading" style={styles.fill}>
                   {title}
                 </Text>
                 <IconButton icon={X} label={t('common.close')} onPress={onClose} />
-              </Row>
-              {isFullHeight ? (
-                <View style={[styles.fill, styles.content]}>{children}</View>
-              ) : (
-                <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
-              )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </Bar>
+              {/* A sheet that a footer opens must not inherit the footer's limit. */}
+              <MaxFontScaleContext value={Infinity}>
+                {isFullHeight ? (
+                  <View style={[styles.fill, styles.content]}>{children}</View>
+                ) : (
+                  <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+                )}
+              </MaxFontScaleContext>
+              {footer ? <Bar style={styles.footer}>{footer}</Bar> : null}
             </SafeAreaView>
           </KeyboardAvoidingView>
         </LocaleView>
@@ -81,7 +85,14 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  header: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.gutter,

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
@@ -26,6 +26,7 @@ import {
   type TextVariant,
 } from '../../theme';
 import { cacheStyle } from './cacheStyle';
+import { useScaledFont } from './useScaledFont';
 
 export interface TextProps extends Omit<NativeTextProps, 'children'> {
   children: string;
@@ -37,6 +38,9 @@ export interface TextProps extends Omit<NativeTextProps, 'children'> {
   autoDirection?: boolean;
   /** Whole words to underline in the warning color. */
   markedWords?: readonly string[];
+  /** The size in points at which the text stops following the user's text size setting. */
+  maxFontSize?: number;
+  ref?: Ref<NativeText>;
 }
 
 function getBaseDirection(text: string, layoutDirection: Direction): Direction {
@@ -90,6 +94,7 @@ export const Text = memo(function Text({
   align,
   autoDirection = false,
   markedWords = [],
+  maxFontSize,
   style,
   ...textProps
 }: TextProps): ReactElement {
@@ -99,7 +104,11 @@ export const Text = memo(function Text({
     ? detectDirection(text, layoutDirection)
     : getBaseDirection(text, layoutDirection);
   const edge = align ?? (autoDirection && direction !== layoutDirection ? 'end' : 'start');
-  const { fontSize } = TEXT_VARIANTS[variant];
+  const baseFontSize = TEXT_VARIANTS[variant].fontSize;
+  const { fontSize, maxFontSizeMultiplier } = useScaledFont(
+    baseFontSize,
+    textProps.allowFontScaling === false ? baseFontSize : maxFontSize,
+  );
   const textStyle = cacheStyle({
     color: colors[color],
     fontFamily: getFontFamily(direction, variant, weight),
@@ -114,7 +123,12 @@ export const Text = memo(function Text({
   };
 
   return (
-    <NativeText {...textProps} {...getTextDirectionProps(direction)} style={[textStyle, style]}>
+    <NativeText
+      {...textProps}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      {...getTextDirectionProps(direction)}
+      style={[textStyle, style]}
+    >
       {splitDirectionalRuns(markParagraph(text, direction), direction).map((run, index) =>
         run.direction === direction ? (
           renderWords(run.text, markedWords, markStyle)

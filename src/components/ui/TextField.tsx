@@ -7,6 +7,7 @@ import { useLocale } from '../../i18n/locale';
 import { FONT_FAMILIES, SPACING, useColors } from '../../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { InputFocusContext } from './FormScrollView';
+import { useScaledFont } from './useScaledFont';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
@@ -18,6 +19,7 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
   /** Makes the return key move to another field without closing the keyboard. */
   onNext?: () => void;
+  fontSize?: number;
   ref?: Ref<TextInput>;
 }
 
@@ -30,6 +32,7 @@ export function TextField({
   leading,
   trailing,
   onNext,
+  fontSize: baseFontSize = 16,
   style,
   onFocus,
   onBlur,
@@ -39,6 +42,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const layoutDirection = useLocale().direction;
   const reportFocusChange = useContext(InputFocusContext);
+  const { fontSize, maxFontSizeMultiplier } = useScaledFont(baseFontSize);
   const [isFocused, setIsFocused] = useState(false);
   const direction = fixedDirection ?? detectDirection(inputProps.value, layoutDirection);
   // An input has one font, and only the Arabic one covers both scripts.
@@ -57,6 +61,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           aria-invalid={Boolean(error)}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           placeholderTextColor={colors.textMuted}
           {...getTextDirectionProps(direction)}
           {...(onNext && {
@@ -81,6 +86,7 @@ export function TextField({
             {
               color: colors.text,
               fontFamily: FONT_FAMILIES[hasArabic ? 'arabic' : 'latin'].regular,
+              fontSize,
               writingDirection: direction,
               // On phones the default follows the system's language, and inputs mirror neither value.
               textAlign: direction === 'rtl' ? 'right' : 'left',
@@ -101,7 +107,6 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    fontSize: 16,
     // The surrounding border is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -67,6 +67,7 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
+        fontSize={28}
         style={styles.code}
       />
     </ClassFormScreen>
@@ -76,7 +77,6 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
 const styles = StyleSheet.create({
   code: {
     fontFamily: FONT_FAMILIES.latin.bold,
-    fontSize: 28,
     letterSpacing: 4,
     textAlign: 'center',
   },

@@ -4,11 +4,11 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Row, Text } from '../../../components/ui';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
-import { RADIUS, SPACING, useColors } from '../../../theme';
+import { RADIUS, SPACING, useColors, useFontScale } from '../../../theme';
 import { CopyQuizSheet } from '../authoring/CopyQuizSheet';
 
 const MIN_TILE_WIDTH = 84;
@@ -17,7 +17,7 @@ export function QuizTools({ quiz }: Pick<TaughtQuiz, 'quiz'>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [isCopying, setIsCopying] = useState(false);
   const tools = [
     {
