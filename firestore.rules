@@ -8,9 +8,9 @@ service cloud.firestore {
       return /databases/$(database)/documents/$(collection)/$(id);
     }
 
-    // Mirrors isSessionValid in functions/src/core/caller.ts. A custom token counts only while its
-    // guardianship exists. A child's uid counts with a password only for the email that a handover
-    // wrote to the profile, not for one that the child linked. Adults cost no lookup.
+    // Mirrors isSessionValid in functions/src/core/authentication.ts. A custom token counts only
+    // while its guardianship exists. A child's uid counts with a password only for the email that a
+    // handover wrote to the profile, not for one that the child linked. Adults cost no lookup.
     function isSignedIn() {
       return request.auth != null
         && (request.auth.token.firebase.sign_in_provider == 'custom'
@@ -50,6 +50,10 @@ service cloud.firestore {
     function hasFields(data, fields) {
       return data.schemaVersion == 1
         && data.keys().toSet() == fields.concat(['schemaVersion']).toSet();
+    }
+
+    function listIfPresent(data, field) {
+      return field in data ? [field] : [];
     }
 
     function changesOnly(fields) {
@@ -92,7 +96,8 @@ service cloud.firestore {
       function isValidProfile(user) {
         return hasFields(user, ['email', 'name', 'institutionName', 'language', 'homeCardOrder',
             'practiceDays', 'streakDays', 'lastPracticeDate', 'notificationsEnabled',
-            'inboxClearedAt', 'createdAt'].concat('topicResults' in user ? ['topicResults'] : []))
+            'inboxClearedAt', 'createdAt']
+            .concat(listIfPresent(user, 'topicResults')).concat(listIfPresent(user, 'editTimes')))
           && isText(user.name, 60) && user.name.trim() != ''
           && isOptionalText(user.institutionName, 80)
           && user.language in ['en', 'ar']
@@ -101,6 +106,7 @@ service cloud.firestore {
           && isCount(user.streakDays, 4000)
           && (user.lastPracticeDate == null || isDay(user.lastPracticeDate))
           && user.get('topicResults', {}) is map && user.get('topicResults', {}).size() <= 100
+          && user.get('editTimes', {}) is map && user.get('editTimes', {}).size() <= 20
           && user.notificationsEnabled is bool
           && isOptionalTime(user.inboxClearedAt)
           && user.createdAt is timestamp;
@@ -114,7 +120,7 @@ service cloud.firestore {
         && isValidProfile(request.resource.data)
         && changesOnly(['institutionName', 'language', 'homeCardOrder', 'practiceDays',
           'streakDays', 'lastPracticeDate', 'topicResults', 'notificationsEnabled',
-          'inboxClearedAt']);
+          'inboxClearedAt', 'editTimes']);
 
       match /reviews/{itemId} {
         function isValidReview(review) {
@@ -219,13 +225,14 @@ service cloud.firestore {
         return isText(quiz.title, 120)
           && isOptionalText(quiz.topicId, 40)
           && quiz.difficulty in ['easy', 'medium', 'hard']
-          && isOptionalTime(quiz.dueAt);
+          && isOptionalTime(quiz.dueAt)
+          && quiz.get('editTimes', {}) is map;
       }
 
       function isNewDraft(quiz) {
         return hasFields(quiz, ['classId', 'authorId', 'title', 'topicId', 'difficulty', 'dueAt',
             'state', 'questionCount', 'createdAt', 'publishedAt', 'closesAt', 'latestDueAt',
-            'firstReleasedAt', 'remindedAt'])
+            'firstReleasedAt', 'remindedAt'].concat(listIfPresent(quiz, 'editTimes')))
           && isId(quiz.classId)
           && quiz.createdAt is timestamp
           && quiz.questionCount == 0
@@ -239,7 +246,7 @@ service cloud.firestore {
         && isNewDraft(request.resource.data)
         && hasValidSettings(request.resource.data)
         && canEditDraft(request.resource.data);
-      allow update: if changesOnly(['title', 'topicId', 'difficulty', 'dueAt'])
+      allow update: if changesOnly(['title', 'topicId', 'difficulty', 'dueAt', 'editTimes'])
         && hasValidSettings(request.resource.data)
         && canEditDraft(resource.data);
 

@@ -1,4 +1,5 @@
 import { SCHEMA_VERSION, type VersionedDocument } from '../api/collections';
+import type { EditTimes } from '../editTimes';
 import type { Language } from '../language';
 import type { TopicResults } from '../practice/mastery';
 import type { TopicId, TopicOrFamilyId } from '../tajweed/syllabus';
@@ -25,6 +26,8 @@ export interface UserDocument<Time = number> extends VersionedDocument {
   notificationsEnabled: boolean;
   /** The inbox shows notifications created after this time. */
   inboxClearedAt: Time | null;
+  /** Of the settings, which can be changed offline. */
+  editTimes?: EditTimes;
   createdAt: Time;
 }
 

@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { commentSchema } from '../classroom/classroomFields';
 import type { HeldReason } from '../classroom/documents';
 import { CLASSROOM_LIMITS } from '../classroom/limits';
+import { editTimesSchema } from '../editTimes';
 import { answerKeysSchema, explanationSchema, responseSchema } from '../questions/questionFields';
 import { idSchema, timeSchema } from './commonFields';
 import { declareOutput, withDefault, type Endpoint } from './endpoint';
@@ -33,6 +34,8 @@ const gradeSchema = z.object({
   marks: withDefault(z.record(idSchema, z.boolean().nullable()), {}),
   /** Replaces the saved comment when present. */
   comment: commentSchema.nullish(),
+  /** A saved mark or comment that was edited later stays. Defaults to the time of the call. */
+  editTimes: editTimesSchema.nullish(),
 });
 
 export const GRADING_ENDPOINTS = {

@@ -1,4 +1,5 @@
 import type { VersionedDocument } from '../api/collections';
+import type { EditTimes } from '../editTimes';
 import type {
   Difficulty,
   QuestionContent,
@@ -85,6 +86,8 @@ export interface QuizDocument<Time = number> extends VersionedDocument, QuizSett
   /** When a student first received the keys. */
   firstReleasedAt: Time | null;
   remindedAt: Time | null;
+  /** Of a draft's settings and, by id, its questions, deleted ones included. */
+  editTimes?: EditTimes;
 }
 
 /** A question as it is edited, before it has a position in a quiz. */
@@ -172,6 +175,8 @@ export interface SubmissionDocument<Time = number> extends VersionedDocument {
   held: HeldReason | null;
   /** Rises with each release that changes the grade. */
   gradeVersion: number;
+  /** The `editTimes` of the released marking. */
+  editTimes?: EditTimes;
 }
 
 /** `marks/{quizId}_{userId}`: grading that is not released yet. Release deletes it. */
@@ -183,4 +188,6 @@ export interface MarksDocument extends VersionedDocument {
   /** The teacher's marks by question id. */
   marks: Record<string, boolean>;
   comment: string;
+  /** Of each mark and the comment. */
+  editTimes?: EditTimes;
 }

@@ -8,6 +8,7 @@ import {
   draftChangesSchema,
   getCreatedDraft,
   mergeDraftChanges,
+  stampDraftChanges,
 } from './draftChanges';
 import { buildDeleteChanges, buildInsertChanges } from './draftEdits';
 
@@ -66,4 +67,16 @@ test('merging keeps an unsent creation', () => {
   expect(
     mergeDraftChanges({ creation: CREATION }, { settings: { title: 'Madd' } }).creation,
   ).toEqual(CREATION);
+});
+
+test('stamped changes give the same draft when they arrive in reverse order', () => {
+  fc.assert(
+    fc.property(changeLists, (changeList) => {
+      const stamped = changeList.map((changes, index) => stampDraftChanges(changes, {}, index + 1));
+      expect(stamped.reduceRight(applyDraftChanges, EMPTY_DRAFT)).toEqual(
+        stamped.reduce(applyDraftChanges, EMPTY_DRAFT),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
 });

@@ -3,6 +3,13 @@ import { z } from 'zod/v3';
 import type { WithId } from '../api/collections';
 import { idSchema, timeSchema, topicIdSchema } from '../api/commonFields';
 import {
+  editTimesSchema,
+  mergeEditTimes,
+  omitStaleFields,
+  stampFields,
+  type EditTimes,
+} from '../editTimes';
+import {
   DIFFICULTIES,
   QUESTION_SOURCES,
   QUESTION_TYPES,
@@ -54,6 +61,8 @@ export const draftChangesSchema = z
     questions: z.record(orderedQuestionSchema.nullable()),
     /** The ids in `questions` whose documents may not exist on the server yet. */
     createdQuestionIds: z.array(idSchema),
+    /** By the keys of `settings` and `questions`. */
+    editTimes: editTimesSchema,
   })
   .partial();
 
@@ -67,12 +76,38 @@ export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): D
     settings: { ...earlier.settings, ...later.settings },
     questions: { ...earlier.questions, ...later.questions },
     createdQuestionIds: [...new Set(createdIds)],
+    editTimes: mergeEditTimes(earlier.editTimes, later.editTimes),
+  };
+}
+
+/** Sets the `editTimes` of `changes` that are made at `now` to a draft with `knownTimes`. */
+export function stampDraftChanges(
+  changes: DraftChanges,
+  knownTimes: EditTimes | undefined,
+  now: number,
+): DraftChanges {
+  const editTimes = stampFields({ ...changes.settings, ...changes.questions }, knownTimes, now);
+  return { ...changes, editTimes };
+}
+
+/** The part of `changes` that the stored `quiz` has not superseded, with its merged `editTimes`. */
+export function omitStaleDraftChanges(
+  { settings = {}, questions = {}, createdQuestionIds, editTimes }: DraftChanges,
+  quiz: QuizDocument,
+): DraftChanges {
+  return {
+    settings: omitStaleFields(settings, editTimes, quiz.editTimes),
+    questions: omitStaleFields(questions, editTimes, quiz.editTimes),
+    createdQuestionIds,
+    editTimes: mergeEditTimes(quiz.editTimes, editTimes),
   };
 }
 
 /** The empty draft that `changes` creates, or `undefined` if they edit an existing one. */
 export function getCreatedDraft(quizId: string, { creation }: DraftChanges): QuizDraft | undefined {
-  return creation && { quiz: { ...buildDraftQuiz(creation), id: quizId }, questions: [] };
+  return (
+    creation && { quiz: { ...buildDraftQuiz(creation), id: quizId, editTimes: {} }, questions: [] }
+  );
 }
 
 /** Ties are broken by id, as Firestore breaks them. */
@@ -81,11 +116,15 @@ function compareQuestions(first: OrderedQuestion, second: OrderedQuestion): numb
 }
 
 export function applyDraftChanges(draft: QuizDraft, changes: DraftChanges): QuizDraft {
-  const changedById = changes.questions ?? {};
+  const {
+    settings,
+    questions: changedById = {},
+    editTimes,
+  } = omitStaleDraftChanges(changes, draft.quiz);
   const unchanged = draft.questions.filter(({ id }) => changedById[id] === undefined);
   const changed = Object.values(changedById).filter((question) => question !== null);
   return {
-    quiz: { ...draft.quiz, ...changes.settings },
+    quiz: { ...draft.quiz, ...settings, editTimes },
     questions: [...unchanged, ...changed].sort(compareQuestions),
   };
 }

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { getCorrectedMarks, gradeAnswers } from './grading';
+import { correctMarking, gradeAnswers } from './grading';
+import { getSavedMarking } from './marking';
 
 const QUESTIONS = [
   { id: 'q1', type: 'mcq', answerKeys: ['Ikhfa'], topicId: 'noon', voided: false },
@@ -37,7 +38,7 @@ describe('gradeAnswers', () => {
   });
 });
 
-describe('getCorrectedMarks, after a short key changes from Saktah to Iqlab', () => {
+describe('correctMarking, after a short key changes from Saktah to Iqlab', () => {
   it.each([
     ['Iqlab', false, true],
     ['Saktah', true, false],
@@ -45,6 +46,7 @@ describe('getCorrectedMarks, after a short key changes from Saktah to Iqlab', ()
   ])('turns %j marked %s into %s', (response, mark, expected) => {
     const keys = { q3: { answerKeys: ['Saktah'] } };
     const submission = { attempt: 1, comment: null, answers: buildAnswers(response, mark), keys };
-    expect(getCorrectedMarks(QUESTIONS, submission)).toEqual({ q3: expected });
+    const { marks } = correctMarking(getSavedMarking(submission), QUESTIONS, submission, 1);
+    expect(marks).toEqual({ q3: expected });
   });
 });

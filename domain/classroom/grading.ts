@@ -2,19 +2,14 @@ import type { QuestionResponse, QuestionType } from '../questions/question';
 import { isAnswered, isResponseCorrect, QUESTION_TYPE_RULES } from '../questions/questionTypes';
 import type {
   KeyEntry,
-  MarksDocument,
   PaperQuestion,
   QuizKey,
   SubmissionAnswer,
   SubmissionDocument,
   TopicStats,
 } from './documents';
+import { applyMarkingEdit, stampMarkingEdit, type Marking, type TeacherMarks } from './marking';
 import { calculateScore, sumTopicStats } from './scores';
-
-/** By question id. */
-export type TeacherMarks = Record<string, boolean>;
-
-export type Marking = Pick<MarksDocument, 'marks' | 'comment'>;
 
 export type KeyedQuestion = PaperQuestion & KeyEntry;
 
@@ -37,29 +32,6 @@ export function attachKeys(questions: readonly PaperQuestion[], keys: QuizKey): 
 /** The mark that counts, or `null` if the answer still needs the teacher's. */
 export function getFinalMark(answer: SubmissionAnswer): boolean | null {
   return answer.teacherMark ?? answer.autoCorrect;
-}
-
-/** The unreleased marking of the submission's current attempt, otherwise the released one. */
-export function getSavedMarking(
-  submission: Pick<SubmissionDocument, 'attempt' | 'answers' | 'comment'>,
-  unreleased?: Pick<MarksDocument, 'attempt' | 'marks' | 'comment'> | null,
-): Marking {
-  if (unreleased?.attempt === submission.attempt) {
-    return { marks: unreleased.marks, comment: unreleased.comment };
-  }
-  const released = submission.answers.map((answer) => [answer.questionId, answer.teacherMark]);
-  return { marks: mergeMarks({}, Object.fromEntries(released)), comment: submission.comment ?? '' };
-}
-
-/** A `null` in `changes` clears that mark. */
-export function mergeMarks(
-  marks: TeacherMarks,
-  changes: Record<string, boolean | null>,
-): TeacherMarks {
-  const entries = Object.entries({ ...marks, ...changes });
-  return Object.fromEntries(
-    entries.filter((entry): entry is [string, boolean] => entry[1] !== null),
-  );
 }
 
 /** `null` for a response that only the teacher can mark. */
@@ -106,7 +78,7 @@ export function gradeAnswers(
 }
 
 /** A response whose verdict a key correction changes follows the new key. Other marks stand. */
-export function getMarkCorrections(
+function getMarkCorrections(
   questions: readonly KeyedQuestion[],
   answers: readonly SubmissionAnswer[],
   previousKeys: QuizKey | null,
@@ -125,11 +97,14 @@ export function getMarkCorrections(
   return corrections;
 }
 
-/** The teacher's marks for released work after a key correction. */
-export function getCorrectedMarks(
+/** `marking` after a key correction made at `now`. `questions` hold the corrected keys. */
+export function correctMarking(
+  marking: Marking,
   questions: readonly KeyedQuestion[],
-  submission: Pick<SubmissionDocument, 'attempt' | 'answers' | 'comment' | 'keys'>,
-): TeacherMarks {
-  const corrections = getMarkCorrections(questions, submission.answers, submission.keys);
-  return mergeMarks(getSavedMarking(submission).marks, corrections);
+  { answers, keys: previousKeys }: Pick<SubmissionDocument, 'answers' | 'keys'>,
+  now: number,
+): Marking {
+  const marks = getMarkCorrections(questions, answers, previousKeys);
+  const editTimes = stampMarkingEdit({ marks }, marking.editTimes, now);
+  return applyMarkingEdit(marking, { marks, editTimes });
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod/v3';
 
 import { idSchema } from '../api/commonFields';
+import { applyMarkingEdit } from '../classroom/marking';
+import { editTimesSchema } from '../editTimes';
 
 /** Marks for one attempt, to apply over its earlier marks. The outbox stores this format. */
 export const markChangeSchema = z.object({
@@ -10,6 +12,7 @@ export const markChangeSchema = z.object({
   marks: z.record(z.boolean()),
   /** Replaces the earlier comment when present. */
   comment: z.string().optional(),
+  editTimes: editTimesSchema.optional(),
 });
 
 export type MarkChange = z.infer<typeof markChangeSchema>;
@@ -17,7 +20,7 @@ export type MarkChange = z.infer<typeof markChangeSchema>;
 function mergeChangePair(earlier: MarkChange | undefined, later: MarkChange): MarkChange {
   if (!earlier || earlier.attempt < later.attempt) return later;
   if (earlier.attempt > later.attempt) return earlier;
-  return { ...earlier, ...later, marks: { ...earlier.marks, ...later.marks } };
+  return applyMarkingEdit(earlier, later);
 }
 
 /** Returns one change for each student. Changes to a superseded attempt are dropped. */

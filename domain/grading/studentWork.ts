@@ -1,12 +1,12 @@
 import type { MembershipDocument, SubmissionDocument } from '../classroom/documents';
+import { getAutoMark, getFinalMark, type KeyedQuestion } from '../classroom/grading';
 import {
-  getAutoMark,
-  getFinalMark,
+  applyMarkingEdit,
   getSavedMarking,
-  type KeyedQuestion,
+  stampMarkingEdit,
   type Marking,
   type TeacherMarks,
-} from '../classroom/grading';
+} from '../classroom/marking';
 import { isActiveStudent } from '../classroom/quizProgress';
 import { calculateScore } from '../classroom/scores';
 import type { QuestionResponse } from '../questions/question';
@@ -55,10 +55,21 @@ export function applyMarkChanges(
   const changesByUserId = new Map(changes.map((change) => [change.userId, change]));
   return workList.map((work) => {
     const change = changesByUserId.get(work.userId);
-    if (change?.attempt !== work.submission.attempt) return work;
-    const marks = { ...work.marks, ...change.marks };
-    return { ...work, marks, comment: change.comment ?? work.comment };
+    return change?.attempt === work.submission.attempt ? applyMarkingEdit(work, change) : work;
   });
+}
+
+/** Sets the `editTimes` of `changes` that the teacher makes at `now` to `workList`. */
+export function stampMarkChanges(
+  workList: readonly StudentWork[],
+  changes: readonly MarkChange[],
+  now: number,
+): MarkChange[] {
+  const timesByUserId = new Map(workList.map((work) => [work.userId, work.editTimes]));
+  return changes.map((change) => ({
+    ...change,
+    editTimes: stampMarkingEdit(change, timesByUserId.get(change.userId), now),
+  }));
 }
 
 export function createMarkChange(work: StudentWork, marks: TeacherMarks): MarkChange {

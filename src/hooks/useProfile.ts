@@ -1,17 +1,17 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import type { UserDocument } from '../../domain/account/documents';
+import { createProfileEdit, type ProfileChanges } from '../../domain/account/profileEdit';
 import {
   applyProfileOperations,
   PROFILE_OPERATION_KINDS,
 } from '../services/outbox/applyProfileOperations';
-import type { OperationOf } from '../services/outbox/operations';
 import { PROFILE_QUERY } from '../services/queries/accountQueries';
+import type { Fetched } from '../services/queries/fetched';
 import type { ActionResult } from './actionResult';
 import type { QueryResult } from './queryResult';
 import { useOutboxActions, useUnsyncedOperations } from './useOutbox';
 import { useServerQuery } from './useServerQuery';
-
-export type ProfileChanges = OperationOf<'profileChange'>['changes'];
 
 /** The active account's profile, with its waiting changes and practice days applied. */
 export function useProfile(): QueryResult<UserDocument> {
@@ -27,5 +27,12 @@ export function useProfile(): QueryResult<UserDocument> {
 /** Works offline. The name is changed by the `setName` function instead. */
 export function useChangeProfile(): (changes: ProfileChanges) => Promise<ActionResult> {
   const { enqueue } = useOutboxActions();
-  return useCallback((changes) => enqueue({ kind: 'profileChange', changes }), [enqueue]);
+  const queryClient = useQueryClient();
+  return useCallback(
+    (changes) => {
+      const profile = queryClient.getQueryData<Fetched<UserDocument>>(PROFILE_QUERY.key)?.value;
+      return enqueue({ kind: 'profileChange', ...createProfileEdit(profile, changes, Date.now()) });
+    },
+    [enqueue, queryClient],
+  );
 }

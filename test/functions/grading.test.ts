@@ -79,6 +79,20 @@ describe('gradeSubmissions', () => {
     await expectScore(school, 50);
   });
 
+  it.each([
+    ['saved', false],
+    ['released', true],
+  ])('keeps a %s mark when an older save arrives after it', async (_title, release) => {
+    const school = await createSubmission();
+    const { driver, teacher, student, quizId } = school;
+    const newer = { userId: student.id, attempt: 1, marks: { q3: false }, editTimes: { q3: 2 } };
+    const older = { ...newer, marks: { q3: true }, editTimes: { q3: 1 } };
+    await driver.call(teacher, 'gradeSubmissions', { quizId, grades: [newer], release });
+    await driver.call(teacher, 'gradeSubmissions', { quizId, grades: [older] });
+    await school.releaseGrade(quizId, student, { marks: {} });
+    await expectScore(school, 50);
+  });
+
   it('closes the quiz with closeQuiz', async () => {
     const { driver, teacher, quizId, readQuiz } = await createSubmission();
     await driver.call(teacher, 'gradeSubmissions', {
@@ -124,6 +138,15 @@ describe('correctKey', () => {
     expect((await db.getMarksRef(quizId, student.id).get()).get('marks')).toEqual({
       q3: expectedMark,
     });
+  });
+
+  it('keeps a corrected mark when a save from before the correction arrives', async () => {
+    const school = await createSubmission();
+    const { quizId, student } = school;
+    await school.releaseGrade(quizId, student, { editTimes: { q3: 1 } });
+    await correctKey(school, { questionId: 'q3', answerKeys: ['Ikhfa'] });
+    await school.releaseGrade(quizId, student, { editTimes: { q3: 1 } });
+    await expectScore(school, 50);
   });
 
   it('reveals nothing on unreleased work', async () => {

@@ -5,7 +5,8 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { ApiError } from '../../../domain/api/apiErrors';
 import type { FunctionOutput, ParsedInput } from '../../../domain/api/contract';
 import type { KeyEntry, QuizKey } from '../../../domain/classroom/documents';
-import { getCorrectedMarks, gradeAnswers } from '../../../domain/classroom/grading';
+import { correctMarking, gradeAnswers } from '../../../domain/classroom/grading';
+import { getSavedMarking } from '../../../domain/classroom/marking';
 import { validateAnswerKeys } from '../../../domain/questions/questionTypes';
 import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
@@ -44,11 +45,13 @@ function rescoreSubmission(
   { questions, keys }: QuizContent,
 ): void {
   const { db } = context;
-  const { quizId, classId, userId, answers, comment } = record.submission;
-  const marks = getCorrectedMarks(questions, record.submission);
+  const { submission } = record;
+  const { quizId, classId, userId, answers, comment } = submission;
+  const marking = getSavedMarking(submission);
+  const { marks, editTimes } = correctMarking(marking, questions, submission, context.getNow());
   const { score, ...grade } = gradeAnswers(questions, answers, marks);
   if (score !== null) {
-    releaseGrade(context, transaction, record, { ...grade, score, comment, keys });
+    releaseGrade(context, transaction, record, { ...grade, score, comment, keys, editTimes });
     return;
   }
 
@@ -57,6 +60,7 @@ function rescoreSubmission(
     state: 'submitted',
     answers: grade.answers,
     keys: null,
+    editTimes,
   });
   transaction.update(db.getMembershipRef(classId, userId), {
     [`workStatuses.${quizId}`]: 'submitted',
@@ -97,7 +101,7 @@ export async function correctKey(
     const quiz = await requirePublishedQuiz(context, transaction, quizId);
     const previous = await readQuizContent(db, transaction, quizId);
     const keys = applyCorrection(previous, correction);
-    await correctUnreleasedMarks(db, transaction, { quizId, previous, keys });
+    await correctUnreleasedMarks(context, transaction, { quizId, previous, keys });
     transaction.update(keyRef, { keys, regrading: true });
     return { quiz, keys };
   });

@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { QuizKey } from '../../../domain/classroom/documents';
-import { attachKeys, getMarkCorrections, mergeMarks } from '../../../domain/classroom/grading';
-import type { Database } from '../core/database';
+import { attachKeys, correctMarking } from '../../../domain/classroom/grading';
+import type { ServerContext } from '../core/context';
 import { readDocuments } from '../core/firestore';
 import type { QuizContent } from '../quizzes/quizContent';
 
@@ -16,7 +16,7 @@ interface KeyChange {
 
 /** Without this, a later release would score a response by a mark that followed the old key. */
 export async function correctUnreleasedMarks(
-  db: Database,
+  { db, getNow }: ServerContext,
   transaction: Transaction,
   { quizId, previous, keys }: KeyChange,
 ): Promise<void> {
@@ -31,11 +31,17 @@ export async function correctUnreleasedMarks(
     docs.map((snapshot) => db.getSubmissionRef(quizId, snapshot.data().userId)),
   );
   docs.forEach((snapshot, index) => {
-    const { attempt, marks } = snapshot.data();
+    const unreleased = snapshot.data();
     const submission = submissions[index];
-    if (submission?.attempt !== attempt) return;
-    const corrections = getMarkCorrections(changedQuestions, submission.answers, previous.keys);
-    if (Object.keys(corrections).length === 0) return;
-    transaction.update(snapshot.ref, { marks: mergeMarks(marks, corrections) });
+    if (submission?.attempt !== unreleased.attempt) return;
+    const previousWork = { answers: submission.answers, keys: previous.keys };
+    const { marks, editTimes } = correctMarking(
+      unreleased,
+      changedQuestions,
+      previousWork,
+      getNow(),
+    );
+    if (!isDeepStrictEqual(editTimes, unreleased.editTimes))
+      transaction.update(snapshot.ref, { marks, editTimes });
   });
 }

@@ -5,7 +5,12 @@ import { SCHEMA_VERSION } from '../../../domain/api/collections';
 import type { ParsedInput } from '../../../domain/api/contract';
 import type { GradeSkipReason, GradingResult } from '../../../domain/api/gradingEndpoints';
 import type { MarksDocument } from '../../../domain/classroom/documents';
-import { getSavedMarking, gradeAnswers, mergeMarks } from '../../../domain/classroom/grading';
+import { gradeAnswers } from '../../../domain/classroom/grading';
+import {
+  applyMarkingEdit,
+  getSavedMarking,
+  stampMarkingEdit,
+} from '../../../domain/classroom/marking';
 import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
 import { readDocuments, splitIntoChunks } from '../core/firestore';
@@ -42,8 +47,10 @@ function applyGrade(
   }
 
   const saved = getSavedMarking(record.submission, unreleased);
-  const marks = mergeMarks(saved.marks, input.marks);
-  const comment = input.comment ?? saved.comment;
+  const { marks, comment, editTimes } = applyMarkingEdit(saved, {
+    ...input,
+    editTimes: input.editTimes ?? stampMarkingEdit(input, saved.editTimes, context.getNow()),
+  });
   const { score, ...grade } = gradeAnswers(content.questions, answers, marks);
   const marksRef = context.db.getMarksRef(quizId, userId);
 
@@ -53,6 +60,7 @@ function applyGrade(
       score,
       comment: comment || null,
       keys: content.keys,
+      editTimes,
     });
     if (unreleased) transaction.delete(marksRef);
     return 'released';
@@ -66,6 +74,7 @@ function applyGrade(
     attempt,
     marks,
     comment,
+    editTimes,
   });
   if (!release) return 'saved';
   return held ? 'held' : 'unmarked';

@@ -8,7 +8,7 @@ import { replaceTopicShare } from '../../../domain/classroom/scores';
 import type { ServerContext } from '../core/context';
 import type { StudentRecord } from './studentRecords';
 
-export interface Release extends Grade {
+export interface Release extends Grade, Pick<SubmissionDocument, 'editTimes'> {
   score: number;
   comment: string | null;
   keys: QuizKey;

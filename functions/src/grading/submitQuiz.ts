@@ -52,6 +52,7 @@ function buildSubmission(
     answers: buildAnswers(paper.questions, input.responses),
     comment: null,
     keys: null,
+    editTimes: {},
     attempt: (previous?.attempt ?? 0) + 1,
     attemptId: input.attemptId,
     previousAttemptIds: previous ? getAttemptIds(previous) : [],

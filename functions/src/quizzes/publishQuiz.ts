@@ -1,4 +1,4 @@
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../../domain/api/apiErrors';
 import type { ParsedInput } from '../../../domain/api/contract';
@@ -51,6 +51,7 @@ export function publishQuiz(
       publishedAt: Timestamp.fromMillis(now),
       closesAt,
       latestDueAt: closesAt,
+      editTimes: FieldValue.delete(),
     });
   });
 }

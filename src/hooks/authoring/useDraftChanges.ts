@@ -1,5 +1,10 @@
 import { useState } from 'react';
-import { mergeDraftChanges, type DraftChanges } from '../../../domain/classroom/draftChanges';
+import {
+  mergeDraftChanges,
+  stampDraftChanges,
+  type DraftChanges,
+} from '../../../domain/classroom/draftChanges';
+import { readCachedDraft } from '../../services/drafts/draftCache';
 import { UNEDITED_DRAFT_STORE } from '../../services/drafts/uneditedDraft';
 import type { ErrorCode } from '../../services/errors';
 import type { Operation, OperationOf } from '../../services/outbox/operations';
@@ -48,7 +53,7 @@ function getSaveStatus(entry: DraftEntry | undefined, isOnline: boolean): SaveSt
 }
 
 export function useDraftChanges(quizId: string): DraftChangesState {
-  const { outbox } = requireRuntime(useAccountRuntime());
+  const { outbox, queryClient } = requireRuntime(useAccountRuntime());
   const { entries, enqueue, retry, discard } = useOutbox();
   const isOnline = useIsOnline();
   const uneditedStore = useStoredValue(UNEDITED_DRAFT_STORE);
@@ -60,7 +65,9 @@ export function useDraftChanges(quizId: string): DraftChangesState {
   async function applyChanges(newChanges: DraftChanges): Promise<boolean> {
     // Read from the outbox, because `entry` misses a call made since the last render.
     const queued = findDraftEntry(outbox.getState(), quizId)?.operation ?? uneditedDraft;
-    const changes = mergeDraftChanges(queued?.changes ?? {}, newChanges);
+    const knownTimes = readCachedDraft(queryClient, quizId)?.quiz.editTimes;
+    const stampedChanges = stampDraftChanges(newChanges, knownTimes, Date.now());
+    const changes = mergeDraftChanges(queued?.changes ?? {}, stampedChanges);
     // Removed first, so that an interrupted write cannot leave the id available to the next draft.
     if (uneditedDraft) void uneditedStore.remove();
     const result = await enqueue({ kind: 'draftChanges', quizId, changes });

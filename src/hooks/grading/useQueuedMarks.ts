@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { MarkChange } from '../../../domain/grading/markChanges';
+import { stampMarkChanges, type StudentWork } from '../../../domain/grading/studentWork';
 import type { ErrorCode } from '../../services/errors';
 import {
   enqueueMarkChanges,
@@ -22,13 +23,18 @@ export function useQueuedMarks(quizId: string): MarksEntry | undefined {
   return findMarksEntry(useOutbox().entries, quizId);
 }
 
-export function useSaveMarks(quizId: string): MarkSaver {
+/** `workList` is the work that the teacher sees, whose marks the saved ones replace. */
+export function useSaveMarks(quizId: string, workList: readonly StudentWork[]): MarkSaver {
   const runtime = useAccountRuntime();
   const [storageError, setStorageError] = useState<ErrorCode | null>(null);
 
   async function saveMarks(changes: readonly MarkChange[]): Promise<ActionResult> {
     const result = await captureResult(() =>
-      enqueueMarkChanges(requireRuntime(runtime).outbox, quizId, changes),
+      enqueueMarkChanges(
+        requireRuntime(runtime).outbox,
+        quizId,
+        stampMarkChanges(workList, changes, Date.now()),
+      ),
     );
     setStorageError(result.ok ? null : result.error);
     return result;

@@ -8,19 +8,29 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import { COLLECTIONS } from '../../../domain/api/collections';
-import type { QuestionDocument, QuizSettings } from '../../../domain/classroom/documents';
+import type {
+  QuestionDocument,
+  QuizDocument,
+  QuizSettings,
+} from '../../../domain/classroom/documents';
 import {
   buildDraftQuiz,
   buildQuestionDocument,
   needsReview,
 } from '../../../domain/classroom/draft';
-import type { DraftChanges, OrderedQuestion } from '../../../domain/classroom/draftChanges';
+import {
+  omitStaleDraftChanges,
+  type DraftChanges,
+  type OrderedQuestion,
+} from '../../../domain/classroom/draftChanges';
 import { buildUpdateChanges } from '../../../domain/classroom/draftEdits';
+import { toErrorCode } from '../errors';
 import type { OperationOf } from '../outbox/operations';
 import type { Unsubscribe, ValueListener } from '../queries/fetched';
 import type { AccountConnection } from './connection';
 import { getLinkedDocumentRef } from './linkedDocument';
 import { watchDocuments } from './listeners';
+import { readDocument } from './reads';
 
 export function watchDraftQuestions(
   connection: AccountConnection,
@@ -42,14 +52,15 @@ function toStoredSettings({
 
 function commitChanges(
   quizRef: DocumentReference,
-  { creation, settings = {}, questions = {} }: DraftChanges,
+  { creation, settings = {}, questions = {}, editTimes = {} }: DraftChanges,
 ): Promise<void> {
   const batch = writeBatch(quizRef.firestore);
   if (creation) {
     const createdAt = Timestamp.fromMillis(creation.createdAt);
-    batch.set(quizRef, buildDraftQuiz({ ...creation, ...toStoredSettings(settings), createdAt }));
-  } else if (Object.keys(settings).length > 0) {
-    batch.update(quizRef, toStoredSettings(settings));
+    const quiz = buildDraftQuiz({ ...creation, ...toStoredSettings(settings), createdAt });
+    batch.set(quizRef, { ...quiz, editTimes });
+  } else {
+    batch.update(quizRef, { ...toStoredSettings(settings), editTimes });
   }
   for (const [questionId, question] of Object.entries(questions)) {
     const questionRef = doc(quizRef, COLLECTIONS.questions, questionId);
@@ -60,11 +71,29 @@ function commitChanges(
   return batch.commit();
 }
 
+/** Omits the edits that another device has superseded. */
+async function resolveChanges(
+  connection: AccountConnection,
+  quizRef: DocumentReference,
+  changes: DraftChanges,
+): Promise<DraftChanges> {
+  try {
+    const quiz = await readDocument<QuizDocument>(connection, quizRef);
+    return quiz ? omitStaleDraftChanges(changes, quiz) : changes;
+  } catch (error) {
+    // The rules deny reading a quiz that does not exist yet.
+    if (changes.creation && toErrorCode(error) === 'forbidden') return changes;
+    throw error;
+  }
+}
+
+/** Uses batches, which the draft's listeners reflect at once, unlike a transaction. */
 export async function saveDraftChanges(
-  { db }: AccountConnection,
-  { quizId, changes }: OperationOf<'draftChanges'>,
+  connection: AccountConnection,
+  operation: OperationOf<'draftChanges'>,
 ): Promise<void> {
-  const quizRef = doc(db, COLLECTIONS.quizzes, quizId);
+  const quizRef = doc(connection.db, COLLECTIONS.quizzes, operation.quizId);
+  const changes = await resolveChanges(connection, quizRef, operation.changes);
   // The rules accept a new drafted question only as pending, so one that was reviewed before its
   // first delivery takes two commits.
   const pendingVersions = (changes.createdQuestionIds ?? [])

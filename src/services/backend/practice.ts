@@ -4,7 +4,6 @@ import {
   limit,
   orderBy,
   query,
-  runTransaction,
   Timestamp,
   where,
   type Query,
@@ -13,15 +12,14 @@ import type {
   FlashcardSessionDocument,
   ReviewDocument,
   SelfAttemptDocument,
-  UserDocument,
 } from '../../../domain/account/documents';
 import { COLLECTIONS, SCHEMA_VERSION, type WithId } from '../../../domain/api/collections';
 import { addTopicResults } from '../../../domain/practice/mastery';
-import { AppError } from '../errors';
 import type { OperationOf } from '../outbox/operations';
 import type { Page, PageCursor } from '../queries/fetched';
 import type { AccountConnection, Connection } from './connection';
 import { getLinkedDocumentRef } from './linkedDocument';
+import { runProfileTransaction } from './profile';
 import { readDocument, readDocuments, readPage } from './reads';
 
 function queryOwnDocuments({ db, userId }: AccountConnection, collectionName: string): Query {
@@ -30,23 +28,18 @@ function queryOwnDocuments({ db, userId }: AccountConnection, collectionName: st
 
 /** Stores the attempt and adds its tallies to the profile's `topicResults`, atomically. */
 export function saveSelfAttempt(
-  { db, userId }: AccountConnection,
+  connection: AccountConnection,
   { id, attempt, topicTallies }: OperationOf<'selfAttempt'>,
 ): Promise<void> {
-  const profileReference = doc(db, COLLECTIONS.users, userId);
-  return runTransaction(db, async (transaction) => {
-    const profile = await transaction.get(profileReference);
-    if (!profile.exists()) throw new AppError('profile_missing');
-    const { topicResults = {} } = profile.data() as UserDocument<Timestamp>;
-    transaction.update(profileReference, {
-      topicResults: addTopicResults(topicResults, topicTallies, attempt.takenAt),
-    });
+  const { db, userId } = connection;
+  return runProfileTransaction(connection, ({ topicResults = {} }, transaction) => {
     transaction.set(doc(db, COLLECTIONS.selfAttempts, id), {
       ...attempt,
       schemaVersion: SCHEMA_VERSION,
       userId,
       takenAt: Timestamp.fromMillis(attempt.takenAt),
     } satisfies SelfAttemptDocument<Timestamp>);
+    return { topicResults: addTopicResults(topicResults, topicTallies, attempt.takenAt) };
   });
 }
 

@@ -1,11 +1,10 @@
 import {
-  arrayUnion,
   doc,
   runTransaction,
   serverTimestamp,
   Timestamp,
-  updateDoc,
   type DocumentReference,
+  type Transaction,
 } from 'firebase/firestore';
 import {
   buildUserDocument,
@@ -13,14 +12,14 @@ import {
   type UserDocument,
 } from '../../../domain/account/documents';
 import { ACCOUNT_LIMITS } from '../../../domain/account/limits';
+import { resolveProfileEdit, type ProfileEdit } from '../../../domain/account/profileEdit';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { getStreakFields } from '../../../domain/practice/streak';
-import { AppError, isRefusal } from '../errors';
-import type { OperationOf } from '../outbox/operations';
+import { AppError } from '../errors';
 import type { Unsubscribe, ValueListener } from '../queries/fetched';
 import type { AccountConnection } from './connection';
 import { watchDocument } from './listeners';
-import { readDocument } from './reads';
+import { readDocument, toDocument } from './reads';
 
 function getProfileReference({ db, userId }: AccountConnection): DocumentReference {
   return doc(db, COLLECTIONS.users, userId);
@@ -30,10 +29,20 @@ export function findProfile(connection: AccountConnection): Promise<UserDocument
   return readDocument<UserDocument>(connection, getProfileReference(connection));
 }
 
-export async function fetchProfile(connection: AccountConnection): Promise<UserDocument> {
-  const profile = await findProfile(connection);
-  if (!profile) throw new AppError('profile_missing');
-  return profile;
+async function requireProfile(
+  connection: AccountConnection,
+  transaction: Transaction,
+): Promise<UserDocument> {
+  const snapshot = await transaction.get(getProfileReference(connection));
+  connection.onDocumentsRead?.(1);
+  // The outbox retries this code, since the profile's creation may still be queued.
+  if (!snapshot.exists()) throw new AppError('profile_missing');
+  return toDocument<UserDocument>(snapshot);
+}
+
+/** A plain read is answered by the open `watchInboxClearedAt` listener, which can lag a write. */
+export function fetchProfile(connection: AccountConnection): Promise<UserDocument> {
+  return runTransaction(connection.db, (transaction) => requireProfile(connection, transaction));
 }
 
 export function watchInboxClearedAt(
@@ -55,39 +64,30 @@ export function createProfile(connection: AccountConnection, user: NewUser): Pro
   });
 }
 
-/** A Clear all that waited offline must not restore what another device has cleared since. */
-async function resolveInboxClearedAt(
+/** Sets the fields that `getFields` derives from the stored profile, atomically. */
+export function runProfileTransaction(
   connection: AccountConnection,
-  requestedTime: number,
-): Promise<Timestamp> {
-  const storedTime = (await fetchProfile(connection)).inboxClearedAt ?? 0;
-  return Timestamp.fromMillis(Math.max(storedTime, requestedTime));
-}
-
-export async function changeProfile(
-  connection: AccountConnection,
-  { inboxClearedAt, ...changes }: OperationOf<'profileChange'>['changes'],
+  getFields: (profile: UserDocument, transaction: Transaction) => Partial<UserDocument<Timestamp>>,
 ): Promise<void> {
-  try {
-    await updateDoc(getProfileReference(connection), {
-      ...changes,
-      ...(inboxClearedAt !== undefined && {
-        inboxClearedAt: await resolveInboxClearedAt(connection, inboxClearedAt),
-      }),
-    });
-  } catch (error) {
-    // While the profile's creation is still queued, this throws a code that the outbox retries.
-    if (isRefusal(error)) await fetchProfile(connection);
-    throw error;
-  }
+  return runTransaction(connection.db, async (transaction) => {
+    const profile = await requireProfile(connection, transaction);
+    transaction.update(getProfileReference(connection), getFields(profile, transaction));
+  });
 }
 
-export async function addPracticeDay(connection: AccountConnection, day: string): Promise<void> {
-  const profile = await fetchProfile(connection);
-  const days = [...new Set([...profile.practiceDays, day])].sort();
-  const isOverLimit = days.length > ACCOUNT_LIMITS.practiceDayCount;
-  await updateDoc(getProfileReference(connection), {
-    practiceDays: isOverLimit ? days.slice(-ACCOUNT_LIMITS.practiceDayCount) : arrayUnion(day),
-    ...getStreakFields(days),
+export function changeProfile(connection: AccountConnection, edit: ProfileEdit): Promise<void> {
+  return runProfileTransaction(connection, (profile) => {
+    const { inboxClearedAt, ...fields } = resolveProfileEdit(profile, edit);
+    if (inboxClearedAt === undefined) return fields;
+    return { ...fields, inboxClearedAt: Timestamp.fromMillis(inboxClearedAt) };
+  });
+}
+
+export function addPracticeDay(connection: AccountConnection, day: string): Promise<void> {
+  return runProfileTransaction(connection, (profile) => {
+    const practiceDays = [...new Set([...profile.practiceDays, day])]
+      .sort()
+      .slice(-ACCOUNT_LIMITS.practiceDayCount);
+    return { practiceDays, ...getStreakFields(practiceDays) };
   });
 }

@@ -77,7 +77,7 @@ export function sendOperation(connection: AccountConnection, operation: Operatio
     case 'profileCreation':
       return createProfile(connection, operation.user);
     case 'profileChange':
-      return changeProfile(connection, operation.changes);
+      return changeProfile(connection, operation);
     case 'practiceDay':
       return addPracticeDay(connection, operation.day);
     case 'submission':

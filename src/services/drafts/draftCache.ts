@@ -15,7 +15,7 @@ export function getDraftQueryKeys(quizId: string): Record<keyof QuizDraft, Query
   };
 }
 
-function readCachedDraft(queryClient: QueryClient, quizId: string): QuizDraft | undefined {
+export function readCachedDraft(queryClient: QueryClient, quizId: string): QuizDraft | undefined {
   const keys = getDraftQueryKeys(quizId);
   const quiz = queryClient.getQueryData<Fetched<QuizDraft['quiz'] | null>>(keys.quiz)?.value;
   const questions = queryClient.getQueryData<Fetched<QuizDraft['questions']>>(

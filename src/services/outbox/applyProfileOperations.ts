@@ -1,4 +1,5 @@
 import { buildUserDocument, type UserDocument } from '../../../domain/account/documents';
+import { resolveProfileEdit } from '../../../domain/account/profileEdit';
 import { addTopicResults } from '../../../domain/practice/mastery';
 import type { OperationOf } from './operations';
 
@@ -19,7 +20,7 @@ function applyOperation(
     case 'profileCreation':
       return profile ?? buildUserDocument(operation.user, operation.createdAt);
     case 'profileChange':
-      return profile && { ...profile, ...operation.changes };
+      return profile && { ...profile, ...resolveProfileEdit(profile, operation) };
     case 'practiceDay':
       if (!profile || profile.practiceDays.includes(operation.day)) return profile;
       return { ...profile, practiceDays: [...profile.practiceDays, operation.day] };

@@ -1,4 +1,5 @@
 import { z } from 'zod/v3';
+import { profileEditSchema } from '../../../domain/account/profileEdit';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { idSchema, timeSchema, topicIdSchema } from '../../../domain/api/commonFields';
 import { draftChangesSchema } from '../../../domain/classroom/draftChanges';
@@ -22,18 +23,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
     }),
     createdAt: timeSchema,
   }),
-  z.object({
-    kind: z.literal('profileChange'),
-    changes: z
-      .object({
-        institutionName: z.string().nullable(),
-        language: z.enum(LANGUAGES),
-        homeCardOrder: z.array(z.string()),
-        notificationsEnabled: z.boolean(),
-        inboxClearedAt: timeSchema,
-      })
-      .partial(),
-  }),
+  profileEditSchema.extend({ kind: z.literal('profileChange') }),
   z.object({ kind: z.literal('practiceDay'), day: daySchema }),
   z.object({
     kind: z.literal('submission'),

@@ -1,5 +1,6 @@
 import type { NewUser, UserDocument } from '../../../domain/account/documents';
 import { ACCOUNT_LIMITS } from '../../../domain/account/limits';
+import { createProfileEdit } from '../../../domain/account/profileEdit';
 import { MINUTE_MS } from '../../../domain/api/time';
 import type { Connection, Credentials, SignInResult } from '../backend';
 import { waitAtMost } from '../concurrency';
@@ -74,7 +75,8 @@ export function createAuthOperations(
     await guestLanguageStore.load();
     const language = guestLanguageStore.getState().value;
     if (language && language !== profile.language) {
-      await runtime.outbox.enqueue({ kind: 'profileChange', changes: { language } });
+      const edit = createProfileEdit(profile, { language }, Date.now());
+      await runtime.outbox.enqueue({ kind: 'profileChange', ...edit });
     }
   }
 

@@ -101,6 +101,37 @@ test('a late Clear all does not move inboxClearedAt backwards', async () => {
   expect(await device.fetchProfile()).toMatchObject({ inboxClearedAt: 2_000 });
 });
 
+test('a late change of a setting does not undo a newer one', async () => {
+  const { device } = await startSignedInDevice();
+  for (const [language, time] of [
+    ['en', 2000],
+    ['ar', 1000],
+  ]) {
+    await sendOperation(device, {
+      kind: 'profileChange',
+      changes: { language },
+      editTimes: { language: time },
+    });
+  }
+  expect(await device.fetchProfile()).toMatchObject({ language: 'en' });
+});
+
+test("resending a draft's creation keeps later edits", async () => {
+  const { device, userId } = await startSignedInDevice();
+  const { classId } = await device.callFunction('createClass', {
+    requestId: 'request',
+    name: 'Year 3',
+  });
+  const quizId = crypto.randomUUID();
+  const creation = { classId, authorId: userId, createdAt: 1000 };
+  const first = { creation, settings: { title: 'First' }, editTimes: { title: 1000 } };
+  const second = { settings: { title: 'Second' }, editTimes: { title: 2000 } };
+  for (const changes of [first, second, first]) {
+    await sendOperation(device, { kind: 'draftChanges', quizId, changes });
+  }
+  expect(await readServerDocument(`quizzes/${quizId}`)).toMatchObject({ title: 'Second' });
+});
+
 test('marking a deleted notification read counts as delivered', async () => {
   const { device } = await startSignedInDevice();
   const operation = { kind: 'notificationRead', notificationId: 'deleted' };

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { UserDocument } from '../../../../domain/account/documents';
+import type { ProfileChanges } from '../../../../domain/account/profileEdit';
 import { LanguageRow } from '../../../components/account/LanguageRow';
 import { SETTING_ICON_SIZE } from '../../../components/account/SettingRow';
 import {
@@ -15,7 +16,7 @@ import {
   SwitchRow,
 } from '../../../components/ui';
 import { useDueReminderPermission } from '../../../hooks/classroom/useDueReminders';
-import { useChangeProfile, type ProfileChanges } from '../../../hooks/useProfile';
+import { useChangeProfile } from '../../../hooks/useProfile';
 import type { ErrorCode } from '../../../services/errors';
 import { DailyReminderRows } from '../../learner/DailyReminderRows';
 

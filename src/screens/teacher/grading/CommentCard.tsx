@@ -16,7 +16,7 @@ interface CommentCardProps {
 
 export function CommentCard({ quizId, work, disabled }: CommentCardProps): ReactElement {
   const { t } = useTranslation();
-  const { saveMarks, storageError } = useSaveMarks(quizId);
+  const { saveMarks, storageError } = useSaveMarks(quizId, [work]);
   const { recentComments, recordComment } = useRecentComments();
   const [isEditing, setIsEditing] = useState(false);
   const hasComment = work.comment !== '';

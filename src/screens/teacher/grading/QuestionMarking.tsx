@@ -41,7 +41,7 @@ export function QuestionMarking({
   const { t } = useTranslation();
   const { quiz, isArchived } = taughtQuiz;
   const { questions, workList, baseWorkList } = quizWork;
-  const { saveMarks, storageError } = useSaveMarks(quiz.id);
+  const { saveMarks, storageError } = useSaveMarks(quiz.id, workList);
   const isSaving = useQueuedMarks(quiz.id) !== undefined;
   const answerGroups = useMemo(
     () => groupAnswers(question, baseWorkList),

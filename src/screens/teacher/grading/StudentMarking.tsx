@@ -36,7 +36,7 @@ export function StudentMarking({
   const { quiz, isArchived } = taughtQuiz;
   const { questions } = quizWork;
   const { held } = work.submission;
-  const { saveMarks, storageError } = useSaveMarks(quiz.id);
+  const { saveMarks, storageError } = useSaveMarks(quiz.id, [work]);
   const release = useRelease(taughtQuiz);
   const isLocked = isArchived || release.isPending;
 
