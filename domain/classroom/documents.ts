@@ -39,6 +39,12 @@ export interface ClassDocument<Time = number> extends VersionedDocument {
   createdAt: Time;
 }
 
+export interface Absence<Time = number> {
+  startedAt: Time;
+  /** `null` while it lasts. */
+  endedAt: Time | null;
+}
+
 /** `memberships/{classId}_{userId}`. */
 export interface MembershipDocument<Time = number> extends VersionedDocument {
   classId: string;
@@ -49,6 +55,8 @@ export interface MembershipDocument<Time = number> extends VersionedDocument {
   className: string;
   classArchived: boolean;
   joinedAt: Time;
+  /** The periods since `joinedAt` without being an active student, oldest first. */
+  absences?: Absence<Time>[];
   lastSubmittedAt: Time | null;
   /** By quiz id. A quiz that was not handed in has no entry. */
   workStatuses: Record<string, WorkStatus>;

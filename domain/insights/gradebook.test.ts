@@ -25,6 +25,18 @@ test.each([
   ['no work on an open quiz', 'open', OPEN_QUIZ, {}],
   ['a quiz that closed before joining', 'beforeJoining', CLOSED_QUIZ, { joinedAt: 501 }],
   ['a quiz that closed after joining', 'missing', CLOSED_QUIZ, { joinedAt: 499 }],
+  [
+    'a quiz that closed during an absence',
+    'beforeJoining',
+    CLOSED_QUIZ,
+    { absences: [{ startedAt: 499, endedAt: 501 }] },
+  ],
+  [
+    'a quiz that closed before an absence',
+    'missing',
+    CLOSED_QUIZ,
+    { absences: [{ startedAt: 501, endedAt: 502 }] },
+  ],
 ])('%s has the status %s', (_description, expected, quiz, overrides) => {
   expect(getGradeStatus(quiz, buildMembership(overrides), NOW)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import type { WithId } from '../api/collections';
+import { hasJoinedAfter } from '../classroom/absences';
 import type { MembershipDocument, QuizDocument } from '../classroom/documents';
 import { isActiveStudent } from '../classroom/quizProgress';
 import { getStudentQuizStatus } from '../classroom/quizState';
@@ -6,7 +7,7 @@ import { calculateAverage } from '../classroom/scores';
 
 type Quiz = WithId<QuizDocument>;
 
-/** `ungraded` includes held work. `beforeJoining` closed before the student joined the class. */
+/** `ungraded` includes held work. `beforeJoining` closed before the student (re)joined. */
 export type GradeStatus = 'graded' | 'ungraded' | 'missing' | 'open' | 'beforeJoining';
 
 export interface GradeEntry {
@@ -49,7 +50,9 @@ export function getGradeStatus(quiz: Quiz, student: MembershipDocument, now: num
   const workStatus = student.workStatuses[quiz.id];
   if (workStatus) return workStatus === 'graded' ? 'graded' : 'ungraded';
   if (getStudentQuizStatus(quiz, student, now) !== 'missed') return 'open';
-  return quiz.closesAt !== null && quiz.closesAt < student.joinedAt ? 'beforeJoining' : 'missing';
+  return quiz.closesAt !== null && hasJoinedAfter(student, quiz.closesAt)
+    ? 'beforeJoining'
+    : 'missing';
 }
 
 export function countCompletion(entries: readonly GradeEntry[]): Completion {

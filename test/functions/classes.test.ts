@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { HOUR_MS } from '../../domain/api/time';
+import { DAY_MS, HOUR_MS } from '../../domain/api/time';
 import { CLASSROOM_LIMITS } from '../../domain/classroom/limits';
-import { countDocuments } from '../../functions/src/core/firestore';
+import { convertTimestamps, countDocuments } from '../../functions/src/core/firestore';
 import { collectOutcomes, createSchool, expectRefusal, START } from './support/school';
 
 const WRONG_CODE = { code: '000000' };
@@ -83,6 +83,16 @@ describe('joinClass', () => {
     expect((await readMembership(student))?.status).toBe('left');
     await driver.call(student, 'joinClass', { code: joinCode });
     expect((await readMembership(student))?.status).toBe('active');
+  });
+
+  it('records the absence of a student who rejoins', async () => {
+    const { driver, student, classId, joinCode, readMembership } = await createSchool();
+    await driver.call(student, 'leaveClass', { classId });
+    driver.setNow(START + DAY_MS);
+    await driver.call(student, 'joinClass', { code: joinCode });
+    expect(convertTimestamps(await readMembership(student))?.absences).toEqual([
+      { startedAt: START, endedAt: START + DAY_MS },
+    ]);
   });
 
   it('refuses a removed student, even after they leave', async () => {

@@ -12,7 +12,12 @@ import type { StoredClass } from '../core/database';
 import { readDocument } from '../core/firestore';
 import { chargeQuota, type RateLimit } from '../core/rateLimit';
 import { notifyUsers } from '../notifications/notifyUsers';
-import { buildMembership, requireClassCapacity, requireUserCapacity } from './memberships';
+import {
+  buildMembership,
+  requireClassCapacity,
+  requireUserCapacity,
+  setMemberState,
+} from './memberships';
 
 const GUESS_LIMIT: RateLimit = {
   action: 'joinClass',
@@ -61,7 +66,7 @@ async function enrollCaller(
 
   await Promise.all([requireClassCapacity(db, classId), requireUserCapacity(db, userId)]);
   if (existing) {
-    transaction.update(membershipRef, { status: 'active' });
+    setMemberState(context, transaction, existing, { status: 'active', role: 'student' });
   } else {
     const joinedAt = Timestamp.fromMillis(context.getNow());
     const className = classroom.name;

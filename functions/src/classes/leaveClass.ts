@@ -4,6 +4,7 @@ import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
 import { readDocument } from '../core/firestore';
 import { requireTaughtClass } from './access';
+import { setMemberState } from './memberships';
 import { removeTeacher } from './removeTeacher';
 
 export function leaveClass(
@@ -24,6 +25,6 @@ export function leaveClass(
       if (classroom.ownerId === caller.userId) throw new ApiError('owner_must_stay');
       await removeTeacher(db, transaction, classroom, membership);
     }
-    transaction.update(membershipRef, { status: 'left', role: 'student' });
+    setMemberState(context, transaction, membership, { status: 'left', role: 'student' });
   });
 }

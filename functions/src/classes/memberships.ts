@@ -1,8 +1,10 @@
-import type { Query } from 'firebase-admin/firestore';
+import { Timestamp, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../../domain/api/apiErrors';
 import { SCHEMA_VERSION } from '../../../domain/api/collections';
+import { getNextAbsences, type MemberState } from '../../../domain/classroom/absences';
 import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
+import type { ServerContext } from '../core/context';
 import type { Database, StoredMembership } from '../core/database';
 import { countDocuments } from '../core/firestore';
 
@@ -23,6 +25,16 @@ export function buildMembership(membership: NewMembership): StoredMembership {
     retryDeadlines: {},
     topicStats: {},
   };
+}
+
+export function setMemberState(
+  { db, getNow }: ServerContext,
+  transaction: Transaction,
+  member: StoredMembership,
+  state: MemberState,
+): void {
+  const absences = getNextAbsences(member, state, Timestamp.fromMillis(getNow()));
+  transaction.update(db.getMembershipRef(member.classId, member.userId), { ...state, absences });
 }
 
 export function queryActiveMembers(db: Database, classId: string): Query<StoredMembership> {

@@ -8,7 +8,7 @@ import type { CallContext } from '../core/context';
 import type { Database, StoredClass, StoredMembership } from '../core/database';
 import { readDocument } from '../core/firestore';
 import { requireWritableClass } from './access';
-import { requireClassCapacity } from './memberships';
+import { requireClassCapacity, setMemberState } from './memberships';
 import { removeTeacher } from './removeTeacher';
 
 async function addTeacher(
@@ -49,6 +49,6 @@ export function setMember(context: CallContext, input: ParsedInput<'setMember'>)
       if (role === 'teacher') await addTeacher(db, transaction, classroom, member);
       else await removeTeacher(db, transaction, classroom, member);
     }
-    transaction.update(memberRef, { status, role });
+    setMemberState(context, transaction, member, { status, role });
   });
 }
