@@ -46,6 +46,8 @@ export const GRADING_ENDPOINTS = {
       userId: idSchema,
       /** Created once when the work is queued. Resending it succeeds. */
       attemptId: idSchema,
+      /** Made before any retry was granted, so it never replaces work from another device. */
+      isFirstAttempt: withDefault(z.boolean(), false),
       submittedAt: timeSchema,
       /** By question id. A missing entry is unanswered. */
       responses: z.record(idSchema, responseSchema),

@@ -215,6 +215,11 @@ describe('grantRetry', () => {
     };
   }
 
+  it('is not used up by a first attempt that waited on another device', async () => {
+    const school = await createRetry();
+    await expectRefusal(school.resubmit({ isFirstAttempt: true }), 'already_submitted');
+  });
+
   it('keeps the old score until the retry is released', async () => {
     const school = await createRetry();
     await school.resubmit();

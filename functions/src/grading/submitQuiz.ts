@@ -38,7 +38,9 @@ function buildSubmission(
   now: number,
 ): StoredSubmission {
   const retryDueAt = previous?.retryDueAt?.toMillis() ?? null;
-  if (previous && retryDueAt === null) throw new ApiError('already_submitted');
+  if (previous && (retryDueAt === null || input.isFirstAttempt)) {
+    throw new ApiError('already_submitted');
+  }
   const admission = admitSubmission({ quiz, stampedAt: input.submittedAt, retryDueAt, now });
   if (!admission) throw new ApiError('quiz_closed');
 

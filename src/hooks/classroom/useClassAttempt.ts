@@ -37,8 +37,9 @@ export function useClassAttempt({ quiz, status }: Assignment): ClassAttempt {
   // Not stored: the server ignores a known id, so a retry must never inherit one.
   const [attemptId] = useState(createId);
   const [saveError, setSaveError] = useState<ErrorCode | null>(null);
+  const isFirstAttempt = status !== 'retry';
   const progress = useStoredValue({
-    name: `classAttempt/${quiz.id}/${status === 'retry' ? 'retry' : 'first'}`,
+    name: `classAttempt/${quiz.id}/${isFirstAttempt ? 'first' : 'retry'}`,
     scope: 'durable',
     version: 1,
     schema: progressSchema,
@@ -53,7 +54,7 @@ export function useClassAttempt({ quiz, status }: Assignment): ClassAttempt {
   async function submitAttempt(): Promise<ActionResult> {
     const submittedAt = Date.now();
     const { responses } = progress.data ?? INITIAL_PROGRESS;
-    const submission = { quizId: quiz.id, attemptId, submittedAt, responses };
+    const submission = { quizId: quiz.id, attemptId, isFirstAttempt, submittedAt, responses };
     // Checked before queueing, while the student can still shorten the responses.
     const byteCount = new TextEncoder().encode(JSON.stringify({ ...submission, userId })).length;
     if (byteCount > CLASSROOM_LIMITS.submissionBytes) {

@@ -20,9 +20,10 @@ import { readDocument } from './reads';
 
 async function submitQuiz(
   connection: AccountConnection,
-  { quizId, attemptId, submittedAt, responses }: OperationOf<'submission'>,
+  { quizId, attemptId, isFirstAttempt, submittedAt, responses }: OperationOf<'submission'>,
 ): Promise<void> {
-  const input = { quizId, userId: connection.userId, attemptId, submittedAt, responses };
+  const { userId } = connection;
+  const input = { quizId, userId, attemptId, isFirstAttempt, submittedAt, responses };
   await callFunction(connection, 'submitQuiz', input);
 }
 

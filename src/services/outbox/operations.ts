@@ -28,6 +28,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('submission'),
     attemptId: idSchema,
+    isFirstAttempt: z.boolean().optional(),
     quizId: idSchema,
     classId: z.string(),
     quizTitle: z.string(),
