@@ -4,6 +4,8 @@ import packageJson from '../../package.json';
 import { ScriptError } from './lifecycle';
 
 const CHROMIUM_COMMANDS = [
+  // The full browser builds a window's interface for every context, which is slow.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
