@@ -79,7 +79,7 @@ export class Device {
 
   async close(): Promise<void> {
     await this.page.context().close();
-    this.proxy.close();
+    await this.proxy.close();
   }
 
   private async setNetworkState(state: NetworkState): Promise<void> {

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as createRequest } from 'node:http';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { createChannelTracker } from './channelTracker';
 
 /** `disconnected` is `offline` with the app's own files unreachable too, as in a real browser. */
 export type NetworkState = 'online' | 'offline' | 'disconnected' | 'stalled';
@@ -9,7 +10,7 @@ export type NetworkState = 'online' | 'offline' | 'disconnected' | 'stalled';
 export interface NetworkProxy {
   url: string;
   setState: (state: NetworkState) => void;
-  close: () => void;
+  close: () => Promise<void>;
 }
 
 export interface ProxyHosts {
@@ -29,6 +30,7 @@ export async function startNetworkProxy({
 }: ProxyHosts): Promise<NetworkProxy> {
   let state: NetworkState = 'online';
   const backendResponses = new Set<ServerResponse>();
+  const channels = createChannelTracker();
 
   const server = createServer((request, response) => {
     const url = new URL(request.url ?? '', 'http://invalid');
@@ -39,6 +41,7 @@ export async function startNetworkProxy({
     } else if (!backendHosts.includes(url.host) || state === 'offline') {
       response.destroy();
     } else {
+      channels.trackRequest(url);
       backendResponses.add(response);
       response.once('close', () => backendResponses.delete(response));
       if (state === 'online') forwardRequest(url, request, response);
@@ -57,9 +60,10 @@ export async function startNetworkProxy({
     }
   }
 
-  function close(): void {
+  async function close(): Promise<void> {
     server.close();
     server.closeAllConnections();
+    await channels.terminateAll();
   }
 
   return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, setState, close };
