@@ -5,6 +5,7 @@ import type { AppDependencies, BackendConfig } from '../config/dependencies';
 import { createConnectivity, type Connectivity } from './connectivity/connectivity';
 import { subscribeToNetworkState } from './connectivity/networkState';
 import { probeServer } from './connectivity/probeServer';
+import { clearTemporaryFiles } from './files/temporaryFiles';
 import { createId } from './ids';
 import { getDeviceLanguage, LANGUAGE_STORE } from './languagePreference';
 import { subscribeToNotificationTaps, type NotificationTap } from './notificationTaps';
@@ -17,7 +18,7 @@ import { createSessionServices, type SessionServices } from './session/sessionSe
 import { SESSION_STORE } from './session/storedSession';
 import { createDeviceStorage, getStoreKey, type DeviceStorage } from './storage/deviceStorage';
 import { subscribeToExternalChanges } from './storage/externalChanges';
-import { SHARED_ID } from './storage/keys';
+import { GUEST_ID, SHARED_ID } from './storage/keys';
 
 export interface AppServices extends SessionServices {
   dependencies: AppDependencies;
@@ -40,6 +41,16 @@ function applyExternalChange({ registry, storage }: AppServices, key: string): v
   for (const { runtime } of registry.getState().openAccounts) {
     if (key.startsWith(getOutboxPrefix(runtime.userId))) void runtime.outbox.load();
   }
+}
+
+/** Clears at start-up, at sign-out and on an account switch. */
+function clearFilesOnAccountChange({ registry }: AppServices): void {
+  let previousOwnerId: string | undefined;
+  registry.subscribe(() => {
+    const ownerId = registry.getState().active?.account.userId ?? GUEST_ID;
+    if (ownerId !== previousOwnerId) clearTemporaryFiles();
+    previousOwnerId = ownerId;
+  });
 }
 
 function startAppServices(dependencies: AppDependencies): AppServices {
@@ -70,6 +81,7 @@ function startAppServices(dependencies: AppDependencies): AppServices {
   subscribeToNetworkState(connectivity.setHasNetwork);
   subscribeToExternalChanges((key) => applyExternalChange(services, key));
   subscribeToNotificationTaps(dependencies.push, pendingTap.setState);
+  clearFilesOnAccountChange(services);
   AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
     if (appState !== 'active') return;

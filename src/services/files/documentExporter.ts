@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { DocumentExporter } from './documentExport';
 import { createFileName } from './fileName';
+import { EXPORT_DIRECTORY_NAME } from './temporaryFiles';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
 /** iOS rejects with this code when the user closes the print sheet. */
@@ -13,7 +14,7 @@ const PRINT_CANCELED_CODE = 'ERR_PRINT_INCOMPLETE';
  * the receiving app may read it later.
  */
 function prepareExportFile(title: string, extension: string): File {
-  const directory = new Directory(Paths.cache, 'exports');
+  const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
   directory.create();
   return new File(directory, createFileName(title, extension));

@@ -1,9 +1,9 @@
 import type { DocumentExporter } from './documentExport';
 import { createFileName } from './fileName';
+import { clearTemporaryFiles, PRINT_FRAME_ID } from './temporaryFiles.web';
 
 /** Safari reads the object URL only after the user confirms the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
-const PRINT_FRAME_ID = 'print-frame';
 
 async function exportCsv(csv: string, title: string): Promise<void> {
   const link = document.createElement('a');
@@ -18,7 +18,7 @@ async function exportCsv(csv: string, title: string): Promise<void> {
  * because mobile browsers fire `afterprint` while their dialog still renders from it.
  */
 async function printHtml(html: string): Promise<void> {
-  document.getElementById(PRINT_FRAME_ID)?.remove();
+  clearTemporaryFiles();
   const frame = document.createElement('iframe');
   frame.id = PRINT_FRAME_ID;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';

@@ -1,5 +1,7 @@
 // In a browser, a temporary file is an object URL.
 
+export const PRINT_FRAME_ID = 'print-frame';
+
 export async function readBase64(uri: string): Promise<string> {
   const blob = await (await fetch(uri)).blob();
   return new Promise((resolve, reject) => {
@@ -16,4 +18,9 @@ export async function readText(uri: string): Promise<string> {
 
 export function removeTemporaryFile(uri: string): void {
   URL.revokeObjectURL(uri);
+}
+
+/** Object URLs are revoked by their users, so only the last printed document remains. */
+export function clearTemporaryFiles(): void {
+  document.getElementById(PRINT_FRAME_ID)?.remove();
 }
