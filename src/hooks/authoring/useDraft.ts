@@ -6,6 +6,7 @@ import {
 } from '../../../domain/classroom/draftChanges';
 import { getDraftQueryKeys } from '../../services/drafts/draftCache';
 import { useOwnMembership } from '../classroom/useOwnMembership';
+import { createQuizQuery } from '../classroom/useQuiz';
 import type { QueryResult } from '../queryResult';
 import { useLiveQuery } from '../useLiveQuery';
 import { useDraftChanges, type DraftWriter } from './useDraftChanges';
@@ -18,19 +19,11 @@ export interface OpenDraft extends QuizDraft, DraftWriter {
 type DraftResult<Draft> = Pick<QueryResult<Draft>, 'data' | 'error'> & { refetch: () => unknown };
 
 function useSavedDraft(quizId: string, isEnabled: boolean): DraftResult<QuizDraft> {
-  const keys = getDraftQueryKeys(quizId);
-  const quiz = useLiveQuery<QuizDraft['quiz'] | null>(
-    isEnabled
-      ? {
-          key: keys.quiz,
-          watch: (backend, connection, listener) => backend.watchQuiz(connection, quizId, listener),
-        }
-      : null,
-  );
+  const quiz = useLiveQuery(isEnabled ? createQuizQuery(quizId) : null);
   const questions = useLiveQuery<QuizDraft['questions']>(
     isEnabled
       ? {
-          key: keys.questions,
+          key: getDraftQueryKeys(quizId).questions,
           watch: (backend, connection, listener) =>
             backend.watchDraftQuestions(connection, quizId, listener),
         }

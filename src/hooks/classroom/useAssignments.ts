@@ -12,7 +12,6 @@ import type { QueryResult } from '../queryResult';
 import { useCurrentTime } from '../useCurrentTime';
 import { useLiveQueries } from '../useLiveQuery';
 import { useMemberships } from '../useMemberships';
-import { useServerQueries } from '../useServerQuery';
 import { useLocalSubmissions } from './useQueuedSubmissions';
 import { createQuizQuery } from './useQuiz';
 
@@ -58,7 +57,7 @@ export function useDueAssignments(): DueAssignments {
     memberships.map(({ classId }) => createOpenQuizzesQuery(classId)),
   );
   const openQuizzes = openQueries.flatMap(({ data }) => data ?? []);
-  const retryQueries = useServerQueries(
+  const retryQueries = useLiveQueries(
     memberships
       .flatMap(({ retryDeadlines }) => Object.entries(retryDeadlines))
       .filter(

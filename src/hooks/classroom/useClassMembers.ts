@@ -4,7 +4,6 @@ import type { FirstMemberPage } from '../../services/backend';
 import type { QueryResult } from '../queryResult';
 import { useLiveQuery } from '../useLiveQuery';
 import { usePagedQuery, type PagedQueryResult } from '../usePagedQuery';
-import { useServerQuery } from '../useServerQuery';
 
 /** Members with `status`, teachers included, by name and in pages. Teachers only. */
 export function useClassMembers(
@@ -16,20 +15,6 @@ export function useClassMembers(
     fetchPage: (backend, connection, cursor) =>
       backend.fetchMemberPage(connection, classId, status, cursor),
   });
-}
-
-/** Every active member, teachers included, by name. Disabled while `classId` is `undefined`. */
-export function useClassRoster(
-  classId: string | undefined,
-): QueryResult<WithId<MembershipDocument>[]> {
-  return useServerQuery(
-    classId === undefined
-      ? null
-      : {
-          key: [COLLECTIONS.memberships, 'roster', classId],
-          fetch: (backend, connection) => backend.fetchClassRoster(connection, classId),
-        },
-  );
 }
 
 /** The first page of active members, with a listener. */

@@ -3,7 +3,7 @@ import type { MembershipDocument, QuizDocument } from '../../../domain/classroom
 import type { QueryState } from '../../components/ui';
 import { useLiveRoster } from '../classroom/useLiveRoster';
 import { useOwnMembership } from '../classroom/useOwnMembership';
-import { useLiveQuiz } from '../classroom/useQuiz';
+import { useQuiz } from '../classroom/useQuiz';
 
 export interface TaughtQuiz {
   quiz: WithId<QuizDocument>;
@@ -15,7 +15,7 @@ export interface TaughtQuiz {
 
 /** A published quiz of a class that the active account teaches. It follows the server. */
 export function useTaughtQuiz(quizId: string): QueryState<TaughtQuiz> {
-  const quiz = useLiveQuiz(quizId);
+  const quiz = useQuiz(quizId);
   const membership = useOwnMembership(quiz.data?.classId);
   const classId = membership.data?.role === 'teacher' ? membership.data.classId : null;
   const roster = useLiveRoster(classId);

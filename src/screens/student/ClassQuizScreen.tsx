@@ -6,7 +6,7 @@ import { FallbackScreen } from '../../components/classroom/FallbackScreen';
 import { useAssignments } from '../../hooks/classroom/useAssignments';
 import { useOwnMembership } from '../../hooks/classroom/useOwnMembership';
 import { useQueuedSubmissions } from '../../hooks/classroom/useQueuedSubmissions';
-import { useLiveQuiz } from '../../hooks/classroom/useQuiz';
+import { useQuiz } from '../../hooks/classroom/useQuiz';
 import type { RouteProps } from '../../navigation/routes';
 import { AssignmentPlayer } from './classQuiz/AssignmentPlayer';
 
@@ -28,7 +28,7 @@ function QuizRedirect({ routeName, quizId }: QuizRedirectProps): ReactElement {
 /** The target of every quiz link: it opens the player, or forwards to the user's own screen. */
 export function ClassQuizScreen({ route }: RouteProps<'ClassQuiz'>): ReactElement {
   const { quizId } = route.params;
-  const quizQuery = useLiveQuiz(quizId);
+  const quizQuery = useQuiz(quizId);
   const quiz = quizQuery.data;
   const membershipQuery = useOwnMembership(quiz?.classId);
   const [assignment] = useAssignments(quiz ? [quiz] : []);

@@ -24,14 +24,6 @@ function queryMembers({ db }: AccountConnection, classId: string, status: Member
   );
 }
 
-export function fetchClassRoster(
-  connection: AccountConnection,
-  classId: string,
-): Promise<Member[]> {
-  const rosterQuery = query(queryMembers(connection, classId, 'active'), orderBy('name'));
-  return readDocuments<MembershipDocument>(connection, rosterQuery);
-}
-
 export function watchClassRoster(
   connection: AccountConnection,
   classId: string,

@@ -16,7 +16,7 @@ import type { Page, PageCursor, Unsubscribe, ValueListener } from '../queries/fe
 import type { AccountConnection } from './connection';
 import { getLinkedDocumentRef } from './linkedDocument';
 import { watchDocument, watchDocuments } from './listeners';
-import { readDocument, readPage } from './reads';
+import { readDocument, readDocuments, readPage } from './reads';
 
 type Quiz = WithId<QuizDocument>;
 
@@ -33,8 +33,11 @@ function queryClassQuizzes({ db }: AccountConnection, classId: string): Query {
   return query(collection(db, COLLECTIONS.quizzes), where('classId', '==', classId));
 }
 
-export function fetchQuiz(connection: AccountConnection, quizId: string): Promise<Quiz | null> {
-  return readDocument<QuizDocument>(connection, getQuizRef(connection, quizId));
+function queryPublishedQuizzes(connection: AccountConnection, classId: string): Query {
+  return query(
+    queryClassQuizzes(connection, classId),
+    where('state', 'in', ['published', 'closed']),
+  );
 }
 
 export function watchQuiz(
@@ -73,10 +76,27 @@ export function fetchPublishedQuizPage(
   classId: string,
   cursor: PageCursor | null,
 ): Promise<Page<Quiz>> {
-  return readPage<QuizDocument>(
+  return readPage<QuizDocument>(connection, queryPublishedQuizzes(connection, classId), {
+    orderField: 'publishedAt',
+    direction: 'desc',
+    pageSize: PAGE_SIZE,
+    cursor,
+  });
+}
+
+/** Up to `maxCount` published and closed quizzes, newest first. */
+export function fetchNewestQuizzes(
+  connection: AccountConnection,
+  classId: string,
+  maxCount: number,
+): Promise<Quiz[]> {
+  return readDocuments<QuizDocument>(
     connection,
-    query(queryClassQuizzes(connection, classId), where('state', 'in', ['published', 'closed'])),
-    { orderField: 'publishedAt', direction: 'desc', pageSize: PAGE_SIZE, cursor },
+    query(
+      queryPublishedQuizzes(connection, classId),
+      orderBy('publishedAt', 'desc'),
+      limit(maxCount),
+    ),
   );
 }
 

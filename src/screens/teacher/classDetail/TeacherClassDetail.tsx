@@ -8,7 +8,8 @@ import type { MembershipDocument } from '../../../../domain/classroom/documents'
 import { isActiveStudent } from '../../../../domain/classroom/quizProgress';
 import { ReadOnlyNotice } from '../../../components/classroom/ReadOnlyNotice';
 import { Button, ErrorNotice, Screen } from '../../../components/ui';
-import { useClassRoster, useLiveMembers } from '../../../hooks/classroom/useClassMembers';
+import { useLiveMembers } from '../../../hooks/classroom/useClassMembers';
+import { useLiveRoster } from '../../../hooks/classroom/useLiveRoster';
 import { useRefreshClass } from '../../../hooks/classroom/useRefreshClass';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../i18n/format';
@@ -30,7 +31,7 @@ export function TeacherClassDetail({
   const firstPage = membersQuery.data;
   // Counts and averages need every member, so a class of several pages loads them on request.
   const [isRosterRequested, setIsRosterRequested] = useState(false);
-  const rosterQuery = useClassRoster(isRosterRequested ? classId : undefined);
+  const rosterQuery = useLiveRoster(isRosterRequested ? classId : undefined);
   const roster = firstPage?.isComplete ? firstPage.members : rosterQuery.data;
 
   return (
