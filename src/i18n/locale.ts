@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { Language, Localized } from '../../domain/language';
+import { LANGUAGES, type Language, type Localized } from '../../domain/language';
 import type { Direction } from '../../domain/text/direction';
 
 export interface Locale {
@@ -15,6 +15,7 @@ export const LOCALES: Localized<Locale> = {
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: Localized = { en: 'English', ar: 'العربية' };
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export const LocaleContext = createContext(LOCALES.en);
 

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { API_CONTRACT, type FunctionInput, type FunctionName } from '../../domain/api/contract';
 import { DAY_MS } from '../../domain/api/time';
 import { AI_LIMITS } from '../../domain/classroom/limits';
-import { spendAiQuota } from '../../functions/src/core/aiQuota';
+import { spendAiQuota } from '../../functions/src/drafting/aiQuota';
 import { invokeFunction } from '../../functions/src/invokeFunction';
 import {
   collectOutcomes,

@@ -1,5 +1,5 @@
 import type { DraftQuizResult } from '../../../domain/api/quizEndpoints';
-import { spendAiQuota } from '../core/aiQuota';
+import { spendAiQuota } from './aiQuota';
 import type { CallContext } from '../core/context';
 import { readModelSettings } from './modelSettings';
 import type { DraftQuizRequest, QuizDrafter } from './quizDrafter';

@@ -1,6 +1,6 @@
 import type { FunctionOutput, ParsedInput } from '../../../domain/api/contract';
 import { buildDraftQuestion } from '../../../domain/classroom/draft';
-import { spendAiQuota } from '../core/aiQuota';
+import { spendAiQuota } from '../drafting/aiQuota';
 import type { CallContext } from '../core/context';
 import { withStoredPhoto } from './withStoredPhoto';
 

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { LANGUAGES, type Language } from '../../../domain/language';
-import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { type Language } from '../../../domain/language';
+import { LANGUAGE_OPTIONS } from '../../i18n/locale';
 import { SPACING } from '../../theme';
 import { IconTile, Row, SegmentedControl, Text } from '../ui';
 import { SETTING_ICON_SIZE } from './SettingRow';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 interface LanguageRowProps {
   language: Language;

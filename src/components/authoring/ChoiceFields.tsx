@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LANGUAGES, type Language } from '../../../domain/language';
+import { type Language } from '../../../domain/language';
 import { DIFFICULTIES, type Difficulty } from '../../../domain/questions/question';
-import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { LANGUAGE_OPTIONS } from '../../i18n/locale';
 import { Field, SegmentedControl } from '../ui';
 
 interface ValueProps<Value> {
@@ -34,6 +34,7 @@ export function DifficultyField(props: ValueProps<Difficulty>): ReactElement {
 
 export function QuestionLanguageField(props: ValueProps<Language>): ReactElement {
   const { t } = useTranslation();
-  const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
-  return <SegmentedField {...props} label={t('authoring.questionLanguage')} options={options} />;
+  return (
+    <SegmentedField {...props} label={t('authoring.questionLanguage')} options={LANGUAGE_OPTIONS} />
+  );
 }

@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { ErrorCode } from '../../services/errors';
 import { EmptyMessage, QueryContent, Screen, type QueryState } from '../ui';
 
-const UNAVAILABLE_ERRORS: readonly ErrorCode[] = ['forbidden', 'not_found', 'not_member'];
+export const UNAVAILABLE_ERRORS: readonly unknown[] = [
+  'forbidden',
+  'not_found',
+  'not_member',
+] satisfies ErrorCode[];
 
 interface FallbackScreenProps {
   /** The section of the `classroom` catalog that holds the screen's messages. */
@@ -19,8 +23,7 @@ interface FallbackScreenProps {
 export function FallbackScreen({ subject, query }: FallbackScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isUnavailable =
-    query?.data === null || UNAVAILABLE_ERRORS.some((code) => code === query?.error);
+  const isUnavailable = query?.data === null || UNAVAILABLE_ERRORS.includes(query?.error);
   return (
     <Screen title={t(`classroom.${subject}.title`)}>
       {isUnavailable ? (

@@ -7,15 +7,13 @@ import { useTranslation } from 'react-i18next';
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import { analyzeQuestion, type QuestionAnalysis } from '../../../domain/grading/questionAnalysis';
 import type { StudentWork } from '../../../domain/grading/studentWork';
+import { isLowScore } from '../../../domain/insights/scoreBands';
 import { formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { useColors } from '../../theme';
 import { Badge, Button, Card, Column, ProgressBar, Row, Text } from '../ui';
 import { QuestionHeading } from './QuestionHeading';
 import { AnswerKey, ResponseBesideKey } from './ResponseBesideKey';
-
-/** A question with a lower share of correct answers is highlighted for reteaching. */
-const LOW_PERCENT_CORRECT = 60;
 
 interface QuestionAnalysisCardProps {
   question: KeyedQuestion;
@@ -31,7 +29,7 @@ function CorrectShare({ analysis }: { analysis: QuestionAnalysis }): ReactElemen
   const { language } = useLocale();
   const colors = useColors();
   const { percentCorrect, correctCount, markedCount, unmarkedCount, blankCount } = analysis;
-  const isLow = percentCorrect !== null && percentCorrect < LOW_PERCENT_CORRECT;
+  const isLow = isLowScore(percentCorrect);
   const counts = joinDetails(
     markedCount > 0 && t('quiz.correctCount', { correctCount, total: markedCount }),
     blankCount > 0 && t('grading.analysis.blankCount', { blankCount }),

@@ -10,7 +10,7 @@ import { ScoreRing } from './ScoreRing';
 const HIGH_SCORE = 80;
 const MEDIUM_SCORE = 50;
 
-function getScoreBand(score: number): 'high' | 'medium' | 'low' {
+function getPraiseLevel(score: number): 'high' | 'medium' | 'low' {
   if (score >= HIGH_SCORE) return 'high';
   return score >= MEDIUM_SCORE ? 'medium' : 'low';
 }
@@ -34,7 +34,7 @@ export function ScoreSummary({
 }: ScoreSummaryProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const praise = t(`quiz.praise.${getScoreBand(score)}`);
+  const praise = t(`quiz.praise.${getPraiseLevel(score)}`);
   return (
     <Row wrap gap="gutter">
       <ScoreRing score={score} />

@@ -7,7 +7,8 @@ import {
 import { readCachedDraft } from '../../services/drafts/draftCache';
 import { UNEDITED_DRAFT_STORE } from '../../services/drafts/uneditedDraft';
 import type { ErrorCode } from '../../services/errors';
-import type { Operation, OperationOf } from '../../services/outbox/operations';
+import { findQuizEntry } from '../../services/outbox/findQuizEntry';
+import type { OperationOf } from '../../services/outbox/operations';
 import type { OutboxEntry } from '../../services/outbox/outbox';
 import { useIsOnline } from '../useIsOnline';
 import { useOutbox } from '../useOutbox';
@@ -38,14 +39,6 @@ interface DraftChangesState {
   writer: DraftWriter;
 }
 
-/** An entry includes the changes of those that it supersedes, so only the last one counts. */
-function findDraftEntry(entries: OutboxEntry<Operation>[], quizId: string): DraftEntry | undefined {
-  return entries
-    .filter((entry): entry is DraftEntry => entry.operation.kind === 'draftChanges')
-    .filter((entry) => entry.operation.quizId === quizId)
-    .at(-1);
-}
-
 function getSaveStatus(entry: DraftEntry | undefined, isOnline: boolean): SaveStatus {
   if (!entry) return 'saved';
   if (entry.status === 'refused') return 'refused';
@@ -59,12 +52,13 @@ export function useDraftChanges(quizId: string): DraftChangesState {
   const uneditedStore = useStoredValue(UNEDITED_DRAFT_STORE);
   const [storageError, setStorageError] = useState<ErrorCode | null>(null);
   const uneditedDraft = uneditedStore.data?.quizId === quizId ? uneditedStore.data : undefined;
-  const entry = findDraftEntry(entries, quizId);
+  const entry = findQuizEntry(entries, 'draftChanges', quizId);
   const saveStatus = uneditedDraft ? 'unedited' : getSaveStatus(entry, isOnline);
 
   async function applyChanges(newChanges: DraftChanges): Promise<boolean> {
     // Read from the outbox, because `entry` misses a call made since the last render.
-    const queued = findDraftEntry(outbox.getState(), quizId)?.operation ?? uneditedDraft;
+    const queued =
+      findQuizEntry(outbox.getState(), 'draftChanges', quizId)?.operation ?? uneditedDraft;
     const knownTimes = readCachedDraft(queryClient, quizId)?.quiz.editTimes;
     const stampedChanges = stampDraftChanges(newChanges, knownTimes, Date.now());
     const changes = mergeDraftChanges(queued?.changes ?? {}, stampedChanges);

@@ -11,6 +11,7 @@ import {
 import type { QueryState } from '../../components/ui';
 import { getMarksQueryKey } from '../../services/grading/marksCache';
 import { useQuizPaper } from '../classroom/useQuizPaper';
+import { combineQueries } from '../combineQueries';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServerQuery } from '../useServerQuery';
 import { useQueuedMarks } from './useQueuedMarks';
@@ -64,14 +65,10 @@ export function useQuizWork(
     return applyMarkChanges(baseWorkList, mergeMarkChanges(savedMarks.data, queuedChanges ?? []));
   }, [baseWorkList, savedMarks.data, queuedChanges]);
 
-  const queries = [paper, key, submissions, savedMarks];
   const isRegrading = key.data?.regrading ?? false;
-  return {
-    data:
-      questions && workList && baseWorkList
-        ? { questions, isRegrading, workList, baseWorkList }
-        : undefined,
-    error: queries.find(({ error }) => error)?.error,
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  const data =
+    questions && workList && baseWorkList
+      ? { questions, isRegrading, workList, baseWorkList }
+      : undefined;
+  return combineQueries(data, [paper, key, submissions, savedMarks]);
 }

@@ -3,7 +3,7 @@ import type { MembershipDocument, TopicStats } from '../../../domain/classroom/d
 import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import { sumTopicStats } from '../../../domain/classroom/scores';
 import { useLiveRoster } from '../classroom/useLiveRoster';
-import { combineQueries, type CombinedQuery } from './combineQueries';
+import { combineQueries, type CombinedQuery } from '../combineQueries';
 import { useTeacherMembership } from './useTeacherMembership';
 
 export interface ClassTopicStats {

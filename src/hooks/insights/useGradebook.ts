@@ -14,7 +14,7 @@ import { createMemberQuery } from '../classroom/useMember';
 import type { QueryResult } from '../queryResult';
 import { useCurrentTime } from '../useCurrentTime';
 import { useServerQuery } from '../useServerQuery';
-import { combineQueries, type CombinedQuery } from './combineQueries';
+import { combineQueries, type CombinedQuery } from '../combineQueries';
 import { useTeacherMembership } from './useTeacherMembership';
 
 export interface ClassGradebook {

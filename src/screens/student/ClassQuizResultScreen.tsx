@@ -10,7 +10,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { GradedResult } from './classQuiz/GradedResult';
 import { QueuedResult } from './classQuiz/QueuedResult';
 import { ReceivedResult } from './classQuiz/ReceivedResult';
-import { ResultFooter } from './classQuiz/ResultFooter';
+import { ResultFooter } from '../../components/quiz/ResultFooter';
 import { SubmissionReceipt } from './classQuiz/SubmissionReceipt';
 
 export function ClassQuizResultScreen({

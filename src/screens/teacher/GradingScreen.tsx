@@ -10,7 +10,7 @@ import type { RouteProps } from '../../navigation/routes';
 import { GradingByQuestion } from './grading/GradingByQuestion';
 import { GradingByStudent } from './grading/GradingByStudent';
 import type { GradingViewProps } from './grading/gradingViewProps';
-import { QuizFallback } from './grading/QuizFallback';
+import { TeacherFallback } from './TeacherFallback';
 
 type GradingMode = 'byQuestion' | 'byStudent';
 
@@ -20,7 +20,8 @@ export function GradingScreen({ navigation, route }: RouteProps<'Grading'>): Rea
   const { t } = useTranslation();
   const { quizId, userId } = route.params;
   const taughtQuiz = useTaughtQuiz(quizId);
-  if (!taughtQuiz.data) return <QuizFallback title={t('grading.title')} query={taughtQuiz} />;
+  if (!taughtQuiz.data)
+    return <TeacherFallback subject="player" title={t('grading.title')} query={taughtQuiz} />;
 
   const { quiz, roster } = taughtQuiz.data;
   const students = listStudentsByStatus(quizId, roster, WORK_STATUSES);

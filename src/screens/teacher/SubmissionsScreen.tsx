@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useTaughtQuiz } from '../../hooks/grading/useTaughtQuiz';
 import type { RouteProps } from '../../navigation/routes';
-import { QuizFallback } from './grading/QuizFallback';
+import { TeacherFallback } from './TeacherFallback';
 import { SubmissionsRoster } from './submissions/SubmissionsRoster';
 
 export function SubmissionsScreen({ route }: RouteProps<'Submissions'>): ReactElement {
   const { t } = useTranslation();
   const taughtQuiz = useTaughtQuiz(route.params.quizId);
   if (!taughtQuiz.data) {
-    return <QuizFallback title={t('grading.submissions.title')} query={taughtQuiz} />;
+    return (
+      <TeacherFallback subject="player" title={t('grading.submissions.title')} query={taughtQuiz} />
+    );
   }
   return <SubmissionsRoster key={route.params.quizId} taughtQuiz={taughtQuiz.data} />;
 }

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../domain/api/time';
 import { mergeMarkChanges, type MarkChange } from '../../../domain/grading/markChanges';
 import { AppError } from '../errors';
+import { findQuizEntry } from '../outbox/findQuizEntry';
 import type { Operation, OperationOf } from '../outbox/operations';
 import type { Outbox, OutboxEntry } from '../outbox/outbox';
 
@@ -10,15 +11,11 @@ const LARGE_SAVE_STUDENT_COUNT = 50;
 
 export type MarksEntry = OutboxEntry<OperationOf<'markChanges'>>;
 
-/** The newest of the quiz's entries, which holds all of its unacknowledged marks. */
 export function findMarksEntry(
   entries: readonly OutboxEntry<Operation>[],
   quizId: string,
 ): MarksEntry | undefined {
-  return entries
-    .filter((entry): entry is MarksEntry => entry.operation.kind === 'markChanges')
-    .filter(({ operation }) => operation.quizId === quizId)
-    .at(-1);
+  return findQuizEntry(entries, 'markChanges', quizId);
 }
 
 /** Replaces the quiz's entry with a merged one, so an older mark is never sent after a newer one. */

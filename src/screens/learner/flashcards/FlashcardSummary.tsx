@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
@@ -10,7 +11,7 @@ import {
   listMissedCards,
   type FlashcardDeck,
 } from '../../../../domain/practice/flashcardDeck';
-import { ResultFooter } from '../../../components/practice/ResultFooter';
+import { ResultFooter } from '../../../components/quiz/ResultFooter';
 import { ScoreSummary } from '../../../components/quiz/ScoreSummary';
 import { IconTile, ListRow, RowGroup, Screen } from '../../../components/ui';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
@@ -48,10 +49,13 @@ export function FlashcardSummary({ deck }: { deck: FlashcardDeck }): ReactElemen
       heroOverlap={SPACING.xxl}
       footer={
         <ResultFooter
-          repeatLabel={t(
-            hasMisses ? 'practice.flashcards.studyMissed' : 'practice.flashcards.studyAgain',
-          )}
-          onRepeat={() => startFlashcards(hasMisses ? missedTopicIds : deck.topicIds)}
+          action={{
+            icon: RefreshCw,
+            label: t(
+              hasMisses ? 'practice.flashcards.studyMissed' : 'practice.flashcards.studyAgain',
+            ),
+            onPress: () => startFlashcards(hasMisses ? missedTopicIds : deck.topicIds),
+          }}
         />
       }
     >

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +14,7 @@ import {
 } from '../../../../domain/practice/scoring';
 import { HomeCard } from '../../../components/home/HomeCard';
 import { PendingScreen } from '../../../components/practice/PendingScreen';
-import { ResultFooter } from '../../../components/practice/ResultFooter';
+import { ResultFooter } from '../../../components/quiz/ResultFooter';
 import type { ReviewedAnswer } from '../../../components/quiz/AnswerReview';
 import { QuizResult } from '../../../components/quiz/QuizResult';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
@@ -60,10 +61,13 @@ export const PracticeQuizResult = memo(function PracticeQuizResult({
       streakDays={streakDays}
       footer={
         <ResultFooter
-          repeatLabel={t(
-            hasMistakes ? 'practice.result.practiseMistakes' : 'practice.result.practiseAgain',
-          )}
-          onRepeat={() => startQuiz(hasMistakes ? { kind: 'mistakes', mistakes } : quiz.request)}
+          action={{
+            icon: RefreshCw,
+            label: t(
+              hasMistakes ? 'practice.result.practiseMistakes' : 'practice.result.practiseAgain',
+            ),
+            onPress: () => startQuiz(hasMistakes ? { kind: 'mistakes', mistakes } : quiz.request),
+          }}
         />
       }
     >

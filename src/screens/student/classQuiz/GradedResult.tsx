@@ -14,7 +14,7 @@ import { QuizResult } from '../../../components/quiz/QuizResult';
 import { Card, Column, IconTile, Row, Text } from '../../../components/ui';
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
 import { useAccount } from '../../../hooks/useSession';
-import { RetryFooter } from './ResultFooter';
+import { RetryFooter } from './RetryFooter';
 
 function reviewAnswer(
   question: KeyedQuestion,

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
 import type { ErrorCode } from '../../../services/errors';
-import { ResultFooter } from './ResultFooter';
+import { ResultFooter } from '../../../components/quiz/ResultFooter';
 import { SubmissionReceipt } from './SubmissionReceipt';
 
 /** A submission that is waiting in the outbox or was refused, with the reason and Retry. */

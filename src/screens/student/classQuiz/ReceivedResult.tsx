@@ -5,7 +5,7 @@ import type { SubmissionDocument } from '../../../../domain/classroom/documents'
 import { Notice } from '../../../components/ui';
 import { formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
-import { RetryFooter } from './ResultFooter';
+import { RetryFooter } from './RetryFooter';
 import { SubmissionReceipt } from './SubmissionReceipt';
 
 /** A submission that the server holds and the teacher has not released. */

@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isActiveTeacher } from '../../../../domain/classroom/quizProgress';
 import {
   ChoiceCard,
   Column,
@@ -39,7 +40,7 @@ export function CopyQuizSheet({
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const targetIds = selectedIds.filter((classId) => !copyIdsByClass[classId]);
   const taughtClasses = memberships.data?.filter(
-    ({ role, classArchived }) => role === 'teacher' && !classArchived,
+    (membership) => isActiveTeacher(membership) && !membership.classArchived,
   );
 
   function openCopy(copyId: string): void {

@@ -8,7 +8,7 @@ import { useQuizWork, type QuizWork } from '../../../hooks/grading/useQuizWork';
 import { GradeReview } from './GradeReview';
 import type { GradingViewProps } from './gradingViewProps';
 import { QuestionMarking } from './QuestionMarking';
-import { QuizFallback } from './QuizFallback';
+import { TeacherFallback } from '../TeacherFallback';
 
 function MarkingSteps(props: GradingViewProps & { quizWork: QuizWork }): ReactElement {
   const { questions, workList } = props.quizWork;
@@ -39,6 +39,6 @@ function MarkingSteps(props: GradingViewProps & { quizWork: QuizWork }): ReactEl
 /** Steps through the short-answer questions, then the review of grades. */
 export function GradingByQuestion(props: GradingViewProps): ReactElement {
   const quizWork = useQuizWork(props.taughtQuiz, null);
-  if (!quizWork.data) return <QuizFallback {...props.frame} query={quizWork} />;
+  if (!quizWork.data) return <TeacherFallback subject="player" {...props.frame} query={quizWork} />;
   return <MarkingSteps {...props} quizWork={quizWork.data} />;
 }

@@ -7,7 +7,7 @@ import type { StudentWork } from '../../../../domain/grading/studentWork';
 import { EmptyMessage, Notice, Screen } from '../../../components/ui';
 import { useQuizWork } from '../../../hooks/grading/useQuizWork';
 import type { GradingViewProps } from './gradingViewProps';
-import { QuizFallback } from './QuizFallback';
+import { TeacherFallback } from '../TeacherFallback';
 import { StudentMarking } from './StudentMarking';
 
 /** Grades one student, then moves to the next one with pending work. */
@@ -23,7 +23,7 @@ export function GradingByStudent({
   // Loads the next student's work ahead, so that it opens without a wait.
   useQuizWork(taughtQuiz, nextStudent?.userId ?? userId);
 
-  if (!quizWork.data) return <QuizFallback {...frame} query={quizWork} />;
+  if (!quizWork.data) return <TeacherFallback subject="player" {...frame} query={quizWork} />;
   const [work] = quizWork.data.workList;
   if (!work) {
     return (

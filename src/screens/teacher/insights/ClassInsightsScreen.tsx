@@ -16,7 +16,7 @@ import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { formatPercent, joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
 import type { RouteProps } from '../../../navigation/routes';
-import { InsightsFallback } from './InsightsFallback';
+import { TeacherFallback } from '../TeacherFallback';
 import { RevisitFooter } from './RevisitFooter';
 
 const HERO_OVERLAP = 64;
@@ -110,6 +110,9 @@ const ClassInsights = memo(function ClassInsights({
 export function ClassInsightsScreen({ route }: RouteProps<'ClassInsights'>): ReactElement {
   const { t } = useTranslation();
   const query = useGradebook(route.params.classId, RECENT_QUIZ_COUNT);
-  if (!query.data) return <InsightsFallback title={t('classroom.detail.insights')} query={query} />;
+  if (!query.data)
+    return (
+      <TeacherFallback subject="detail" title={t('classroom.detail.insights')} query={query} />
+    );
   return <ClassInsights {...query.data} />;
 }

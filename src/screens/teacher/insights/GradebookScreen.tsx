@@ -15,7 +15,7 @@ import { useLocale } from '../../../i18n/locale';
 import type { RouteProps } from '../../../navigation/routes';
 import { SPACING } from '../../../theme';
 import { GradebookFooter } from './GradebookFooter';
-import { InsightsFallback } from './InsightsFallback';
+import { TeacherFallback } from '../TeacherFallback';
 
 /** Fits the longest word of a cell's status. */
 const MIN_COLUMN_WIDTH = 60;
@@ -34,7 +34,7 @@ export function GradebookScreen({ navigation, route }: RouteProps<'Gradebook'>):
     { minColumnWidth: MIN_COLUMN_WIDTH },
   );
   const title = t('insights.gradebook.title');
-  if (!query.data) return <InsightsFallback title={title} query={query} />;
+  if (!query.data) return <TeacherFallback subject="detail" title={title} query={query} />;
 
   const { membership, gradebook } = query.data;
   const hasStudents = gradebook.rows.length > 0;

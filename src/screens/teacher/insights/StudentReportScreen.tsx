@@ -10,7 +10,7 @@ import { useGradebookRow } from '../../../hooks/insights/useGradebook';
 import { useReportContent } from '../../../hooks/insights/useReports';
 import { useLocale } from '../../../i18n/locale';
 import type { RouteProps } from '../../../navigation/routes';
-import { InsightsFallback } from './InsightsFallback';
+import { TeacherFallback } from '../TeacherFallback';
 import { ReportButtons } from './ReportButtons';
 
 function StudentReport({ row }: { row: GradebookRow }): ReactElement {
@@ -33,6 +33,7 @@ export function StudentReportScreen({ route }: RouteProps<'StudentReport'>): Rea
   const { t } = useTranslation();
   const query = useGradebookRow(route.params.classId, route.params.userId);
   if (query.data === null) return <FallbackScreen subject="member" query={query} />;
-  if (!query.data) return <InsightsFallback title={t('classroom.member.report')} query={query} />;
+  if (!query.data)
+    return <TeacherFallback subject="detail" title={t('classroom.member.report')} query={query} />;
   return <StudentReport row={query.data} />;
 }

@@ -24,7 +24,7 @@ import { useClassTopicStats } from '../../../hooks/insights/useClassTopicStats';
 import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { joinDetails } from '../../../i18n/format';
 import type { RouteProps } from '../../../navigation/routes';
-import { InsightsFallback } from './InsightsFallback';
+import { TeacherFallback } from '../TeacherFallback';
 
 /** The heat map of every student, under column headings that do not scroll. */
 export function TopicScoresScreen({ navigation, route }: RouteProps<'TopicScores'>): ReactElement {
@@ -69,7 +69,7 @@ export function TopicScoresScreen({ navigation, route }: RouteProps<'TopicScores
     };
   }
 
-  if (!query.data) return <InsightsFallback title={title} query={query} />;
+  if (!query.data) return <TeacherFallback subject="detail" title={title} query={query} />;
   if (columns.length === 0) {
     return (
       <Screen title={title}>

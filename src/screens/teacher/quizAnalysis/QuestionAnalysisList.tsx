@@ -10,7 +10,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { useQuizWork } from '../../../hooks/grading/useQuizWork';
 import { useScoringMutation } from '../../../hooks/grading/useScoringMutation';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
-import { QuizFallback } from '../grading/QuizFallback';
+import { TeacherFallback } from '../TeacherFallback';
 import { QuizNotices } from '../grading/QuizNotices';
 
 interface CorrectionDialog {
@@ -27,7 +27,7 @@ export function QuestionAnalysisList({ taughtQuiz }: { taughtQuiz: TaughtQuiz })
   const [rescoredCount, setRescoredCount] = useState<number | null>(null);
   const frame = { title: t('grading.analysis.title'), subtitle: quiz.title };
 
-  if (!quizWork.data) return <QuizFallback {...frame} query={quizWork} />;
+  if (!quizWork.data) return <TeacherFallback subject="player" {...frame} query={quizWork} />;
   const { questions, workList } = quizWork.data;
   const heldCount = workList.filter(({ submission }) => submission.held).length;
 

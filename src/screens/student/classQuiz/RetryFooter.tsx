@@ -4,28 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDocument } from '../../../../domain/classroom/documents';
-import { Button, Notice, Row, type ButtonProps } from '../../../components/ui';
+import { ResultFooter } from '../../../components/quiz/ResultFooter';
+import { Notice } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
-import { goBackOrHome } from '../../../navigation/goBackOrHome';
-
-/** Done, beside the main `action` if there is one. */
-export function ResultFooter({ action }: { action?: ButtonProps }): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <Row wrap gap="sm">
-      <Button
-        grow
-        variant={action ? 'secondary' : 'primary'}
-        label={t('common.done')}
-        onPress={() => goBackOrHome(navigation)}
-      />
-      {action && <Button grow {...action} />}
-    </Row>
-  );
-}
 
 /** A `ResultFooter` that offers a granted retry until its deadline. */
 export function RetryFooter({ submission }: { submission: SubmissionDocument }): ReactElement {

@@ -1,9 +1,10 @@
 import { ApiError } from '../../../domain/api/apiErrors';
 import { DAY_MS } from '../../../domain/api/time';
 import { AI_LIMITS } from '../../../domain/classroom/limits';
-import type { CallContext } from './context';
-import { countDocuments } from './firestore';
-import { chargeQuota } from './rateLimit';
+import { queryActiveMemberships } from '../classes/memberships';
+import type { CallContext } from '../core/context';
+import { countDocuments } from '../core/firestore';
+import { chargeQuota } from '../core/rateLimit';
 
 const USER_LIMIT = { action: 'ai', maxCount: AI_LIMITS.callsPerUserPerDay, windowMs: DAY_MS };
 const PROJECT_LIMIT = { ...USER_LIMIT, maxCount: AI_LIMITS.callsPerProjectPerDay };
@@ -11,10 +12,7 @@ const PROJECT_LIMIT = { ...USER_LIMIT, maxCount: AI_LIMITS.callsPerProjectPerDay
 /** Checks that the caller teaches a class, then charges one call to their quota and the project's. */
 export async function spendAiQuota(context: CallContext): Promise<void> {
   const { db, caller } = context;
-  const taughtClasses = db.memberships
-    .where('userId', '==', caller.userId)
-    .where('status', '==', 'active')
-    .where('role', '==', 'teacher');
+  const taughtClasses = queryActiveMemberships(db, caller.userId).where('role', '==', 'teacher');
   if ((await countDocuments(taughtClasses.limit(1))) === 0) throw new ApiError('not_teacher');
 
   // The user's quota comes first, so that one account's refused calls cannot drain the project's.

@@ -3,26 +3,22 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button, Row, type ButtonProps } from '../ui';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
-import { Button, Row } from '../ui';
 
-interface ResultFooterProps {
-  repeatLabel: string;
-  onRepeat: () => void;
-}
-
-export function ResultFooter({ repeatLabel, onRepeat }: ResultFooterProps): ReactElement {
+/** Done, beside the main `action` if there is one. */
+export function ResultFooter({ action }: { action?: ButtonProps }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <Row wrap gap="sm">
       <Button
         grow
-        variant="secondary"
+        variant={action ? 'secondary' : 'primary'}
         label={t('common.done')}
         onPress={() => goBackOrHome(navigation)}
       />
-      <Button grow icon={RefreshCw} label={repeatLabel} onPress={onRepeat} />
+      {action && <Button grow {...action} />}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { QueryResult } from '../queryResult';
+import type { QueryResult } from './queryResult';
 
 export type CombinedQuery<Value> = Pick<QueryResult<Value>, 'data' | 'error' | 'refetch'>;
 
