@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { COLUMN_STYLE, createStyles, SPACING } from '../theme';
-import { Button, Column, EmptyMessage } from './ui';
+import { Button, Column, EmptyMessage } from './ui/core';
 
 interface CrashFallbackProps {
   onRetry: () => void;
@@ -23,11 +23,11 @@ export function CrashFallback({ onRetry, onGoBack }: CrashFallbackProps): ReactE
           <EmptyMessage
             icon={LifeBuoy}
             tone="warning"
-            title={t('account.crash.title')}
-            message={t('account.crash.message')}
+            title={t('common.crash.title')}
+            message={t('common.crash.message')}
           />
         </Column>
-        <Button label={t('account.crash.retry')} onPress={onRetry} />
+        <Button label={t('common.crash.retry')} onPress={onRetry} />
         {onGoBack && <Button variant="secondary" label={t('common.goBack')} onPress={onGoBack} />}
       </ScrollView>
     </SafeAreaView>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, SPACING, useColors } from '../theme';
-import { Icon, Row, Text, useAnnouncement } from './ui';
+import { Icon, Row, Text, useAnnouncement } from './ui/core';
 import { ScreenTopOffsetContext } from './ui/ScreenFrame';
 
 interface OfflineFrameProps {

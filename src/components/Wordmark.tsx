@@ -6,7 +6,7 @@ import { SHADDAH_PATH } from '../assets/shaddahPath';
 import { createStarPath } from '../assets/starPath';
 import { I18N } from '../i18n/i18n';
 import { createStyles, useColors } from '../theme';
-import { Row, Text } from './ui';
+import { Row, Text } from './ui/core';
 
 const STAR_PATH = createStarPath({ x: 0, y: 0 }, 420);
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { ar } from './ar';
 import { en } from './en';
 import { I18N } from './i18n';
-import { TEACHER_CATALOGS } from './teacherCatalogs';
+import { DEFERRED_CATALOGS } from './deferredCatalogs';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
@@ -24,8 +24,8 @@ function listPlaceholders(catalog) {
 }
 
 test('each Arabic message has the placeholders of its English message', () => {
-  expect(listPlaceholders({ ...ar, ...TEACHER_CATALOGS.ar })).toEqual(
-    listPlaceholders({ ...en, ...TEACHER_CATALOGS.en }),
+  expect(listPlaceholders({ ...ar, ...DEFERRED_CATALOGS.ar })).toEqual(
+    listPlaceholders({ ...en, ...DEFERRED_CATALOGS.en }),
   );
 });
 

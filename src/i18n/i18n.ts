@@ -6,11 +6,11 @@ import type { Language, Localized } from '../../domain/language';
 import { ar } from './ar';
 import { en } from './en';
 import { formatNumber } from './format';
-import type { TEACHER_CATALOGS } from './teacherCatalogs';
+import type { DEFERRED_CATALOGS } from './deferredCatalogs';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en & typeof TEACHER_CATALOGS.en };
+    resources: { translation: typeof en & typeof DEFERRED_CATALOGS.en };
   }
 }
 

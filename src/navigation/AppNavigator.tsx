@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useReducedMotion } from '../components/ui';
+import { useReducedMotion } from '../components/ui/core';
 import { useLocale } from '../i18n/locale';
 import { useColors } from '../theme';
 import { renderScreenBoundary } from './CrashBoundary';

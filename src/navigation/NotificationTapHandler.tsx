@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../components/ui';
+import { ConfirmDialog } from '../components/ui/core';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useErrorMessage } from '../i18n/useErrorMessage';
 import type { ErrorCode } from '../services/errors';

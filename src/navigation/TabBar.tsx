@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconSource } from '../components/ui';
+import { Icon, Text, Touchable, type IconSource } from '../components/ui/core';
 import { MAX_BADGE_COUNT, useUnreadNotifications } from '../hooks/inbox/useUnreadNotifications';
 import { formatNumber } from '../i18n/format';
 import { useLocale } from '../i18n/locale';

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import { QueryContent, Screen } from '../components/ui';
+import { QueryContent, Screen } from '../components/ui/core';
 import type * as DeferredScreens from '../screens/deferredScreens';
 import { createLazyResource, useLazyResource } from '../utils/lazyResource';
 

@@ -1,6 +1,6 @@
 // Every screen that a cold start does not open. They form one chunk of the web build, because
 // Metro loads whatever two chunks share before the first screen.
-import '../i18n/teacherCatalogs';
+import '../i18n/deferredCatalogs';
 
 export { NotFoundScreen } from './common/NotFoundScreen';
 export { ForgotPasswordScreen } from './guest/ForgotPasswordScreen';

@@ -16,7 +16,7 @@ export function AdultOnlyScreen({ title }: { title: string }): ReactElement {
         tone="neutral"
         title={t('errors.child_account')}
         action={{
-          label: t('account.switcher.open'),
+          label: t('home.switchAccount'),
           onPress: () => navigation.navigate('SwitchAccount'),
         }}
       />

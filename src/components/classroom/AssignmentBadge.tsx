@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AssignmentStatus } from '../../../domain/classroom/assignments';
 import type { Tone } from '../../theme';
-import { Badge, type IconSource } from '../ui';
+import { Badge, type IconSource } from '../ui/core';
 
 const APPEARANCE_BY_STATUS: Record<AssignmentStatus, { tone: Tone; icon: IconSource }> = {
   open: { tone: 'warning', icon: Pencil },

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
-import { Button, ErrorNotice, IconButton, ListRow, Notice, Row, RowGroup, Sheet } from '../ui';
+import { Button, ErrorNotice, IconButton, ListRow, Notice, Row, RowGroup, Sheet } from '../ui/core';
 
 interface CardOrderSheetProps {
   cardIds: readonly HomeCardId[];

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme';
-import { Card, IconTile, ListRow, type IconSource } from '../ui';
+import { Card, IconTile, ListRow, type IconSource } from '../ui/core';
 
 export interface MovableCardProps {
   /** Starts dragging the card. */

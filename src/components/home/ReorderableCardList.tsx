@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
 import { createLazyResource, useLazyResource } from '../../utils/lazyResource';
-import { Text } from '../ui';
+import { Text } from '../ui/core';
 import { cardListStyles, type CardListProps } from './cardList';
 
 const draggableListResource = createLazyResource(() => import('./DraggableCardList'));

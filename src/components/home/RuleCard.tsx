@@ -10,7 +10,7 @@ import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
 import { SPACING, useColors } from '../../theme';
 import { AyahWords } from '../quran/AyahWords';
-import { Card, Divider, Icon, Row, SegmentedControl, Text, Touchable } from '../ui';
+import { Card, Divider, Icon, Row, SegmentedControl, Text, Touchable } from '../ui/core';
 import type { MovableCardProps } from './HomeCard';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: value.toUpperCase() }));

@@ -10,7 +10,7 @@ import { getCurrentStreak } from '../../../domain/practice/streak';
 import { formatDate } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
-import { Column, HeroPanel, Icon, Row, Text } from '../ui';
+import { Column, HeroPanel, Icon, Row, Text } from '../ui/core';
 
 interface DayMarkProps {
   day: string;

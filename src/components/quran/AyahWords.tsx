@@ -6,7 +6,7 @@ import { splitDisplayWords } from '../../../domain/quran/words';
 import { getFamilyId, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { getViewDirectionProps } from '../../i18n/bidi';
 import { RADIUS, useColors } from '../../theme';
-import { Touchable } from '../ui';
+import { Touchable } from '../ui/core';
 import { QuranicText, type QuranTextSize } from './QuranicText';
 
 export interface AyahWordsProps {

@@ -1,31 +1,13 @@
 // ListScreen, DateTimeField and FormTextField are imported by path, so that their libraries stay out
 // of the web build's first chunk.
-export { Avatar } from './Avatar';
-export { Badge, IconTile } from './Badge';
-export { Button, type ButtonProps } from './Button';
-export { Card, Divider, HeroPanel, RowGroup } from './Card';
+export * from './core';
 export { Chip } from './Chip';
 export { ChoiceCard, ChoiceTile } from './ChoiceCard';
-export { ConfirmDialog } from './ConfirmDialog';
-export { EmptyMessage } from './EmptyMessage';
 export { Field, SelectField } from './Field';
-export { Icon, type IconSource } from './Icon';
-export { IconButton } from './IconButton';
-export { ListRow } from './ListRow';
 export { LoadingPlaceholder } from './LoadingPlaceholder';
-export { ErrorNotice, Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
-export { LoadFailure, QueryContent, type QueryState } from './QueryContent';
-export { Screen } from './Screen';
 export { Section } from './Section';
-export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
-export { Column, Row } from './Stack';
 export { StatusFooter } from './StatusFooter';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
 export { TextField } from './TextField';
-export { Touchable } from './Touchable';
-export { useAnnouncement } from './useAnnouncement';
-export { useReducedMotion } from './useReducedMotion';

@@ -33,4 +33,9 @@ export const common: ArabicCatalog<typeof english> = {
     message: 'هذا الرابط ناقص أو لم يعد يعمل.',
     action: 'العودة إلى البداية',
   },
+  crash: {
+    title: 'حدث خطأ',
+    message: 'توقفت هذه الصفحة عن العمل. إجاباتك وعملك المحفوظ في أمان.',
+    retry: 'حاول مرة أخرى',
+  },
 };

@@ -9,6 +9,7 @@ export const home: ArabicCatalog<typeof english> = {
     trySample: 'جرّب اختبارًا قصيرًا',
     browseLessons: 'الدروس والبطاقات',
     browseHint: 'تدرّب دون حساب',
+    about: 'عن التطبيق',
     footnote: 'التجربة لا تحتاج إلى حساب. بلا إعلانات.',
   },
   cards: {
@@ -19,6 +20,7 @@ export const home: ArabicCatalog<typeof english> = {
     myClasses: 'صفوفي',
     teacherTools: 'أدوات المعلّم',
   },
+  switchAccount: 'تبديل الحساب',
   ruleLanguage: 'لغة هذه البطاقة',
   lastFlashcards: 'آخر مرة: {{withoutHelp}} من {{total}} دون مساعدة',
   streak: {

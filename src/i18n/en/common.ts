@@ -30,4 +30,9 @@ export const common = {
     message: 'This link is incomplete or no longer works.',
     action: 'Go to the start',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen stopped working. Your answers and saved work are safe.',
+    retry: 'Try again',
+  },
 };

@@ -6,6 +6,7 @@ export const home = {
     trySample: 'Try a sample quiz',
     browseLessons: 'Lessons and flashcards',
     browseHint: 'Practise without an account',
+    about: 'About',
     footnote: 'The sample needs no account. No ads.',
   },
   cards: {
@@ -16,6 +17,7 @@ export const home = {
     myClasses: 'My classes',
     teacherTools: 'Teacher tools',
   },
+  switchAccount: 'Switch account',
   ruleLanguage: 'Language of this card',
   lastFlashcards: 'Last time: {{withoutHelp}} of {{total}} without help',
   streak: {

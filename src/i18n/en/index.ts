@@ -1,4 +1,3 @@
-import { account } from './account';
 import { auth } from './auth';
 import { classroom } from './classroom';
 import { common } from './common';
@@ -10,7 +9,6 @@ import { quiz } from './quiz';
 import { validation } from './validation';
 
 export const en = {
-  account,
   auth,
   classroom,
   common,

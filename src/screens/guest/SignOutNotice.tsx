@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/ui';
+import { Notice } from '../../components/ui/core';
 import { useLastCloseReason } from '../../hooks/useSession';
 
 /** Says why the app returned to Welcome, unless the user signed out. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Row, Text } from '../../components/ui';
+import { Button, Column, Row, Text } from '../../components/ui/core';
 import { Wordmark } from '../../components/Wordmark';
 import { useLanguagePreference } from '../../hooks/useLanguagePreference';
 import { LANGUAGE_NAMES } from '../../i18n/locale';

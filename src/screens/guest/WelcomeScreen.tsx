@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeCard } from '../../components/home/HomeCard';
-import { Button, Row, Screen, Text } from '../../components/ui';
+import { Button, Row, Screen, Text } from '../../components/ui/core';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
 import { SPACING } from '../../theme';
 import { RuleOfTheDayCard } from '../learner/home/RuleOfTheDayCard';
@@ -59,7 +59,7 @@ export function WelcomeScreen(): ReactElement {
       </Text>
       <Button
         variant="link"
-        label={t('account.about.title')}
+        label={t('home.welcome.about')}
         onPress={() => navigation.navigate('About')}
       />
     </Screen>

@@ -6,7 +6,7 @@ import type { HomeCardId } from '../../../domain/practice/homeCards';
 import { CardOrderSheet } from '../../components/home/CardOrderSheet';
 import type { MovableCardProps } from '../../components/home/HomeCard';
 import { ReorderableCardList } from '../../components/home/ReorderableCardList';
-import { Button, Column, ErrorNotice, Screen } from '../../components/ui';
+import { Button, Column, ErrorNotice, Screen } from '../../components/ui/core';
 import { useHomeCardOrder } from '../../hooks/practice/useHomeCardOrder';
 import { useCorrectionDownload } from '../../hooks/topics/useCorrectedTopics';
 import { deferredScreensResource } from '../../navigation/deferScreen';

@@ -1,4 +1,4 @@
-import '../../i18n/teacherCatalogs';
+import '../../i18n/deferredCatalogs';
 
 import type { CsvLabels } from '../../../domain/insights/gradebookCsv';
 import type { Language } from '../../../domain/language';

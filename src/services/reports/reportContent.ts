@@ -1,4 +1,4 @@
-import '../../i18n/teacherCatalogs';
+import '../../i18n/deferredCatalogs';
 
 import type { GradebookRow, GradeEntry } from '../../../domain/insights/gradebook';
 import { getScoreBand, type ScoreBand } from '../../../domain/insights/scoreBands';

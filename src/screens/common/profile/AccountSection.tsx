@@ -63,7 +63,7 @@ export function AccountSection({ profile }: { profile: UserDocument }): ReactEle
         ) : (
           <SettingRow
             icon={ArrowLeftRight}
-            title={t('account.switcher.open')}
+            title={t('home.switchAccount')}
             onPress={() => navigation.navigate('SwitchAccount')}
           />
         )}

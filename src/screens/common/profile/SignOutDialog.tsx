@@ -21,7 +21,7 @@ export function SignOutDialog({ onClose }: { onClose: () => void }): ReactElemen
   const signOut = useAction(useSession().signOut);
 
   const switchAction: ButtonProps = {
-    label: t('account.switcher.open'),
+    label: t('home.switchAccount'),
     onPress: () => {
       onClose();
       navigation.navigate('SwitchAccount');

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Icon, Touchable } from '../../../components/ui';
+import { Avatar, Icon, Touchable } from '../../../components/ui/core';
 import { useHasChildren } from '../../../hooks/account/useHasChildren';
 import { useAccount } from '../../../hooks/useSession';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../../theme';
@@ -20,7 +20,7 @@ export function AccountButton(): ReactElement {
   return (
     <Touchable
       role="button"
-      aria-label={t(hasChildren ? 'account.switcher.open' : 'common.tabs.Profile')}
+      aria-label={t(hasChildren ? 'home.switchAccount' : 'common.tabs.Profile')}
       onPress={() =>
         hasChildren
           ? navigation.navigate('SwitchAccount')

@@ -7,7 +7,7 @@ import type { Assignment } from '../../../../domain/classroom/assignments';
 import { AssignmentBadge } from '../../../components/classroom/AssignmentBadge';
 import { formatDueDate, getShortDateStyle } from '../../../components/classroom/formatDueDate';
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
-import { Badge, IconTile, ListRow, RowGroup } from '../../../components/ui';
+import { Badge, IconTile, ListRow, RowGroup } from '../../../components/ui/core';
 import { useDueAssignments } from '../../../hooks/classroom/useAssignments';
 import { useQueuedSubmissions } from '../../../hooks/classroom/useQueuedSubmissions';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';

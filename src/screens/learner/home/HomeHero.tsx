@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StreakPanel } from '../../../components/home/StreakPanel';
-import { Column, Row, Text } from '../../../components/ui';
+import { Column, Row, Text } from '../../../components/ui/core';
 import { useProfile } from '../../../hooks/useProfile';
 import { useAccount } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';

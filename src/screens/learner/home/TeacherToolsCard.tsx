@@ -7,7 +7,7 @@ import { ActivityIndicator } from 'react-native';
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { isActiveTeacher } from '../../../../domain/classroom/quizProgress';
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
-import { Badge, IconTile, ListRow, RowGroup, Sheet } from '../../../components/ui';
+import { Badge, IconTile, ListRow, RowGroup, Sheet } from '../../../components/ui/core';
 import { useUngradedCounts } from '../../../hooks/classroom/useUngradedCounts';
 import { useCreateDraftQuiz } from '../../../hooks/useCreateDraftQuiz';
 import { useMemberships } from '../../../hooks/useMemberships';

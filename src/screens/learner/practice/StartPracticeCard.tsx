@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import type { NextPractice } from '../../../../domain/practice/nextPractice';
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
-import { Icon, type IconSource } from '../../../components/ui';
+import { Icon, type IconSource } from '../../../components/ui/core';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
 import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { createStyles, RADIUS, SPACING, useColors } from '../../../theme';
