@@ -1,15 +1,17 @@
 import type { KeyedQuestion } from '../classroom/grading';
 import { getAnswerSignature } from '../questions/matching/matchesAnswer';
 import type { QuestionResponse } from '../questions/question';
-import { isAnswered, isResponseCorrect } from '../questions/questionTypes';
+import { isAnswered } from '../questions/questionTypes';
 import { getResponse, type StudentWork } from './studentWork';
+import { suggestMark } from './suggestMark';
 
 /** Responses to one question that mean the same, and that the key judges alike. */
 export interface AnswerGroup {
   id: string;
   /** The commonest of the responses. */
   response: QuestionResponse;
-  matchesKey: boolean;
+  /** From `suggestMark`. */
+  matcherMark: boolean | null;
   userIds: string[];
 }
 
@@ -57,10 +59,10 @@ export function groupAnswers(
 ): AnswerGroup[] {
   const groups = new Map<string, AnswerGroup>();
   for (const { response, userIds } of tallyResponses(question, workList)) {
-    const matchesKey = isResponseCorrect(question, response);
+    const matcherMark = suggestMark(question, response);
     // A signature holds only the likeliest reading, while the key may match another reading.
-    const id = `${matchesKey}/${getResponseSignature(question, response)}`;
-    const group = groups.get(id) ?? { id, response, matchesKey, userIds: [] };
+    const id = `${matcherMark}/${getResponseSignature(question, response)}`;
+    const group = groups.get(id) ?? { id, response, matcherMark, userIds: [] };
     group.userIds.push(...userIds);
     groups.set(id, group);
   }

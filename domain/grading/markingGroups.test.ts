@@ -86,6 +86,17 @@ test('confirming the suggestions leaves a mark that the teacher made', () => {
   ]);
 });
 
+test.each(['Izhar', 'Idhaar', 'You say the noon clearly'])(
+  'confirming the suggestions leaves "%s" unmarked against the key Izhar halqi',
+  (response) => {
+    const question = buildKeyedQuestion({ answerKeys: ['Izhar halqi'] });
+    const workList = [buildStudentWork('bilal', [response])];
+    const groups = buildMarkingGroups(question, groupAnswers(question, workList), workList);
+    expect(groups).toMatchObject([{ mark: null, suggestedMark: null }]);
+    expect(confirmSuggestions('q1', groups)).toEqual([]);
+  },
+);
+
 test('only answered, unvoided short-answer questions are listed for marking', () => {
   const questions = [{ type: 'mcq' }, { voided: true }, {}, {}].map((overrides, order) =>
     buildKeyedQuestion({ ...overrides, order }),

@@ -19,8 +19,8 @@ export interface MarkingGroup {
   members: StudentWork[];
   /** The mark of every member, or `null` while any is unmarked. */
   mark: boolean | null;
-  /** The teacher's mark for the same answer elsewhere, otherwise the matcher's verdict. */
-  suggestedMark: boolean;
+  /** The teacher's mark for the same answer elsewhere, otherwise the matcher's, if it has one. */
+  suggestedMark: boolean | null;
 }
 
 function isPending({ submission }: StudentWork): boolean {
@@ -51,7 +51,7 @@ export function findFirstUnmarkedQuestion(
 
 function toMarkingGroups(
   question: KeyedQuestion,
-  { id, matchesKey }: AnswerGroup,
+  { id, matcherMark }: AnswerGroup,
   acceptedWork: StudentWork[],
 ): Omit<MarkingGroup, 'variants'>[] {
   const pendingWork = acceptedWork.filter(isPending);
@@ -63,11 +63,11 @@ function toMarkingGroups(
       id: `${id}/${mark}`,
       members: pendingWork.filter((work) => getCurrentMark(question, work) === mark),
       mark,
-      suggestedMark: mark ?? matchesKey,
+      suggestedMark: mark ?? matcherMark,
     }));
   }
 
-  const [suggestedMark = matchesKey] = teacherMarks;
+  const [suggestedMark = matcherMark] = teacherMarks;
   const isMarked = pendingWork.every((work) => getCurrentMark(question, work) !== null);
   return [{ id, members: pendingWork, mark: isMarked ? suggestedMark : null, suggestedMark }];
 }
@@ -100,12 +100,18 @@ export function markGroup(questionId: string, group: MarkingGroup, mark: boolean
   return group.members.map((work) => createMarkChange(work, { [questionId]: mark }));
 }
 
-/** Gives each unmarked group its suggested mark. */
+export function hasUnconfirmedSuggestion(
+  group: MarkingGroup,
+): group is MarkingGroup & { suggestedMark: boolean } {
+  return group.mark === null && group.suggestedMark !== null;
+}
+
+/** Gives each unmarked group its suggested mark. A group without a suggestion stays unmarked. */
 export function confirmSuggestions(
   questionId: string,
   groups: readonly MarkingGroup[],
 ): MarkChange[] {
   return groups
-    .filter(({ mark }) => mark === null)
+    .filter(hasUnconfirmedSuggestion)
     .flatMap((group) => markGroup(questionId, group, group.suggestedMark));
 }

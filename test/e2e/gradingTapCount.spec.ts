@@ -16,7 +16,7 @@ const STUDENT_COUNT = 25;
 const CHOICE_QUESTION_COUNT = 7;
 const MAX_TAP_COUNT = 20;
 
-/** The matcher suggests that each `paraphrase` is incorrect, and the teacher accepts it. */
+/** The matcher suggests no mark for a `paraphrase`, and the teacher accepts it. */
 const SHORT_QUESTIONS = [
   {
     prompt: 'Name the rule for a noon sakinah before ba.',
@@ -93,7 +93,8 @@ test('term: 25 submissions of ten questions are marked and released in at most 2
   await getRow(page, QUIZ_TITLE).click();
   await getButton(page, 'Grade 25 submissions').click();
   for (const { paraphrase } of SHORT_QUESTIONS) {
-    await expect(getVisibleText(page, 'Suggested: incorrect')).toHaveCount(4);
+    await expect(getVisibleText(page, 'Suggested: incorrect')).toHaveCount(3);
+    await expect(getVisibleText(page, /^To mark$/)).toHaveCount(1);
     await getMarkButton(page, paraphrase, 'Correct').click();
     await getButton(page, 'Confirm 4 suggestions').click();
     await page.getByRole('button', { name: /^(Next|Review grades)$/ }).click();

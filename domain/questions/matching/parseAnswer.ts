@@ -19,7 +19,7 @@ function formatSet(values: readonly string[]): string {
   return [...new Set(values)].sort().join(',');
 }
 
-function isClassifier(token: Token): boolean {
+export function isClassifier(token: Token): boolean {
   return token.kind === 'term' && CLASSIFIER_TERM_IDS.includes(token.value);
 }
 

@@ -21,6 +21,10 @@ interface MarkableResponseProps extends ResponseBesideKeyProps {
   children?: ReactNode;
 }
 
+function needsJudgement({ mark, suggestedMark }: MarkControlProps): boolean {
+  return mark === null && suggestedMark === null;
+}
+
 function MarkStatus({ control }: Pick<MarkableResponseProps, 'control'>): ReactElement {
   const { t } = useTranslation();
   if (!control) {
@@ -30,9 +34,16 @@ function MarkStatus({ control }: Pick<MarkableResponseProps, 'control'>): ReactE
       </Text>
     );
   }
-  if (control.mark === null) {
+  if (needsJudgement(control)) {
     return (
       <Text variant="caption" weight="semibold" color="warning">
+        {t('grading.toMark')}
+      </Text>
+    );
+  }
+  if (control.mark === null) {
+    return (
+      <Text variant="caption" weight="semibold" color="textMuted">
         {t(control.suggestedMark ? 'grading.suggestedCorrect' : 'grading.suggestedIncorrect')}
       </Text>
     );
@@ -62,7 +73,7 @@ export function MarkableResponse({
   const buttons = control && <MarkButtons label={markLabel} {...control} />;
   const status = <MarkStatus control={control} />;
   return (
-    <Card style={[styles.card, control?.mark === null && styles.unmarked]}>
+    <Card style={[styles.card, control && needsJudgement(control) && styles.unmarked]}>
       {children}
       <Row gap="xs" align="flex-start">
         <Column fill>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getAutoMark, type KeyedQuestion } from '../../../domain/classroom/grading';
 import { getCurrentMark, getResponse, type StudentWork } from '../../../domain/grading/studentWork';
-import { isAnswered, isResponseCorrect } from '../../../domain/questions/questionTypes';
+import { suggestMark } from '../../../domain/grading/suggestMark';
+import { isAnswered } from '../../../domain/questions/questionTypes';
 import { Divider } from '../ui';
 import { MarkableResponse } from './MarkableResponse';
 import { QuestionHeading } from './QuestionHeading';
@@ -26,7 +27,7 @@ export function StudentAnswerCard({
   const { t } = useTranslation();
   const response = getResponse(question, work.submission);
   const mark = getCurrentMark(question, work);
-  const suggestedMark = mark === null ? isResponseCorrect(question, response) : null;
+  const suggestedMark = mark === null ? suggestMark(question, response) : null;
 
   function getNote(): string {
     const autoMark = getAutoMark(question, response);

@@ -19,6 +19,7 @@ export const grading: ArabicCatalog<typeof english> = {
   earlierScore: 'الدرجة السابقة {{score}}',
   arrivedLate: 'وصل متأخرًا، {{date}}',
   changedSinceRelease: 'عُدّلت بعد إصدارها',
+  toMark: 'بانتظار التصحيح',
   suggestedCorrect: 'المقترح: صحيحة',
   suggestedIncorrect: 'المقترح: غير صحيحة',
   nothingHandedIn: 'لم يسلّم أحد بعد',

@@ -12,6 +12,7 @@ export const grading = {
   earlierScore: 'Earlier score {{score}}',
   arrivedLate: 'Arrived late, {{date}}',
   changedSinceRelease: 'Changed since release',
+  toMark: 'To mark',
   suggestedCorrect: 'Suggested: correct',
   suggestedIncorrect: 'Suggested: incorrect',
   nothingHandedIn: 'Nothing handed in yet',

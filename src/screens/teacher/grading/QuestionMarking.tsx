@@ -1,7 +1,7 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../../domain/classroom/grading';
@@ -9,6 +9,7 @@ import { groupAnswers } from '../../../../domain/grading/answerGroups';
 import {
   buildMarkingGroups,
   confirmSuggestions,
+  hasUnconfirmedSuggestion,
   markGroup,
 } from '../../../../domain/grading/markingGroups';
 import { isUnmarked } from '../../../../domain/grading/studentWork';
@@ -43,6 +44,7 @@ export function QuestionMarking({
   const { questions, workList, baseWorkList } = quizWork;
   const { saveMarks, storageError } = useSaveMarks(quiz.id, workList);
   const isSaving = useQueuedMarks(quiz.id) !== undefined;
+  const [scrollTargetId, setScrollTargetId] = useState<string>();
   const answerGroups = useMemo(
     () => groupAnswers(question, baseWorkList),
     [question, baseWorkList],
@@ -51,7 +53,7 @@ export function QuestionMarking({
   const groups = buildMarkingGroups(question, answerGroups, workList);
   const members = groups.flatMap((group) => group.members);
   const markedCount = members.filter((work) => !isUnmarked(question, work)).length;
-  const suggestionCount = groups.filter(({ mark }) => mark === null).length;
+  const suggestionCount = groups.filter(hasUnconfirmedSuggestion).length;
   const stepIndex = questionsToMark.indexOf(question);
   const previousQuestion = questionsToMark[stepIndex - 1];
   const nextQuestion = questionsToMark[stepIndex + 1];
@@ -61,11 +63,18 @@ export function QuestionMarking({
     return t(markedCount === 0 ? 'grading.byQuestion.hint' : 'grading.saving.done');
   }
 
+  function confirmSuggestedMarks(): void {
+    void saveMarks(confirmSuggestions(question.id, groups));
+    const remainingGroup = groups.find((group) => (group.mark ?? group.suggestedMark) === null);
+    setScrollTargetId(remainingGroup?.id);
+  }
+
   return (
     <ListScreen
       {...frame}
       items={groups}
       getItemKey={(group) => group.id}
+      scrollTargetKey={scrollTargetId}
       renderItem={(group) => (
         <AnswerGroupCard
           question={question}
@@ -83,14 +92,14 @@ export function QuestionMarking({
               size="compact"
               icon={CheckCheck}
               label={t('grading.byQuestion.confirm', { count: suggestionCount })}
-              onPress={() => saveMarks(confirmSuggestions(question.id, groups))}
+              onPress={confirmSuggestedMarks}
             />
           )}
           <StatusFooter
             status={t('grading.byQuestion.progress', { markedCount, total: members.length })}
             hint={getHint()}
             action={{
-              variant: suggestionCount > 0 ? 'secondary' : 'primary',
+              variant: markedCount < members.length ? 'secondary' : 'primary',
               label: t(nextQuestion ? 'quiz.next' : 'grading.review.title'),
               endIcon: ArrowRight,
               onPress: () => onSelectQuestion(nextQuestion?.id),
