@@ -2,7 +2,11 @@ import { useEffect, useRef, useState } from 'react';
 import type { DraftQuestion } from '../../../domain/classroom/documents';
 import type { ErrorCode } from '../../services/errors';
 import { readBase64, removeTemporaryFile } from '../../services/files/temporaryFiles';
-import { pickPhoto, requestCameraPermission } from '../../services/worksheets/photoPicker';
+import {
+  pickPhoto,
+  removeAbandonedPhoto,
+  requestCameraPermission,
+} from '../../services/worksheets/photoPicker';
 import {
   runScanFlow,
   type PhotoSource,
@@ -36,6 +40,7 @@ export function useWorksheetScan(): WorksheetScan {
   const [status, setStatus] = useState<ScanStatus>('idle');
   const [error, setError] = useState<ErrorCode | null>(null);
   const abortController = useRef<AbortController>(null);
+  useEffect(() => void captureResult(removeAbandonedPhoto), []);
   useEffect(() => () => abortController.current?.abort(), []);
 
   async function extractQuestions(image: string): Promise<DraftQuestion[]> {

@@ -1,15 +1,23 @@
 import {
   CameraType,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { AppError } from '../errors';
+import { removeTemporaryFile } from '../files/temporaryFiles';
 import type { LocalImage } from '../images/imageResizer';
 import type { PhotoSource } from './scanFlow';
 
 export async function requestCameraPermission(): Promise<boolean> {
   return (await requestCameraPermissionsAsync()).granted;
+}
+
+/** Removes the photo of a scan that was lost when Android stopped the app behind the camera. */
+export async function removeAbandonedPhoto(): Promise<void> {
+  const result = await getPendingResultAsync();
+  if (result && 'assets' in result) result.assets?.forEach(({ uri }) => removeTemporaryFile(uri));
 }
 
 function rejectInvalidImage(cause: unknown): never {
