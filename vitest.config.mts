@@ -10,7 +10,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,domain,content,functions,dev,scripts,bench,test}/**/*.test.ts'],
-          exclude: ['**/node_modules/**', 'test/{rules,functions,e2e}/**'],
+          exclude: ['**/node_modules/**', 'test/{rules,functions,e2e,native}/**'],
           testTimeout: 60_000,
         },
       },

@@ -3,7 +3,7 @@ import { assertPortsFree, TEST_PORTS } from '../support/ports';
 import { assertEmulatorPrerequisites, findChromium } from '../support/prerequisites';
 import { runProcessQuietly } from '../support/processes';
 import { verifyAppExports, verifyFunctionsBundle } from './productionBuilds';
-import { runVitest } from './runners';
+import { runJest, runVitest } from './runners';
 import { printSummary, runSteps, type Step } from './stepRunner';
 import {
   createBrowserTestsStep,
@@ -32,6 +32,7 @@ runScript(async () => {
       WEB_BUILD_STEP,
       { name: 'production functions bundle', run: verifyFunctionsBundle },
       { name: 'production exports for web, Android and iOS', run: verifyAppExports },
+      { name: 'iOS and Android tests', run: runJest },
     ]),
   ]);
   // The browser tests run alone, so that their timeouts do not depend on the other steps' load.

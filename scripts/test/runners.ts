@@ -13,6 +13,14 @@ export async function runVitest(args: readonly string[], env?: Environment): Pro
   return createCounts(report.numPassedTests, report.numFailedTests, exitCode);
 }
 
+export async function runJest(): Promise<TestCounts> {
+  const reportPath = createReportPath();
+  const exitCode = await runProcess(['jest', '--ci', '--json', `--outputFile=${reportPath}`]);
+  // Vitest's JSON report has the format of Jest's.
+  const report = consumeReport<JsonTestResults>(reportPath);
+  return createCounts(report.numPassedTests, report.numFailedTests, exitCode);
+}
+
 export async function runPlaywright(
   args: readonly string[],
   env: Environment,

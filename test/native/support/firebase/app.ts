@@ -1,0 +1,5 @@
+export function initializeApp(options, { name }) {
+  return { name, options };
+}
+
+export async function deleteApp() {}
