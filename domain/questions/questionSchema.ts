@@ -44,6 +44,11 @@ export const questionSchema: z.ZodType<QuestionContent> = z
   })
   .superRefine(checkOptionsAndKeys);
 
-export function isQuestionValid(question: QuestionContent): boolean {
-  return questionSchema.safeParse(question).success;
+const validityByQuestion = new WeakMap<QuestionContent, boolean>();
+
+/** Cached by identity, because each edit of a draft checks all of its unchanged questions again. */
+export function isQuestionValid(question: Readonly<QuestionContent>): boolean {
+  const isValid = validityByQuestion.get(question) ?? questionSchema.safeParse(question).success;
+  validityByQuestion.set(question, isValid);
+  return isValid;
 }

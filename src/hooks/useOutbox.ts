@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { createObservable } from '../services/observable';
 import { DELIVERIES_STORE } from '../services/outbox/deliveries';
+import { observeEntries } from '../services/outbox/observeEntries';
 import { observeUnsyncedOperations } from '../services/outbox/observeUnsyncedOperations';
 import type { Operation, OperationKind, OperationOf } from '../services/outbox/operations';
 import type { OutboxEntry } from '../services/outbox/outbox';
@@ -21,6 +22,12 @@ const EMPTY_LIST = createObservable<never[]>([]);
 
 function useOutboxEntries(): OutboxEntry<Operation>[] {
   return useObservable(useAccountRuntime()?.outbox ?? EMPTY_LIST);
+}
+
+/** Renders again only when an entry of `kind` changes. */
+export function useOutboxEntriesOfKind(kind: OperationKind): OutboxEntry<Operation>[] {
+  const outbox = useAccountRuntime()?.outbox ?? EMPTY_LIST;
+  return useObservable(useMemo(() => observeEntries(outbox, kind), [outbox, kind]));
 }
 
 /** Unlike `useOutbox`, it does not render again when the entries change. */

@@ -1,5 +1,12 @@
 import { AnimatedFlashList, type FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
@@ -9,6 +16,8 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 // The library's type for AnimatedFlashList omits the ref that it forwards.
 const AnimatedList = AnimatedFlashList as typeof FlashList;
+
+const INITIAL_ROW_COUNT = 2;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -42,6 +51,11 @@ export function ListScreen<Item>({
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
+  // FlashList measures its first screenful in several blocking passes, which would delay the tap.
+  const hasAllRows = useDeferredValue(
+    true,
+    items.length <= INITIAL_ROW_COUNT || scrollTargetKey !== undefined,
+  );
   // Not state, which would render every row again.
   const isLoaded = useRef(false);
 
@@ -68,7 +82,7 @@ export function ListScreen<Item>({
             {...SCROLL_REGION_PROPS}
             ref={listRef}
             onLoad={handleLoad}
-            data={items}
+            data={hasAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
             keyExtractor={getItemKey}
             getItemType={getItemType}
             renderItem={({ item, index }) => (
@@ -76,7 +90,7 @@ export function ListScreen<Item>({
                 {renderItem(item, index)}
               </View>
             )}
-            onEndReached={onEndReached}
+            onEndReached={hasAllRows ? onEndReached : undefined}
             keyboardShouldPersistTaps="handled"
             // A row inserted at the top must come into view, not scroll the others to stay put.
             maintainVisibleContentPosition={{ disabled: true }}
@@ -87,7 +101,9 @@ export function ListScreen<Item>({
               </>
             }
             ListFooterComponent={
-              <View style={[styles.column, { paddingBottom: bottomPadding }]}>{listFooter}</View>
+              <View style={[styles.column, { paddingBottom: bottomPadding }]}>
+                {hasAllRows && listFooter}
+              </View>
             }
           />
         </FocusBoundary>

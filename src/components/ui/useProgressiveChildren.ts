@@ -1,11 +1,30 @@
-import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  startTransition,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+
+const GROWTH_FACTOR = 3;
 
 /**
- * The first `initialCount` children on mount, then all of them in an interruptible render, so that
- * content below the fold does not delay a screen's first frame.
+ * The first `initialCount` children on mount, then the rest in interruptible steps, so that content
+ * below the fold does not delay a screen's first frame.
  */
 export function useProgressiveChildren(children: ReactNode, initialCount: number): ReactElement[] {
   const elements = Children.toArray(children) as ReactElement[];
-  const isComplete = useDeferredValue(true, elements.length <= initialCount);
-  return isComplete ? elements : elements.slice(0, initialCount);
+
+  /** Once every child has mounted, children added later mount at once. */
+  function toLimit(count: number): number {
+    return count < elements.length ? count : Infinity;
+  }
+
+  const [limit, setLimit] = useState(toLimit(initialCount));
+  const nextLimit = toLimit(limit * GROWTH_FACTOR);
+  useEffect(() => {
+    if (nextLimit !== limit) startTransition(() => setLimit(nextLimit));
+  }, [limit, nextLimit]);
+  return elements.slice(0, limit);
 }

@@ -1,7 +1,7 @@
 import type { DeliveryStatus } from '../../../domain/classroom/assignments';
 import type { ErrorCode } from '../../services/errors';
 import type { OperationOf } from '../../services/outbox/operations';
-import { useOutbox, useUnsyncedOperations } from '../useOutbox';
+import { useOutboxEntriesOfKind, useUnsyncedOperations } from '../useOutbox';
 
 /** A submission in the outbox. */
 export type QueuedSubmission = OperationOf<'submission'> & {
@@ -18,10 +18,18 @@ const SUBMISSION_KINDS = ['submission'] as const;
 
 /** Oldest first. */
 export function useQueuedSubmissions(): QueuedSubmission[] {
-  return useOutbox().entries.flatMap(({ id, operation, status, error }): QueuedSubmission[] =>
-    operation.kind === 'submission'
-      ? [{ ...operation, status: status === 'refused' ? 'refused' : 'waiting', entryId: id, error }]
-      : [],
+  return useOutboxEntriesOfKind('submission').flatMap(
+    ({ id, operation, status, error }): QueuedSubmission[] =>
+      operation.kind === 'submission'
+        ? [
+            {
+              ...operation,
+              status: status === 'refused' ? 'refused' : 'waiting',
+              entryId: id,
+              error,
+            },
+          ]
+        : [],
   );
 }
 
