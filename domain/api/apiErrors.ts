@@ -60,12 +60,6 @@ export const STATUS_BY_API_ERROR_CODE = {
 
 export type ApiErrorCode = keyof typeof STATUS_BY_API_ERROR_CODE;
 
-/** Any callable can fail with these, besides the codes in its contract. */
-export type CommonApiErrorCode = Extract<
-  ApiErrorCode,
-  'unauthenticated' | 'session_ended' | 'account_deleted' | 'invalid_input' | 'internal'
->;
-
 /** The `details` of a callable's error. A transport failure has none. */
 export interface ApiErrorDetails {
   code: ApiErrorCode;

@@ -1,7 +1,6 @@
 import type { z } from 'zod/v3';
 
 import { ACCOUNT_ENDPOINTS } from './accountEndpoints';
-import type { CommonApiErrorCode } from './apiErrors';
 import { CLASS_ENDPOINTS } from './classEndpoints';
 import type { OutputType } from './endpoint';
 import { GRADING_ENDPOINTS } from './gradingEndpoints';
@@ -30,6 +29,3 @@ export type ParsedInput<Name extends FunctionName> = z.output<Contract[Name]['in
 
 export type FunctionOutput<Name extends FunctionName> =
   Contract[Name]['output'] extends OutputType<infer Output> ? Output : never;
-
-export type FunctionErrorCode<Name extends FunctionName> =
-  Contract[Name]['errors'][number] | CommonApiErrorCode;

@@ -5,7 +5,7 @@ import type { ApiErrorCode } from './apiErrors';
 export interface Endpoint {
   input: z.ZodTypeAny;
   output: OutputType<unknown>;
-  /** Besides `CommonApiErrorCode`. */
+  /** Besides those of any callable: the sign-in errors, `invalid_input` and `internal`. */
   errors: readonly ApiErrorCode[];
 }
 

@@ -20,12 +20,6 @@ export const joinCodeSchema = z
   .transform(normalizeJoinCode)
   .pipe(z.string().regex(JOIN_CODE_PATTERN, withCode('join_code_invalid')));
 
-export const quizTitleSchema = z
-  .string()
-  .trim()
-  .min(1, withCode('title_required'))
-  .max(CLASSROOM_LIMITS.titleLength, withCode('title_too_long'));
-
 export const commentSchema = z
   .string()
   .trim()

@@ -2,7 +2,7 @@ import { getRandomIndex, type RandomSource } from '../random';
 import { toAsciiDigits } from '../text/digits';
 
 /** A-Z and 2-9 without the look-alikes O, 0, I and 1. */
-export const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+const JOIN_CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 export const JOIN_CODE_LENGTH = 6;
 
 /** Whitespace, dashes, dots, tatweel and the invisible bidi marks that chat apps insert. */

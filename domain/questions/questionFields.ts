@@ -23,7 +23,7 @@ export const optionSchema = z
   .min(1, withCode('option_required'))
   .max(QUESTION_LIMITS.optionLength, withCode('option_too_long'));
 
-export const answerKeySchema = z
+const answerKeySchema = z
   .string()
   .trim()
   .min(1, withCode('answer_key_required'))

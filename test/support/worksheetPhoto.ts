@@ -13,7 +13,7 @@ export interface WorksheetPhotoOptions {
 }
 
 /** A title, a name line, and four questions with no key. */
-export const WORKSHEET_LINES = [
+const WORKSHEET_LINES = [
   'Week 6 homework',
   '',
   'Name: ______________',

@@ -39,7 +39,7 @@ export function getLabelIndex(label: string): number {
   return LABEL_SEQUENCES.find((sequence) => sequence.includes(label))?.indexOf(label) ?? -1;
 }
 
-export function isNextLabel(previousLabel: string, label: string): boolean {
+function isNextLabel(previousLabel: string, label: string): boolean {
   return LABEL_SEQUENCES.some((sequence) => {
     const index = sequence.indexOf(label);
     return index > 0 && sequence[index - 1] === previousLabel;

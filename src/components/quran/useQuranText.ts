@@ -2,7 +2,7 @@ import { coreQuranText, loadFullQuranText, type QuranText } from '../../../domai
 import { createLazyResource, useLazyResource } from '../../utils/lazyResource';
 import type { QueryState } from '../ui';
 
-export const fullQuranTextResource = createLazyResource(loadFullQuranText);
+const fullQuranTextResource = createLazyResource(loadFullQuranText);
 
 /** A text that contains all of `refs`. The full text is loaded only if the core text lacks one. */
 export function useQuranText(refs: readonly string[]): QueryState<QuranText> {

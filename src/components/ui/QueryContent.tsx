@@ -15,13 +15,7 @@ export interface QueryState<Data> {
   refetch: () => unknown;
 }
 
-export function LoadFailure({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactElement {
+function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   return (

@@ -10,7 +10,7 @@ export { Icon, type IconSource } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { ErrorNotice, Notice } from './Notice';
-export { LoadFailure, QueryContent, type QueryState } from './QueryContent';
+export { QueryContent, type QueryState } from './QueryContent';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
