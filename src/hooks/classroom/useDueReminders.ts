@@ -9,7 +9,7 @@ import { useAction, type Action } from '../useAction';
 import { useCurrentTime } from '../useCurrentTime';
 import { useProfile } from '../useProfile';
 import { useAccount } from '../useSession';
-import { buildDueReminders } from './buildDueReminders';
+import { buildDueReminders } from '../../services/reminders/buildDueReminders';
 
 interface DueReminderPermission {
   /** `undefined` until it is read. It is read again on return to the foreground. */

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
 import { ClassFormScreen } from '../../components/classroom/ClassFormScreen';
-import { UnsavedChangesGuard } from '../../components/classroom/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { EmptyMessage, Screen } from '../../components/ui';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useClassMutation } from '../../hooks/classroom/useClassMutation';

@@ -9,7 +9,7 @@ import { isActiveTeacher } from '../../../../domain/classroom/quizProgress';
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
 import { Badge, IconTile, ListRow, RowGroup, Sheet } from '../../../components/ui/core';
 import { useUngradedCounts } from '../../../hooks/classroom/useUngradedCounts';
-import { useCreateDraftQuiz } from '../../../hooks/useCreateDraftQuiz';
+import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz';
 import { useMemberships } from '../../../hooks/useMemberships';
 import { useAccount } from '../../../hooks/useSession';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';

@@ -14,7 +14,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
 import type { DraftProps } from './DraftLoader';
 import { SaveFailureNotice } from './SaveFailureNotice';
-import { usePublishStatus } from './usePublishStatus';
+import { usePublishStatus } from '../../../hooks/authoring/usePublishStatus';
 
 interface PublishFooterProps extends DraftProps {
   settingsInput: QuizSettingsInput;

@@ -8,7 +8,7 @@ import { getEffectiveQuizState } from '../../../../domain/classroom/quizState';
 import { QuizList } from '../../../components/classroom/QuizList';
 import { ErrorNotice, Section } from '../../../components/ui';
 import { useClassQuizzes } from '../../../hooks/classroom/useClassQuizzes';
-import { useCreateDraftQuiz } from '../../../hooks/useCreateDraftQuiz';
+import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { TeacherQuizRow } from './TeacherQuizRow';
 

@@ -7,7 +7,7 @@ import { z } from 'zod/v3';
 import type { WithId } from '../../../../domain/api/collections';
 import { classNameSchema } from '../../../../domain/classroom/classroomFields';
 import type { ClassDocument } from '../../../../domain/classroom/documents';
-import { UnsavedChangesGuard } from '../../../components/classroom/UnsavedChangesGuard';
+import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { Button, Card, ErrorNotice, Notice } from '../../../components/ui';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { useClassMutation } from '../../../hooks/classroom/useClassMutation';

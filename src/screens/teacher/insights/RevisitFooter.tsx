@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { WeakestTopic } from '../../../../domain/insights/classInsights';
 import { ErrorNotice, StatusFooter } from '../../../components/ui';
 import { useTopicName } from '../../../hooks/topics/useTopicSummary';
-import { useCreateDraftQuiz } from '../../../hooks/useCreateDraftQuiz';
+import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';

@@ -1,9 +1,9 @@
-import { CLASSROOM_LIMITS } from '../../domain/classroom/limits';
-import type { TopicOrFamilyId } from '../../domain/tajweed/syllabus';
-import { UNEDITED_DRAFT_STORE } from '../services/drafts/uneditedDraft';
-import { createId } from '../services/ids';
-import { useAction, type Action } from './useAction';
-import { requireRuntime, useAccountRuntime, useServices } from './useServices';
+import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
+import type { TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
+import { UNEDITED_DRAFT_STORE } from '../../services/drafts/uneditedDraft';
+import { createId } from '../../services/ids';
+import { useAction, type Action } from '../useAction';
+import { requireRuntime, useAccountRuntime, useServices } from '../useServices';
 
 interface NewDraftInput {
   classId: string;

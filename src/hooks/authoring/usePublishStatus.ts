@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  getPublishBlockers,
-  type PublishBlocker,
-} from '../../../../domain/classroom/publishBlockers';
-import type { OpenDraft } from '../../../hooks/authoring/useDraft';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { getPublishBlockers, type PublishBlocker } from '../../../domain/classroom/publishBlockers';
+import type { OpenDraft } from './useDraft';
+import { useIsOnline } from '../useIsOnline';
+import { useErrorMessage } from '../../i18n/useErrorMessage';
 
 const SETTINGS_BLOCKER_CODES: readonly PublishBlocker['code'][] = [
   'title_required',

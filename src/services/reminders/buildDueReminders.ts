@@ -3,7 +3,7 @@ import type { UserDocument } from '../../../domain/account/documents';
 import { listReminderTimes } from '../../../domain/classroom/dueReminders';
 import { formatDate } from '../../i18n/format';
 import { I18N } from '../../i18n/i18n';
-import type { Reminder } from '../../services/reminders/reminder';
+import type { Reminder } from './reminder';
 
 export function buildDueReminders(
   assignments: readonly Assignment[],

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../ui';
+import { ConfirmDialog } from './ui';
 
 /** Asks for confirmation before the screen is removed while `hasChanges` is set. */
 export function UnsavedChangesGuard({ hasChanges }: { hasChanges: boolean }): ReactElement | null {
