@@ -59,9 +59,3 @@ export async function countDocuments<Document>(query: Query<Document>): Promise<
 export function hasErrorCode(error: unknown, ...codes: (string | number)[]): boolean {
   return error instanceof Error && 'code' in error && codes.some((code) => code === error.code);
 }
-
-export function splitIntoChunks<Item>(items: readonly Item[], chunkSize: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}

@@ -1,7 +1,7 @@
 import { listStudentIds } from '../classes/memberships';
+import { splitIntoChunks } from '../core/arrays';
 import type { ServerContext } from '../core/context';
 import type { Database, StoredClass } from '../core/database';
-import { splitIntoChunks } from '../core/firestore';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { deleteDocuments } from './deleteDocuments';
 

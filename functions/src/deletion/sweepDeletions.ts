@@ -2,8 +2,8 @@ import { Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore'
 
 import type { DeletionDocument } from '../../../domain/account/documents';
 import { HOUR_MS } from '../../../domain/api/time';
+import { splitIntoChunks } from '../core/arrays';
 import type { ServerContext } from '../core/context';
-import { splitIntoChunks } from '../core/firestore';
 import { deleteAuthUser, deleteUserData } from './deleteUserData';
 
 /** Longer than the one-hour lifetime of an ID token issued just before the Auth user's deletion. */

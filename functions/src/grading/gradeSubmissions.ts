@@ -11,9 +11,10 @@ import {
   getSavedMarking,
   stampMarkingEdit,
 } from '../../../domain/classroom/marking';
+import { splitIntoChunks } from '../core/arrays';
 import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
-import { readDocuments, splitIntoChunks } from '../core/firestore';
+import { readDocuments } from '../core/firestore';
 import { requirePublishedQuiz } from '../quizzes/access';
 import { readQuizContent, type QuizContent } from '../quizzes/quizContent';
 import { closeQuiz } from '../quizzes/updateQuiz';

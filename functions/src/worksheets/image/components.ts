@@ -1,4 +1,4 @@
-import { getQuantile } from '../collections';
+import { getQuantile } from '../../core/arrays';
 import { getHeight, getWidth, type Box } from './box';
 import type { GrayImage } from './grayImage';
 

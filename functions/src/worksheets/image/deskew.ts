@@ -1,4 +1,4 @@
-import { findMaxBy, getQuantile, listSteps, sumBy } from '../collections';
+import { findMaxBy, getQuantile, listSteps, sumBy } from '../../core/arrays';
 import { getArea, type Component } from './components';
 import { createImage, scaleImage, type GrayImage } from './grayImage';
 

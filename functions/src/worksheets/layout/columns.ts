@@ -1,5 +1,5 @@
 import { getBoundingBox, getCenterX, getCenterY, getWidth, type Box } from '../image/box';
-import { findMaxBy, listSteps, sumBy } from '../collections';
+import { findMaxBy, listSteps, sumBy } from '../../core/arrays';
 import type { PageElements } from './textRuns';
 
 /** The line `x = offset + slope * y`. Perspective leaves it slanted after deskewing. */

@@ -8,7 +8,7 @@ import {
   type Box,
 } from '../image/box';
 import { getArea } from '../image/components';
-import { findMaxBy, getQuantile } from '../collections';
+import { findMaxBy, getQuantile } from '../../core/arrays';
 import { createRun, MAX_WORD_GAP, type PageElements, type TextRun } from './textRuns';
 
 export interface TextLine extends Box {

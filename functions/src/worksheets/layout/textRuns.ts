@@ -10,7 +10,7 @@ import {
   type Box,
 } from '../image/box';
 import { getArea, type Component, type TextMetrics } from '../image/components';
-import { findMaxBy } from '../collections';
+import { findMaxBy } from '../../core/arrays';
 
 /** Adjacent words of one line, with their dots and diacritics. */
 export interface TextRun extends Box {

@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '../../../../domain/language';
 import { getWidth } from '../image/box';
 import { rotatePage, type Page } from '../layout/page';
-import { findMaxBy, sumBy } from '../collections';
+import { findMaxBy, sumBy } from '../../core/arrays';
 import { isKnownWord, type Lexicon } from '../text/lexicon';
 import { getMeanConfidence, readComponents } from './readComponents';
 

@@ -1,4 +1,4 @@
-import { groupConsecutive } from '../collections';
+import { groupConsecutive } from '../../core/arrays';
 import { getCenterX } from '../image/box';
 import type { Component } from '../image/components';
 import type { TextRun } from '../layout/textRuns';

@@ -1,5 +1,5 @@
 import type { Component } from '../image/components';
-import { findMaxBy, sumBy } from '../collections';
+import { findMaxBy, sumBy } from '../../core/arrays';
 import { isKnownWord, isVocabularyWord, type Lexicon } from '../text/lexicon';
 import { splitToken } from '../text/spelling';
 import { removeVowelSigns } from './diacritics';

@@ -3,7 +3,7 @@ import { getBoundingBox, getHeight, getWidth } from '../image/box';
 import type { Component } from '../image/components';
 import { createImage, scaleImage, type GrayImage } from '../image/grayImage';
 import type { Page } from '../layout/page';
-import { sumBy } from '../collections';
+import { sumBy } from '../../core/arrays';
 import { removeArabicMarks } from '../../quran/plainSpelling';
 import { recognizeWords, type OcrWord } from './ocrEngine';
 

@@ -2,7 +2,7 @@ import { getHorizontalGap, getWidth, splitAtGaps } from '../image/box';
 import type { Component } from '../image/components';
 import type { Page } from '../layout/page';
 import { createRun, type TextRun } from '../layout/textRuns';
-import { findMaxBy, groupConsecutive, sumBy } from '../collections';
+import { findMaxBy, groupConsecutive, sumBy } from '../../core/arrays';
 import { correctWord, type ScannedWord } from '../text/correctWord';
 import { isKnownWord, isVocabularyWord } from '../text/lexicon';
 import { resolveQuotation } from '../text/quotation';

@@ -1,7 +1,7 @@
 import { getBoundingBox, getHeight, getHorizontalGap, getWidth, type Box } from '../image/box';
 import { splitIntoRegions } from '../layout/columns';
 import { findTextLines, type TextLine } from '../layout/textLines';
-import { findMaxBy, listSteps } from '../collections';
+import { findMaxBy, listSteps } from '../../core/arrays';
 import { joinWords, type ScannedWord } from '../text/correctWord';
 import { parseListMarker } from '../text/listMarkers';
 import type { ReadingContext } from './orientPage';

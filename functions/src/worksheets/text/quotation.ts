@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { OcrWord } from '../recognition/ocrEngine';
 import { getMeanConfidence } from '../recognition/readComponents';
-import { findMaxBy, sumBy } from '../collections';
+import { findMaxBy, sumBy } from '../../core/arrays';
 import type { ScannedWord } from './correctWord';
 import type { Lexicon } from './lexicon';
 import { findQuotations } from '../../quran/quranIndex';
