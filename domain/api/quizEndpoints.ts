@@ -53,7 +53,7 @@ export const QUIZ_ENDPOINTS = {
     output: declareOutput<{ quizId: string }>(),
     errors: [...TEACHER_QUIZ_ERRORS, 'too_many_questions'],
   },
-  remind: {
+  sendReminders: {
     input: z.object({ quizId: idSchema }),
     output: declareOutput<{ remindedCount: number }>(),
     errors: [...TEACHER_QUIZ_ERRORS, 'quiz_not_published', 'quiz_closed', 'already_reminded'],

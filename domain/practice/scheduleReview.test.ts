@@ -57,9 +57,9 @@ test('the interval is at most a year', () => {
 });
 
 test('a well-known rule that is missed returns within a week', () => {
-  const wellKnown = listSuccessiveReviews(6).at(-1);
-  const missed = scheduleOnDay(wellKnown.dueDay, MISS, wellKnown);
-  expect(countDaysBetween(wellKnown, missed)).toBeLessThanOrEqual(7);
+  const matureReview = listSuccessiveReviews(6).at(-1);
+  const missed = scheduleOnDay(matureReview.dueDay, MISS, matureReview);
+  expect(countDaysBetween(matureReview, missed)).toBeLessThanOrEqual(7);
 });
 
 test('a review supersedes one from a device whose clock is ahead', () => {

@@ -55,7 +55,7 @@ export const HANDLERS: Handlers = {
   publishQuiz: withAccount(publishQuiz),
   updateQuiz: withAccount(updateQuiz),
   copyQuiz: withAccount(copyQuiz),
-  remind: withAccount(sendReminders),
+  sendReminders: withAccount(sendReminders),
   draftQuiz: withAccount(draftQuiz),
   extractWorksheet: withAccount(extractWorksheet),
 

@@ -24,7 +24,7 @@ function getClassTeacherInputs(classId: string, quizId: string, userId: string):
     publishQuiz: { quizId },
     updateQuiz: { quizId, action: 'close' },
     copyQuiz: { quizId, classId, requestId: 'request' },
-    remind: { quizId },
+    sendReminders: { quizId },
     gradeSubmissions: { quizId, grades: [] },
     acceptHeldWork: { quizId, userId },
     correctKey: { quizId, questionId: 'q1', voided: true },

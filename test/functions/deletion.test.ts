@@ -112,11 +112,11 @@ describe('deleteAccount', () => {
   it("leaves nothing of a join or a submission that races a class's deletion", async () => {
     const school = await createSchoolWithQuiz();
     const { driver, teacher, student, quizId, joinCode } = school;
-    const newcomer = await driver.createUser('Hamza Ali');
+    const newStudent = await driver.createUser('Hamza Ali');
     await Promise.all([
       driver.call(teacher, 'deleteAccount', {}),
       collectOutcomes([
-        driver.call(newcomer, 'joinClass', { code: joinCode }),
+        driver.call(newStudent, 'joinClass', { code: joinCode }),
         driver.submitQuiz(student, quizId, []),
       ]),
     ]);

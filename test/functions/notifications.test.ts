@@ -101,20 +101,20 @@ it('onGradeReleased notifies once for each changed grade', async () => {
   expect(sendPush).toHaveBeenCalledTimes(2);
 });
 
-describe('remind', () => {
+describe('sendReminders', () => {
   it('reaches only students who have not handed in', async () => {
     const { driver, teacher, student, classmate, quizId, sendPush } = await createSchoolWithQuiz();
     await driver.submitQuiz(student, quizId, []);
-    expect(await driver.call(teacher, 'remind', { quizId })).toEqual({ remindedCount: 1 });
+    expect(await driver.call(teacher, 'sendReminders', { quizId })).toEqual({ remindedCount: 1 });
     expect(sendPush.mock.calls.map(([userId]) => userId)).toEqual([classmate.id]);
   });
 
   it('works once in 24 hours', async () => {
     const { driver, teacher, student, quizId, readInbox } = await createSchoolWithQuiz();
-    await driver.call(teacher, 'remind', { quizId });
-    await expectRefusal(driver.call(teacher, 'remind', { quizId }), 'already_reminded');
+    await driver.call(teacher, 'sendReminders', { quizId });
+    await expectRefusal(driver.call(teacher, 'sendReminders', { quizId }), 'already_reminded');
     driver.setNow(START + DAY_MS);
-    await driver.call(teacher, 'remind', { quizId });
+    await driver.call(teacher, 'sendReminders', { quizId });
     expect(await readInbox(student)).toHaveLength(2);
   });
 });

@@ -23,7 +23,7 @@ function hasMaddLetterAt(letters: readonly Letter[], index: number): boolean {
 }
 
 /** Words in which the finder does not report a rule, but a teacher could defend naming it. */
-const ARGUABLE_PRESENCE: Partial<Record<TopicId, (word: AyahWord) => boolean>> = {
+const AMBIGUOUS_PRESENCE: Partial<Record<TopicId, (word: AyahWord) => boolean>> = {
   ghunnah: ({ letters }) =>
     letters.some(({ char, hasTanween }) => hasTanween || NASAL_LETTERS.includes(char)),
   'heavy-letters': (word) =>
@@ -54,5 +54,5 @@ export function isRuleAbsent(analysis: AyahAnalysis, word: AyahWord, topicId: To
   const isFound = [...edgeFindings, ...getWordReadings(analysis, word).all].some(
     (finding) => finding.topicId === topicId || haveOverlappingNames(finding.topicId, topicId),
   );
-  return !isFound && !ARGUABLE_PRESENCE[topicId]?.(word);
+  return !isFound && !AMBIGUOUS_PRESENCE[topicId]?.(word);
 }

@@ -60,15 +60,15 @@ describe('buildQuiz', () => {
   it.each([
     ['claim', 'true'],
     ['name', 'Ikhfa haqiqi'],
-  ])('keys about half of the %s questions of an ikhfa quiz as %s', (formId, obviousKey) => {
+  ])('keys about half of the %s questions of an ikhfa quiz as %s', (formId, commonKey) => {
     const keys = Array.from({ length: 60 }, (_, seed) =>
       buildQuestions({ topicIds: ['ikhfa-haqiqi'], count: 20 }, seed),
     )
       .flat()
       .filter(({ id }) => parseQuestionId(id)?.formId === formId)
       .map(({ answerKeys }) => answerKeys[0]);
-    const obviousShare = keys.filter((key) => key === obviousKey).length / keys.length;
-    expect(Math.abs(obviousShare - 0.5)).toBeLessThan(0.12);
+    const commonKeyShare = keys.filter((key) => key === commonKey).length / keys.length;
+    expect(Math.abs(commonKeyShare - 0.5)).toBeLessThan(0.12);
   });
 
   it('omits a question whose answer is in the prompt of another', () => {

@@ -27,12 +27,12 @@ const END_OF_FIRST_WORD: Localized = {
   ar: 'في آخر الكلمة الأولى',
 };
 
-export function localize<Value>(getValue: (language: Language) => Value): Localized<Value> {
+export function buildLocalized<Value>(getValue: (language: Language) => Value): Localized<Value> {
   return { en: getValue('en'), ar: getValue('ar') };
 }
 
 export function getTopicName(topicId: TopicId): Localized {
-  return localize((language) => getTopicOrFamilyName(topicId, language));
+  return buildLocalized((language) => getTopicOrFamilyName(topicId, language));
 }
 
 /** For names that do not fit a sentence about one letter, such as an Arabic dual or plural. */
@@ -60,7 +60,7 @@ export function fillPrompt(
     ruleLocation: condition === 'pair' ? BETWEEN_WORDS : IN_WORD,
     letterLocation: condition === 'pair' ? END_OF_FIRST_WORD : IN_WORD,
   };
-  return localize((language) =>
+  return buildLocalized((language) =>
     fillTemplate(
       template[language],
       (name) => terms[name]?.[language] ?? getCauseTerm(name, finding.cause, language),
@@ -82,12 +82,12 @@ export function writePrompt(
 ): Localized {
   const question = fillPrompt(template, occurrence, topicId);
   const instruction = getInstruction(template, occurrence);
-  return localize((language) => `${instruction[language]} ${question[language]}`);
+  return buildLocalized((language) => `${instruction[language]} ${question[language]}`);
 }
 
 /** Names the rule, and the rule that it is not if `deniedTopicId` is given, then gives the cause. */
 export function writeExplanation({ finding }: Occurrence, deniedTopicId?: TopicId): Localized {
-  const cause = localize((language) => explainFinding(finding, language));
+  const cause = buildLocalized((language) => explainFinding(finding, language));
   if (finding.topicId === 'waqf-signs') return cause;
   const name = getTopicNameInSentence(finding.topicId);
   const deniedName = deniedTopicId && getTopicNameInSentence(deniedTopicId);

@@ -36,7 +36,7 @@ function createUnknownToken({ raw, normalized }: Word): Token {
   return { kind: 'unknown', value: value || raw.replace(/\u0640/g, '') };
 }
 
-function isLoneArabicLetter(word: Word): boolean {
+function isSingleArabicLetter(word: Word): boolean {
   return /^[ء-ي]$/.test(word.normalized);
 }
 
@@ -45,7 +45,7 @@ function createWawToken(previous: ResolvedWord | undefined, next: ResolvedWord |
   const letterToken: Token = { kind: 'letter', value: 'و' };
   const nextToken = next?.tokens?.[0];
   if (!previous || !next || (nextToken && isSeparator(nextToken))) return letterToken;
-  const isBesideLetter = isLoneArabicLetter(previous) || isLoneArabicLetter(next);
+  const isBesideLetter = isSingleArabicLetter(previous) || isSingleArabicLetter(next);
   return isBesideLetter ? { ...letterToken, mayBeConjunction: true } : AND_TOKEN;
 }
 
@@ -72,7 +72,7 @@ export function tokenizeWords(words: readonly Word[]): Token[] {
     if (phrase) {
       tokens.push(...phrase.tokens);
       nextIndex = index + phrase.wordCount;
-    } else if (word.tokens?.[0]?.value === 'و' && isLoneArabicLetter(word)) {
+    } else if (word.tokens?.[0]?.value === 'و' && isSingleArabicLetter(word)) {
       tokens.push(createWawToken(resolvedWords[index - 1], resolvedWords[index + 1]));
     } else {
       tokens.push(...(word.tokens ?? [createUnknownToken(word)]));

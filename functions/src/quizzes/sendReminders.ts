@@ -12,8 +12,8 @@ import { requirePublishedQuiz } from './access';
 
 export async function sendReminders(
   context: CallContext,
-  { quizId }: ParsedInput<'remind'>,
-): Promise<FunctionOutput<'remind'>> {
+  { quizId }: ParsedInput<'sendReminders'>,
+): Promise<FunctionOutput<'sendReminders'>> {
   const { db } = context;
   const now = context.getNow();
   const quiz = await requirePublishedQuiz(context, db.firestore, quizId);

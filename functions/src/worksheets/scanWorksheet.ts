@@ -11,11 +11,11 @@ import { transcribePage, UNREAD_MARK } from './text/transcribe';
 
 /** A numbered list in a letter or a notice parses as short answers, but does not ask anything. */
 function isWorksheet(questions: ExtractedQuestion[]): boolean {
-  const evidentQuestions = questions.filter(
+  const confirmedQuestions = questions.filter(
     ({ type, prompt }) =>
       type !== 'short' || hasQuestionSyntax(prompt) || hasQuestionOpening(prompt),
   );
-  return evidentQuestions.length > questions.length / 3;
+  return confirmedQuestions.length > questions.length / 3;
 }
 
 function markUncertainWords(

@@ -4,7 +4,7 @@ import type { TopicId } from '../../../tajweed/syllabus';
 import type { AyahQuote } from '../../question';
 import { getWordReadings } from '../ayahAnalysis';
 import type { Occurrence } from '../occurrence';
-import { localize, writeExplanation, writePrompt } from '../wording';
+import { buildLocalized, writeExplanation, writePrompt } from '../wording';
 import { findUnambiguousPrompt, findPromptForTopic, type LetterPrompt } from './letterPrompt';
 import { buildMultipleChoice, quoteOccurrence, type QuestionForm } from './questionForm';
 import { ARTICLE_TOPIC_IDS, MEEM_TOPIC_IDS, NOON_TOPIC_IDS } from './topicGroups';
@@ -110,8 +110,10 @@ export const letterForm: QuestionForm = {
     const question = buildLetterQuestion(occurrence, topicId);
     if (!question) return undefined;
     return buildMultipleChoice(
-      { ...question.fields, answer: localize(() => question.key) },
-      shuffleItems(listUninvolvedLetters(occurrence), random).map((char) => localize(() => char)),
+      { ...question.fields, answer: buildLocalized(() => question.key) },
+      shuffleItems(listUninvolvedLetters(occurrence), random).map((char) =>
+        buildLocalized(() => char),
+      ),
     );
   },
 };
@@ -124,7 +126,7 @@ export const typedLetterForm: QuestionForm = {
   buildBody(occurrence, topicId) {
     const question = buildLetterQuestion(occurrence, topicId);
     if (!question || UNTYPABLE_LETTERS.includes(question.key)) return undefined;
-    const answerKeys = localize(() => (question.key === 'ء' ? HAMZAH_KEYS : [question.key]));
+    const answerKeys = buildLocalized(() => (question.key === 'ء' ? HAMZAH_KEYS : [question.key]));
     return { type: 'short', ...question.fields, answerKeys };
   },
 };

@@ -4,7 +4,7 @@ import type { RandomSource } from '../../../random';
 import type { TopicId } from '../../../tajweed/syllabus';
 import type { AyahQuote, Difficulty } from '../../question';
 import type { Occurrence } from '../occurrence';
-import { localize } from '../wording';
+import { buildLocalized } from '../wording';
 
 type WithoutIdentity<Question> = Question extends unknown
   ? Omit<Question, 'id' | 'topicId' | 'difficulty'>
@@ -60,7 +60,7 @@ export function buildMultipleChoice(
   minDistractorCount: number = MIN_DISTRACTOR_COUNT,
 ): QuestionBody | undefined {
   if (candidates.length < minDistractorCount) return undefined;
-  const distractors = localize((language) =>
+  const distractors = buildLocalized((language) =>
     candidates.slice(0, MAX_DISTRACTOR_COUNT).map((candidate) => candidate[language]),
   );
   return { type: 'mcq', ...fields, distractors };

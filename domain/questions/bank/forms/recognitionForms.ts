@@ -6,7 +6,13 @@ import type { TopicId } from '../../../tajweed/syllabus';
 import { isRuleAbsent } from '../absence';
 import { haveOverlappingNames, listNeighbours, listTopicsMistakenFor } from '../neighbours';
 import type { Condition, Occurrence } from '../occurrence';
-import { fillPrompt, getTopicName, localize, writeExplanation, writePrompt } from '../wording';
+import {
+  fillPrompt,
+  getTopicName,
+  buildLocalized,
+  writeExplanation,
+  writePrompt,
+} from '../wording';
 import {
   buildMultipleChoice,
   MAX_DISTRACTOR_COUNT,
@@ -127,9 +133,9 @@ export const wordForm: QuestionForm = {
         prompt: fillPrompt(WORD_PROMPT_BY_CONDITION[condition] ?? WORD_PROMPT, occurrence),
         ayah: { ref: analysis.ref, words: [] },
         explanation: writeExplanation(occurrence),
-        answer: localize(() => word.text),
+        answer: buildLocalized(() => word.text),
       },
-      shuffleItems(wrongWords, random).map(({ text }) => localize(() => text)),
+      shuffleItems(wrongWords, random).map(({ text }) => buildLocalized(() => text)),
     );
   },
 };

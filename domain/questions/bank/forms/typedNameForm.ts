@@ -1,4 +1,4 @@
-import { localize, writeExplanation, writePrompt } from '../wording';
+import { buildLocalized, writeExplanation, writePrompt } from '../wording';
 import { listAcceptedNames } from './acceptedNames';
 import {
   findUnambiguousPrompt,
@@ -65,7 +65,7 @@ export const typedNameForm: QuestionForm = {
       prompt: writePrompt(letterPrompt.prompt, occurrence),
       ayah: quoteOccurrence(occurrence),
       explanation: writeExplanation(occurrence),
-      answerKeys: localize((language) => acceptedNames.map((name) => name[language])),
+      answerKeys: buildLocalized((language) => acceptedNames.map((name) => name[language])),
     };
   },
 };

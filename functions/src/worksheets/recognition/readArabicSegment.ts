@@ -4,7 +4,7 @@ import type { Component } from '../image/components';
 import type { TextRun } from '../layout/textRuns';
 import { correctWord, type ScannedWord } from '../text/correctWord';
 import { isKnownWord } from '../text/lexicon';
-import { findSureQuotation } from '../text/quotation';
+import { findUnambiguousQuotation } from '../text/quotation';
 import { splitToken } from '../text/spelling';
 import { selectMarks } from './diacritics';
 import type { OcrWord } from './ocrEngine';
@@ -42,7 +42,7 @@ function restoreVowels({ lexicon }: ReadingContext, words: OcrWord[]): ScannedWo
   const tokens = words.map((word) => splitToken(word.text));
   const isConfident = words.every((word) => word.confidence >= CONFIDENT);
   const quotation = isConfident
-    ? findSureQuotation(
+    ? findUnambiguousQuotation(
         tokens.map((token) => token.word),
         lexicon,
       )

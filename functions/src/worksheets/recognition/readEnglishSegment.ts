@@ -49,7 +49,7 @@ function countUnexplainedMarks({ components, words }: Cluster, glyphHeight: numb
 }
 
 /** The English model confidently reads a single Arabic letter as some letter, digit or symbol. */
-function isLoneSymbol({ text, confidence }: OcrWord, markCount: number): boolean {
+function isIsolatedSymbol({ text, confidence }: OcrWord, markCount: number): boolean {
   if (text.length !== 1) return false;
   const isCommonAlone = /[aA-HJ-Z\d/()?:.,&=+–—-]/.test(text);
   return markCount > 0 || !isCommonAlone || confidence === 0;
@@ -58,7 +58,7 @@ function isLoneSymbol({ text, confidence }: OcrWord, markCount: number): boolean
 function isEnglish({ page, lexicon }: ReadingContext, cluster: Cluster): boolean {
   const markCount = countUnexplainedMarks(cluster, page.glyphHeight);
   const isEnglishWord = (word: OcrWord): boolean => {
-    if (isLoneSymbol(word, markCount)) return false;
+    if (isIsolatedSymbol(word, markCount)) return false;
     const isKnown =
       LIST_MARKER.test(word.text) || isVocabularyWord(lexicon, correctWord(word, lexicon).text);
     if (word.confidence < CONFIDENT) return isKnown && markCount === 0;
@@ -69,7 +69,7 @@ function isEnglish({ page, lexicon }: ReadingContext, cluster: Cluster): boolean
 }
 
 /** In "the letter 3", the single character is a misread Arabic letter. */
-function distrustNamedLetters(words: OcrWord[]): OcrWord[] {
+function markNamedLettersUncertain(words: OcrWord[]): OcrWord[] {
   return words.map((word, index) =>
     word.text.length === 1 && words[index - 1]?.text === 'letter'
       ? { ...word, confidence: 0 }
@@ -142,7 +142,7 @@ async function readAsArabic(
     reading.filter((word) => /^\D*[ء-ي]\D*$/.test(word.text)),
   );
   const englishConfidence = getMeanConfidence(
-    words.filter((word) => !isLoneSymbol(word, markCount)),
+    words.filter((word) => !isIsolatedSymbol(word, markCount)),
   );
   const hasKnownWord = readings
     .flat()
@@ -171,7 +171,7 @@ export async function readEnglishSegment(
 ): Promise<ScannedWord[]> {
   const correctWords = (words: OcrWord[]): ScannedWord[] =>
     words.map((word) => correctWord(word, context.lexicon));
-  const lineWords = distrustNamedLetters(await readBestWords(context, segment.components));
+  const lineWords = markNamedLettersUncertain(await readBestWords(context, segment.components));
   const runs = splitIntoClusters(segment.components, context.page.glyphHeight);
   const clusters = await Promise.all(runs.map((run) => readCluster(context, run, lineWords)));
 

@@ -58,7 +58,7 @@ async function readSegments(context: ReadingContext, line: TextLine): Promise<Re
 }
 
 /** Whether a line starts with a mark on the paper's edge: outside all text, or before its number. */
-function startsWithStrayMark(
+function startsWithNoiseMark(
   [first, second]: RecognizedSegment[],
   textBounds: Box,
   { page, language }: ReadingContext,
@@ -79,7 +79,7 @@ async function readLines(context: ReadingContext, lines: TextLine[]): Promise<Re
   );
   return readings
     .map(({ line, segments }) => {
-      const textSegments = startsWithStrayMark(segments, textBounds, context)
+      const textSegments = startsWithNoiseMark(segments, textBounds, context)
         ? segments.slice(1)
         : segments;
       const words = textSegments.map((segment) => segment.words).filter(({ length }) => length > 0);

@@ -8,7 +8,7 @@ import { findQuotations } from '../../quran/quranIndex';
 import { getArabicSkeleton } from './spelling';
 
 /** Below this, one misread letter too often produces another Qur'anic word. */
-const MIN_SURE_LETTER_COUNT = 5;
+const MIN_UNAMBIGUOUS_LETTER_COUNT = 5;
 const MIN_SURE_CONFIDENCE = 75;
 const MIN_SURE_READING_COUNT = 2;
 /** A shaddah on the first letter, a small meem or madd sign on the last, or a merged last letter. */
@@ -37,8 +37,11 @@ function findSameShapePhrases(phrase: string, { wordsBySkeleton, quran }: Lexico
  * The verbatim words that have `spellings`, provided that the Qur'an vowels them the same way
  * wherever they occur, and that no mark at either end depends on a word outside the quotation.
  */
-export function findSureQuotation(spellings: string[], { quran, terms }: Lexicon): string[] | null {
-  if (spellings.join('').length < MIN_SURE_LETTER_COUNT) return null;
+export function findUnambiguousQuotation(
+  spellings: string[],
+  { quran, terms }: Lexicon,
+): string[] | null {
+  if (spellings.join('').length < MIN_UNAMBIGUOUS_LETTER_COUNT) return null;
   if (spellings.every((spelling) => terms.has(spelling.replace(/^ال/, '')))) return null;
   const [quotation, ...variants] = findQuotations(quran, spellings);
   return quotation && variants.length === 0 && !CONTEXTUAL_MARK.test(quotation)
@@ -76,7 +79,7 @@ export function resolveQuotation(readings: OcrWord[][], lexicon: Lexicon): Scann
   );
   if (!phrase) return [];
   const quotation = isReadReliably(phrase, readings)
-    ? findSureQuotation(phrase.split(' '), lexicon)
+    ? findUnambiguousQuotation(phrase.split(' '), lexicon)
     : null;
   return (quotation ?? phrase.split(' ')).map((text) => ({ text, isUncertain: !quotation }));
 }

@@ -20,7 +20,7 @@ export function MissingHeading({ title, taughtQuiz, now }: MissingHeadingProps):
   const { t } = useTranslation();
   const { language } = useLocale();
   const { quiz, isArchived } = taughtQuiz;
-  const remind = useFunctionMutation('remind');
+  const sendReminders = useFunctionMutation('sendReminders');
 
   if (isArchived || getEffectiveQuizState(quiz, now) === 'closed') return <Section title={title} />;
   if (quiz.remindedAt !== null && wasRemindedRecently(quiz, now)) {
@@ -35,12 +35,12 @@ export function MissingHeading({ title, taughtQuiz, now }: MissingHeadingProps):
   const action: ButtonProps = {
     label: t('grading.submissions.remind'),
     icon: BellRing,
-    isBusy: remind.isPending,
-    onPress: () => remind.run({ quizId: quiz.id }),
+    isBusy: sendReminders.isPending,
+    onPress: () => sendReminders.run({ quizId: quiz.id }),
   };
   return (
     <Section title={title} action={action}>
-      <ErrorNotice error={remind.error} />
+      <ErrorNotice error={sendReminders.error} />
     </Section>
   );
 }
