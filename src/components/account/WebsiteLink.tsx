@@ -1,19 +1,17 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { useSystemLinks } from '../../hooks/useSystemLinks';
 import { SPACING, useColors } from '../../theme';
 import { Icon, Text, Touchable } from '../ui';
 
 /** Opens `address`, which has no scheme, in the browser. */
 export function WebsiteLink({ address }: { address: string }): ReactElement {
   const colors = useColors();
+  const { openUrl } = useSystemLinks();
   return (
-    <Touchable
-      role="link"
-      onPress={() => void Linking.openURL(`https://${address}`)}
-      style={styles.link}
-    >
+    <Touchable role="link" onPress={() => openUrl(`https://${address}`)} style={styles.link}>
       <Icon source={ExternalLink} color={colors.primary} size={16} />
       <Text variant="label" color="primary" style={styles.label}>
         {address}

@@ -1,11 +1,12 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, ErrorNotice, IconTile, ListRow, Notice, SwitchRow } from '../../components/ui';
 import { DateTimeField } from '../../components/ui/DateTimeField';
 import { useDailyReminder } from '../../hooks/practice/useDailyReminder';
+import { useSystemLinks } from '../../hooks/useSystemLinks';
 import { SPACING } from '../../theme';
 
 /** The picker needs a date. No time zone changes its clocks on this one. */
@@ -16,6 +17,7 @@ function toPickerTime(hour: number, minute: number): number {
 /** The daily reminder's switch and time, as one child of a `RowGroup`. */
 export function DailyReminderRows(): ReactElement {
   const { t } = useTranslation();
+  const { openAppSettings } = useSystemLinks();
   const { isSupported, settings, isBlocked, error, changeSettings } = useDailyReminder();
   const rowProps = {
     title: t('practice.reminder.title'),
@@ -51,7 +53,7 @@ export function DailyReminderRows(): ReactElement {
               message={t('practice.reminder.blocked')}
               action={{
                 label: t('practice.reminder.openSettings'),
-                onPress: () => void Linking.openSettings(),
+                onPress: openAppSettings,
               }}
             />
           )}

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { UserDocument } from '../../../../domain/account/documents';
 import type { ProfileChanges } from '../../../../domain/account/profileEdit';
@@ -17,11 +16,13 @@ import {
 } from '../../../components/ui';
 import { useDueReminderPermission } from '../../../hooks/classroom/useDueReminders';
 import { useChangeProfile } from '../../../hooks/useProfile';
+import { useSystemLinks } from '../../../hooks/useSystemLinks';
 import type { ErrorCode } from '../../../services/errors';
 import { DailyReminderRows } from '../../learner/DailyReminderRows';
 
 export function SettingsSection({ profile }: { profile: UserDocument }): ReactElement {
   const { t } = useTranslation();
+  const { openAppSettings } = useSystemLinks();
   const { language, notificationsEnabled } = profile;
   const changeProfile = useChangeProfile();
   const { permission, requestPermission } = useDueReminderPermission();
@@ -64,7 +65,7 @@ export function SettingsSection({ profile }: { profile: UserDocument }): ReactEl
           message={t('account.profile.notificationsBlocked')}
           action={{
             label: t('practice.reminder.openSettings'),
-            onPress: () => void Linking.openSettings(),
+            onPress: openAppSettings,
           }}
         />
       )}

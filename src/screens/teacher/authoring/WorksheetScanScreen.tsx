@@ -5,7 +5,6 @@ import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { ScanGuide } from '../../../components/authoring/ScanGuide';
 import { ScanProgress } from '../../../components/authoring/ScanProgress';
@@ -14,12 +13,14 @@ import { useAppendQuestions } from '../../../hooks/authoring/useAppendQuestions'
 import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEditor';
 import { useWorksheetScan } from '../../../hooks/authoring/useWorksheetScan';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useSystemLinks } from '../../../hooks/useSystemLinks';
 import type { RouteProps } from '../../../navigation/routes';
 import type { PhotoSource } from '../../../services/worksheets/scanFlow';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 
 function WorksheetScanner({ draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
+  const { openAppSettings } = useSystemLinks();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const quizId = draft.quiz.id;
@@ -89,7 +90,7 @@ function WorksheetScanner({ draft }: DraftProps): ReactElement {
           message={t('authoring.scan.denied')}
           action={{
             label: t('authoring.scan.openSettings'),
-            onPress: () => void Linking.openSettings(),
+            onPress: openAppSettings,
           }}
         />
       )}

@@ -1,0 +1,5 @@
+import { systemLinks } from '../services/systemLinks';
+
+export function useSystemLinks(): typeof systemLinks {
+  return systemLinks;
+}
