@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card, Column, IconTile, Row, Text, type IconSource } from '../ui';
+import { Card, Column, Decoration, IconTile, Row, Text, type IconSource } from '../ui';
 import { SETTING_ICON_SIZE } from './SettingRow';
 
 interface AboutCardProps {
@@ -14,7 +14,9 @@ export function AboutCard({ icon, title, paragraphs, children }: AboutCardProps)
   return (
     <Card>
       <Row gap="sm">
-        <IconTile icon={icon} size={SETTING_ICON_SIZE} />
+        <Decoration>
+          <IconTile icon={icon} size={SETTING_ICON_SIZE} />
+        </Decoration>
         <Column fill>
           <Text role="heading" variant="heading">
             {title}

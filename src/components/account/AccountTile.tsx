@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { createStyles, SPACING, useColors } from '../../theme';
-import { Avatar, Card, Column, Icon, Row, Text, type IconSource } from '../ui';
+import { Avatar, Card, Column, Icon, Row, Text, useTileStyle, type IconSource } from '../ui';
 
 export interface AccountTileStatus {
   icon: IconSource;
@@ -17,11 +17,12 @@ interface AccountTileProps {
 
 /** One person in the account switcher. Put the tiles in a wrapping `Row`. */
 export function AccountTile({ name, status, isActive, onPress }: AccountTileProps): ReactElement {
+  const tileStyle = useTileStyle();
   const colors = useColors();
   const styles = useStyles();
   const statusColor = isActive ? 'primary' : 'textMuted';
   return (
-    <Card onPress={onPress} style={[styles.tile, isActive && styles.activeTile]}>
+    <Card onPress={onPress} style={[styles.tile, tileStyle, isActive && styles.activeTile]}>
       <Column align="center">
         <Avatar name={name} size={64} />
       </Column>
@@ -42,8 +43,6 @@ export function AccountTile({ name, status, isActive, onPress }: AccountTileProp
 
 const useStyles = createStyles((colors) => ({
   tile: {
-    flexGrow: 1,
-    flexBasis: '40%',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.xs,
     borderWidth: 1.5,

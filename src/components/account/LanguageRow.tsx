@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { type Language } from '../../../domain/language';
 import { LANGUAGE_OPTIONS } from '../../i18n/locale';
 import { SPACING } from '../../theme';
-import { IconTile, Row, SegmentedControl, Text } from '../ui';
+import { Decoration, IconTile, Row, SegmentedControl, Text } from '../ui';
 import { SETTING_ICON_SIZE } from './SettingRow';
 
 interface LanguageRowProps {
@@ -18,7 +18,9 @@ export function LanguageRow({ language, onChange }: LanguageRowProps): ReactElem
   const { t } = useTranslation();
   return (
     <Row wrap gap="sm" style={styles.row}>
-      <IconTile icon={Languages} size={SETTING_ICON_SIZE} />
+      <Decoration>
+        <IconTile icon={Languages} size={SETTING_ICON_SIZE} />
+      </Decoration>
       <Text variant="subtitle" style={styles.title}>
         {t('auth.language')}
       </Text>

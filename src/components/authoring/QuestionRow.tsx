@@ -13,7 +13,19 @@ import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { SPACING, useColors } from '../../theme';
 import { formatAnswer } from '../quiz/formatAnswer';
-import { Badge, Card, Column, Divider, Icon, IconButton, Row, Text, Touchable } from '../ui';
+import {
+  Badge,
+  Card,
+  Column,
+  Decoration,
+  Divider,
+  Icon,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+  useWrappingStyle,
+} from '../ui';
 import { ReviewStateBadge } from './ReviewStateBadge';
 
 interface QuestionRowProps {
@@ -34,6 +46,7 @@ export function QuestionRow({
   onMove,
   onOpenMenu,
 }: QuestionRowProps): ReactElement {
+  const detailsStyle = useWrappingStyle(100);
   const { t } = useTranslation();
   const colors = useColors();
   const { language } = useLocale();
@@ -64,11 +77,13 @@ export function QuestionRow({
               : t('authoring.noKey')}
           </Text>
         </Column>
-        <Icon source={Pencil} color={colors.textMuted} size={16} />
+        <Decoration>
+          <Icon source={Pencil} color={colors.textMuted} size={16} />
+        </Decoration>
       </Touchable>
       <Divider />
       <Row wrap justify="flex-end">
-        <Row wrap gap="xs" style={styles.details}>
+        <Row wrap gap="xs" style={detailsStyle}>
           {reviewState === 'pending' ? (
             <ReviewStateBadge state={reviewState} />
           ) : (
@@ -115,7 +130,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingBottom: SPACING.sm,
   },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   typeLabel: { flexShrink: 1 },
   actions: { marginEnd: -SPACING.sm },
 });

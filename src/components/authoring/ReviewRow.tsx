@@ -5,7 +5,7 @@ import type { DraftQuestion } from '../../../domain/classroom/documents';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { SPACING } from '../../theme';
-import { Row, Text, Touchable } from '../ui';
+import { Row, Text, Touchable, useWrappingStyle } from '../ui';
 import { ReviewStateBadge } from './ReviewStateBadge';
 
 interface ReviewRowProps {
@@ -16,11 +16,12 @@ interface ReviewRowProps {
 
 /** A collapsed question in Draft Review. */
 export function ReviewRow({ question, number, onPress }: ReviewRowProps): ReactElement {
+  const promptStyle = useWrappingStyle(110);
   const { language } = useLocale();
   const isRejected = question.reviewState === 'rejected';
   return (
     <Touchable role="button" onPress={onPress} style={styles.row}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" style={styles.number}>
         {formatNumber(number, language)}
       </Text>
       <Row fill wrap gap="xs">
@@ -29,7 +30,7 @@ export function ReviewRow({ question, number, onPress }: ReviewRowProps): ReactE
           variant="label"
           weight="regular"
           color={isRejected ? 'textMuted' : 'text'}
-          style={[styles.prompt, isRejected && styles.rejected]}
+          style={[promptStyle, isRejected && styles.rejected]}
         >
           {question.prompt}
         </Text>
@@ -43,9 +44,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
+    gap: SPACING.xs,
     paddingVertical: SPACING.xs + 2,
   },
-  prompt: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  number: { minWidth: SPACING.md },
   rejected: { textDecorationLine: 'line-through' },
 });

@@ -5,7 +5,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, EmptyMessage, IconTile, Row, Text } from '../ui';
+import { Card, Column, Decoration, EmptyMessage, IconTile, Row, Text } from '../ui';
 
 const TIPS = [
   { name: 'framing', icon: Frame },
@@ -26,7 +26,9 @@ export function ScanGuide(): ReactElement {
       <Card>
         {TIPS.map(({ name, icon }) => (
           <Row key={name} gap="sm">
-            <IconTile icon={icon} size={36} />
+            <Decoration>
+              <IconTile icon={icon} size={36} />
+            </Decoration>
             <Column fill>
               <Text color="textBody">{t(`authoring.scan.tips.${name}`)}</Text>
             </Column>

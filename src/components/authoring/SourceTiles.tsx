@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../theme';
-import { Card, Column, IconTile, Row, Text } from '../ui';
+import { Card, Column, IconTile, Row, Text, useTileStyle } from '../ui';
 
 const TILES = [
   { route: 'AiDraft', icon: Sparkles, titleKey: 'authoring.aiDraft.title' },
@@ -22,11 +22,12 @@ interface SourceTilesProps {
 
 /** The ways to add questions without writing them. */
 export function SourceTiles({ onOpen }: SourceTilesProps): ReactElement {
+  const tileStyle = useTileStyle();
   const { t } = useTranslation();
   return (
     <Row wrap gap="sm" align="stretch">
       {TILES.map(({ route, icon, titleKey }) => (
-        <Card key={route} onPress={() => onOpen(route)} style={styles.tile}>
+        <Card key={route} onPress={() => onOpen(route)} style={[styles.tile, tileStyle]}>
           <IconTile icon={icon} size={36} />
           <Column>
             <Text variant="label">{t(titleKey)}</Text>
@@ -41,5 +42,5 @@ export function SourceTiles({ onOpen }: SourceTilesProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs, padding: SPACING.sm },
+  tile: { gap: SPACING.xs, padding: SPACING.sm },
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
-import { Column, HeroPanel, Row, Sheet, Text, Touchable } from '../ui';
+import { Column, HeroPanel, Row, Sheet, Text, Touchable, useWrappingStyle } from '../ui';
 import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
 
 const SMALL_QR_SIZE = 66;
@@ -19,6 +19,7 @@ interface JoinCodePanelProps {
 
 /** The join code and its QR code, for use on the hero. Pressing the QR code enlarges it. */
 export function JoinCodePanel({ joinCode, joinLink, children }: JoinCodePanelProps): ReactElement {
+  const labelsStyle = useWrappingStyle(150);
   const { t } = useTranslation();
   const colors = useColors();
   const styles = useStyles();
@@ -32,7 +33,7 @@ export function JoinCodePanel({ joinCode, joinLink, children }: JoinCodePanelPro
   return (
     <HeroPanel>
       <Row wrap gap="xs">
-        <Column style={styles.labels}>
+        <Column style={labelsStyle}>
           <Text variant="caption" color="onHeroAccent">
             {t('classroom.code.label')}
           </Text>
@@ -85,7 +86,6 @@ export function JoinCodePanel({ joinCode, joinLink, children }: JoinCodePanelPro
 }
 
 const useStyles = createStyles((colors) => ({
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   code: { letterSpacing: 3 },
   qr: { padding: SPACING.xxs + 2, borderRadius: RADIUS.xs, backgroundColor: colors.qrBackground },
   largeQr: { alignSelf: 'center', padding: SPACING.lg, borderRadius: RADIUS.md },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { createStyles, SPACING, useFontScale } from '../../theme';
-import { Card, Column, Row, Text } from '../ui';
+import { Card, Column, Row, Text, useWrappingStyle } from '../ui';
 import { MarkButtons, type MarkControlProps } from './MarkButtons';
 import { ResponseBesideKey, type ResponseBesideKeyProps } from './ResponseBesideKey';
 
@@ -63,6 +63,7 @@ export function MarkableResponse({
   children,
   ...comparison
 }: MarkableResponseProps): ReactElement {
+  const noteStyle = useWrappingStyle(110);
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const fontScale = useFontScale();
@@ -81,8 +82,8 @@ export function MarkableResponse({
         </Column>
         {isInline && buttons}
       </Row>
-      <Row gap="xs">
-        <Column fill>
+      <Row wrap gap="xs" justify="flex-end">
+        <Column style={noteStyle}>
           {!isInline && status}
           {note !== '' && (
             <Text variant="caption" color="textMuted">

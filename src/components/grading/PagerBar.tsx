@@ -1,8 +1,10 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Column, IconButton, Row } from '../ui';
+import { IconButton, Row } from '../ui';
+import { Bar } from '../ui/Bar';
 
 interface PagerBarProps<Item> {
   items: readonly Item[];
@@ -33,7 +35,7 @@ export function PagerBar<Item>({
         disabled={!previousItem}
         onPress={() => previousItem && onSelect(previousItem)}
       />
-      <Column fill>{children}</Column>
+      <Bar style={styles.description}>{children}</Bar>
       <IconButton
         variant="plain"
         icon={ChevronRight}
@@ -44,3 +46,5 @@ export function PagerBar<Item>({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ description: { flex: 1 } });

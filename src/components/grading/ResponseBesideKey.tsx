@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import type { QuestionResponse } from '../../../domain/questions/question';
 import { useLocale } from '../../i18n/locale';
-import { createStyles, SPACING, useColors, type ColorName } from '../../theme';
+import { createStyles, SPACING, useColors, useIsLargeText, type ColorName } from '../../theme';
 import { formatAnswer } from '../quiz/formatAnswer';
 import { Column, Icon, Row, Text } from '../ui';
 
@@ -48,12 +48,13 @@ export function ResponseBesideKey({
   responses,
   responseColor,
 }: ResponseBesideKeyProps): ReactElement {
+  const isStacked = useIsLargeText();
   const { t } = useTranslation();
   const { language } = useLocale();
   const styles = useStyles();
   return (
-    <Row align="stretch" gap="sm">
-      <Column gap="xxs" style={styles.responses}>
+    <Column gap="sm" style={!isStacked && styles.sideBySide}>
+      <Column gap="xxs" style={!isStacked && styles.responses}>
         <Text variant="caption" color="textMuted">
           {responseLabel}
         </Text>
@@ -63,14 +64,15 @@ export function ResponseBesideKey({
           </Text>
         ))}
       </Column>
-      <Column style={styles.key}>
+      <Column style={!isStacked && styles.key}>
         <AnswerKey question={question} />
       </Column>
-    </Row>
+    </Column>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  sideBySide: { flexDirection: 'row' },
   responses: { flex: 5 },
   key: { flex: 4, paddingStart: SPACING.sm, borderStartWidth: 1, borderColor: colors.border },
   keyLabel: { flexShrink: 1 },

@@ -10,7 +10,16 @@ import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
 import { SPACING, useColors } from '../../theme';
 import { AyahWords } from '../quran/AyahWords';
-import { Card, Divider, Icon, Row, SegmentedControl, Text, Touchable } from '../ui/core';
+import {
+  Card,
+  Divider,
+  Icon,
+  Row,
+  SegmentedControl,
+  Text,
+  Touchable,
+  useWrappingStyle,
+} from '../ui/core';
 import type { MovableCardProps } from './HomeCard';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: value.toUpperCase() }));
@@ -27,6 +36,7 @@ export function RuleCard({
   onPress,
   onLongPress,
 }: RuleCardProps): ReactElement {
+  const titleStyle = useWrappingStyle(90);
   const { t } = useTranslation();
   const { language } = useLocale();
   const colors = useColors();
@@ -35,14 +45,14 @@ export function RuleCard({
     // Not a control: it only lets a drag start from the card's header.
     <Pressable accessible={false} tabIndex={-1} onLongPress={onLongPress}>
       <Card style={styles.card}>
-        <Row gap="xs">
+        <Row wrap gap="xs">
           <Icon source={Sun} color={colors.primary} size={16} />
           <Text
             role="heading"
             variant="caption"
             weight="semibold"
             color="primary"
-            style={styles.title}
+            style={titleStyle}
           >
             {t('home.cards.ruleOfTheDay')}
           </Text>
@@ -88,7 +98,6 @@ export function RuleCard({
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
-  title: { flex: 1 },
   body: { gap: SPACING.xxs },
   names: { columnGap: SPACING.xs },
   name: { flexShrink: 1 },

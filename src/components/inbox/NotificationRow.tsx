@@ -3,6 +3,7 @@ import ArchiveX from 'lucide-react-native/icons/archive-x';
 import Award from 'lucide-react-native/icons/award';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
@@ -19,11 +20,12 @@ import { shiftDay, toLocalDay } from '../../../domain/practice/days';
 import { formatDate, formatList, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { createStyles, RADIUS, SPACING, type Tone } from '../../theme';
-import { Card, Column, IconTile, Text, type IconSource } from '../ui';
+import { Card, Column, Decoration, IconTile, Text, type IconSource } from '../ui';
 
 const TILES_BY_KIND: Record<NotificationKind, { icon: IconSource; tone: Tone }> = {
   quiz_published: { icon: ClipboardList, tone: 'success' },
   quiz_reminder: { icon: BellRing, tone: 'warning' },
+  deadline_extended: { icon: Clock, tone: 'warning' },
   retry_granted: { icon: RotateCcw, tone: 'warning' },
   grade_released: { icon: Award, tone: 'success' },
   member_joined: { icon: UserRoundPlus, tone: 'success' },
@@ -66,7 +68,9 @@ export function NotificationRow({
       onPress={onPress}
       style={styles.row}
     >
-      <IconTile icon={icon} tone={read ? 'neutral' : tone} />
+      <Decoration>
+        <IconTile icon={icon} tone={read ? 'neutral' : tone} />
+      </Decoration>
       <Column fill>
         <Text weight={read ? 'regular' : 'semibold'} color={read ? 'textBody' : 'text'}>
           {text}

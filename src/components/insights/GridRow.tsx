@@ -8,6 +8,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type Colors } from '../../t
 import { Column, Text, Touchable } from '../ui';
 
 const CELL_MARGIN = 2;
+/** Points. A larger name would break mid-word beside a column of scores. */
+const MAX_NAME_FONT_SIZE = 21;
 
 export type CellAppearance = ScoreBand | 'empty' | 'ungraded' | 'missing' | 'total' | 'lowTotal';
 
@@ -78,11 +80,15 @@ export function GridRow({ name, detail, cells, columnWidth, onPress }: GridRowPr
   const content = (
     <>
       <Column fill style={styles.name}>
-        <Text variant="caption" weight={onPress && !detail ? 'regular' : 'semibold'}>
+        <Text
+          variant="caption"
+          maxFontSize={MAX_NAME_FONT_SIZE}
+          weight={onPress && !detail ? 'regular' : 'semibold'}
+        >
           {name}
         </Text>
         {detail && (
-          <Text variant="caption" color="textBody">
+          <Text variant="caption" maxFontSize={MAX_NAME_FONT_SIZE} color="textBody">
             {detail.text}
           </Text>
         )}

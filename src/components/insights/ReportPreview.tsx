@@ -5,7 +5,10 @@ import type { Language } from '../../../domain/language';
 import { LocaleView } from '../../i18n/LocaleView';
 import type { ReportContent, ReportQuiz, ReportTopic } from '../../services/reports/reportContent';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
-import { Badge, Card, Column, ProgressBar, Row, Text } from '../ui';
+import { Badge, Card, Column, ProgressBar, Row, Text, useWrappingStyle } from '../ui';
+
+/** Points. A larger name would break mid-word inside the card. */
+const MAX_NAME_FONT_SIZE = 34;
 
 function TopicRow({ topic }: { topic: ReportTopic }): ReactElement {
   return (
@@ -26,12 +29,13 @@ function TopicRow({ topic }: { topic: ReportTopic }): ReactElement {
 }
 
 function QuizRow({ quiz }: { quiz: ReportQuiz }): ReactElement {
+  const labelsStyle = useWrappingStyle(110);
   const styles = useStyles();
   const { bands, tones } = useColors();
   const colorsByAppearance = { ...bands, missing: tones.danger, pending: tones.neutral };
   return (
     <Row accessible wrap gap="xs" style={styles.quiz}>
-      <Column style={styles.quizLabels}>
+      <Column style={labelsStyle}>
         <Text variant="label" weight="regular" autoDirection align="start">
           {quiz.title}
         </Text>
@@ -60,7 +64,7 @@ export function ReportPreview({
           <Text variant="label" color="primary">
             {report.heading}
           </Text>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" maxFontSize={MAX_NAME_FONT_SIZE}>
             {report.studentName}
           </Text>
           {report.details.map((detail, index) => (
@@ -116,5 +120,4 @@ const useStyles = createStyles((colors) => ({
   },
   quizzes: { paddingTop: SPACING.xs },
   quiz: { paddingVertical: SPACING.xs, borderBottomWidth: 1, borderColor: colors.border },
-  quizLabels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 }));

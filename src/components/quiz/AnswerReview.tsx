@@ -9,7 +9,7 @@ import { SPACING } from '../../theme';
 import { AyahExcerpt, canExcerptQuote } from '../quran/AyahExcerpt';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { TopicBadge } from '../topics/TopicBadge';
-import { Card, Column, Divider, Row, Text } from '../ui';
+import { Card, Column, Divider, Row, Text, useWrappingStyle } from '../ui';
 import { formatAnswer } from './formatAnswer';
 import { OutcomeMark, type AnswerOutcome } from './OutcomeMark';
 
@@ -23,6 +23,7 @@ const COLORS_BY_OUTCOME = { correct: 'primary', incorrect: 'danger', voided: 'te
 
 /** One answer with its key and reason. A correct one shows only the ayah's highlighted words. */
 export function AnswerReview({ question, response, outcome }: ReviewedAnswer): ReactElement {
+  const detailsStyle = useWrappingStyle(140);
   const { t } = useTranslation();
   const { language } = useLocale();
   const displayedKeys = question.type === 'short' ? question.answerKeys[0] : question.answerKeys;
@@ -41,7 +42,7 @@ export function AnswerReview({ question, response, outcome }: ReviewedAnswer): R
             {question.prompt}
           </Text>
           <Row wrap gap="xs" align="flex-start">
-            <Column gap="xxs" style={styles.details}>
+            <Column gap="xxs" style={detailsStyle}>
               <Text variant="label" color={COLORS_BY_OUTCOME[outcome]}>
                 {isAnswered(response)
                   ? t('quiz.youAnswered', { answer: responseText })
@@ -83,6 +84,5 @@ export function AnswerReview({ question, response, outcome }: ReviewedAnswer): R
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   topic: { paddingTop: SPACING.xxs },
 });

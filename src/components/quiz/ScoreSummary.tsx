@@ -1,10 +1,9 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../theme';
-import { Badge, Column, Row, Text } from '../ui';
+import { Badge, Column, Row, Text, useWrappingStyle } from '../ui';
 import { ScoreRing } from './ScoreRing';
 
 const HIGH_SCORE = 80;
@@ -32,13 +31,14 @@ export function ScoreSummary({
   learnerName,
   streakDays,
 }: ScoreSummaryProps): ReactElement {
+  const summaryStyle = useWrappingStyle(140);
   const { t } = useTranslation();
   const colors = useColors();
   const praise = t(`quiz.praise.${getPraiseLevel(score)}`);
   return (
     <Row wrap gap="gutter">
       <ScoreRing score={score} />
-      <Column gap="xxs" style={styles.summary}>
+      <Column gap="xxs" style={summaryStyle}>
         <Text variant="italicSmall" color="onHeroAccent">
           {learnerName ? t('quiz.praiseWithName', { praise, name: learnerName }) : praise}
         </Text>
@@ -58,5 +58,3 @@ export function ScoreSummary({
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ summary: { flexGrow: 1, flexShrink: 1, flexBasis: 140 } });

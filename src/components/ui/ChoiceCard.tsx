@@ -8,6 +8,7 @@ import { SelectionMark, type SelectionProps } from './SelectionMark';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTileStyle } from './wrappingStyles';
 
 interface ChoiceProps extends SelectionProps {
   onPress: () => void;
@@ -33,13 +34,14 @@ function ChoiceSurface({
   );
 }
 
-/** A full-width option, such as an answer. */
+/** An option with its mark beside `children`, such as an answer. */
 export function ChoiceCard({
   children,
+  style,
   ...choice
-}: ChoiceProps & { children: ReactNode }): ReactElement {
+}: ChoiceProps & { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
   return (
-    <ChoiceSurface {...choice} style={useStyles().card}>
+    <ChoiceSurface {...choice} style={[useStyles().card, style]}>
       <SelectionMark role={choice.role} isSelected={choice.isSelected} />
       <Column fill>{children}</Column>
     </ChoiceSurface>
@@ -61,8 +63,9 @@ export function ChoiceTile({
   tone,
   ...choice
 }: ChoiceTileProps): ReactElement {
+  const tileStyle = useTileStyle();
   return (
-    <ChoiceSurface {...choice} style={useStyles().tile}>
+    <ChoiceSurface {...choice} style={[useStyles().tile, tileStyle]}>
       <Row justify="space-between" align="flex-start">
         <IconTile icon={icon} tone={tone} size={36} />
         <SelectionMark role={choice.role} isSelected={choice.isSelected} />
@@ -96,5 +99,5 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xxs,
   },
-  tile: { flexGrow: 1, flexBasis: '40%', gap: SPACING.xs, padding: SPACING.sm },
+  tile: { gap: SPACING.xs, padding: SPACING.sm },
 }));

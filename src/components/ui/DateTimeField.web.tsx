@@ -8,7 +8,7 @@ import { Field, useFieldStyles } from './Field';
 import { useScaledFont } from './useScaledFont';
 
 /** Points. The input cannot wrap, and a larger date and time would not fit the narrowest phone. */
-const MAX_INPUT_FONT_SIZE = 20;
+const MAX_INPUT_FONT_SIZE = 17;
 
 export function DateTimeField({
   value,

@@ -3,14 +3,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING, useColors, type ColorName } from '../../theme';
+import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useWrappingStyle } from './wrappingStyles';
 
 export interface ListRowProps {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Decorative: it is omitted with large text. */
   leading?: ReactNode;
   /** Wraps under the title when the row is narrow. With `onPress`, it must not be a control. */
   trailing?: ReactNode;
@@ -29,12 +32,13 @@ export function ListRow({
   onLongPress,
   hasChevron = onPress !== undefined,
 }: ListRowProps): ReactElement {
+  const labelsStyle = useWrappingStyle(120);
   const colors = useColors();
   const content = (
     <>
-      {leading}
+      <Decoration>{leading}</Decoration>
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={labelsStyle}>
           <Text variant="subtitle" color={titleColor}>
             {title}
           </Text>
@@ -74,5 +78,4 @@ const styles = StyleSheet.create({
     columnGap: SPACING.xs,
     rowGap: SPACING.xxs,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -12,6 +12,7 @@ import { Icon, type IconSource } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
+import { useWrappingStyle } from './wrappingStyles';
 
 const ICONS_BY_TONE: Record<Tone, IconSource> = {
   success: CircleCheck,
@@ -34,12 +35,13 @@ export function Notice({
   icon = ICONS_BY_TONE[tone],
   action,
 }: NoticeProps): ReactElement {
+  const bodyStyle = useWrappingStyle(180);
   const { foreground, background } = useColors().tones[tone];
   useAnnouncement(tone === 'danger' || tone === 'success' ? message : undefined);
 
   return (
     <Row wrap gap="xs" justify="flex-end" style={[styles.notice, { backgroundColor: background }]}>
-      <Row gap="xs" role={tone === 'danger' ? 'alert' : 'status'} style={styles.body}>
+      <Row gap="xs" role={tone === 'danger' ? 'alert' : 'status'} style={bodyStyle}>
         <Icon source={icon} color={foreground} size={18} />
         <Text variant="label" weight="regular" style={[styles.message, { color: foreground }]}>
           {message}
@@ -62,6 +64,5 @@ export function ErrorNotice({
 
 const styles = StyleSheet.create({
   notice: { padding: SPACING.sm, borderRadius: RADIUS.sm },
-  body: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   message: { flex: 1 },
 });

@@ -1,11 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
 import { MODAL_ANIMATION } from './animation';
 import type { SheetModalProps } from './sheetModalProps';
 
-export function SheetModal({ label, ...modalProps }: SheetModalProps): ReactElement | null {
+/** Lets a sheet tell the sheet that opened it that it is covered. */
+const CoverContext = createContext<(isCovered: boolean) => void>(() => undefined);
+
+export function SheetModal({
+  label,
+  children,
+  ...modalProps
+}: SheetModalProps): ReactElement | null {
+  const setIsParentCovered = useContext(CoverContext);
+  const [isCovered, setIsCovered] = useState(false);
+  useEffect(() => {
+    setIsParentCovered(true);
+    return () => setIsParentCovered(false);
+  }, [setIsParentCovered]);
+
   // A modal would otherwise cover the screen that a link or a notification opens.
   if (!useIsFocused()) return null;
   return (
@@ -15,7 +29,10 @@ export function SheetModal({ label, ...modalProps }: SheetModalProps): ReactElem
       navigationBarTranslucent
       animationType={MODAL_ANIMATION}
       aria-label={label}
+      aria-hidden={isCovered}
       {...modalProps}
-    />
+    >
+      <CoverContext value={setIsCovered}>{children}</CoverContext>
+    </Modal>
   );
 }

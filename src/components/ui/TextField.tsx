@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { detectDirection, hasLetters, type Direction } from '../../../domain/text/direction';
 import { getTextDirectionProps } from '../../i18n/bidi';
 import { useLocale } from '../../i18n/locale';
-import { FONT_FAMILIES, SPACING, useColors } from '../../theme';
+import { FONT_FAMILIES, SPACING, useColors, useIsLargeText } from '../../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { InputFocusContext } from './FormScrollView';
 import { useScaledFont } from './useScaledFont';
@@ -38,6 +38,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const layoutDirection = useLocale().direction;
@@ -83,6 +84,7 @@ export function TextField({
           style={[
             styles.input,
             inputProps.multiline && styles.multiline,
+            inputProps.multiline && isLargeText && styles.largeMultiline,
             {
               color: colors.text,
               fontFamily: FONT_FAMILIES[hasArabic ? 'arabic' : 'latin'].regular,
@@ -112,4 +114,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
+  largeMultiline: { minHeight: 180 },
 });

@@ -1,19 +1,14 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-// Later components start from the known setting, which saves each a second render.
-let wasReduced = true;
+import { useObservable } from '../../hooks/useObservable';
+import { createObservable } from '../../services/observable';
+
+// One listener serves the app: given several, react-native-web removes the wrong one on unmount.
+const reducedMotion = createObservable(true);
+void AccessibilityInfo.isReduceMotionEnabled().then(reducedMotion.setState);
+AccessibilityInfo.addEventListener('reduceMotionChanged', reducedMotion.setState);
 
 /** True until the system setting is known, so nothing moves for a user who asked for no motion. */
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(wasReduced);
-  useEffect(() => {
-    wasReduced = isReduced;
-  }, [isReduced]);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => subscription.remove();
-  }, []);
-  return isReduced;
+  return useObservable(reducedMotion);
 }

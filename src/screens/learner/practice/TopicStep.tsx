@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { MASTERED_PERCENT } from '../../../../domain/practice/mastery';
 import { TOPIC_IDS, type TopicId } from '../../../../domain/tajweed/syllabus';
-import { Badge, Icon, ListRow, Text } from '../../../components/ui';
+import { Badge, Decoration, Icon, ListRow, Text } from '../../../components/ui';
 import { useTopic } from '../../../hooks/topics/useTopic';
 import { formatNumber, formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
@@ -46,9 +46,11 @@ export function TopicStep({
 
   return (
     <View>
-      <View
-        style={[styles.line, isLastInFamily && styles.lastLine, isMastered && styles.mastered]}
-      />
+      <Decoration>
+        <View
+          style={[styles.line, isLastInFamily && styles.lastLine, isMastered && styles.mastered]}
+        />
+      </Decoration>
       <ListRow
         leading={
           <View

@@ -16,6 +16,7 @@ import { DeadlineNotice } from './DeadlineNotice';
 
 function ClosedQuiz({ title, hasAnswers }: { title: string; hasAnswers: boolean }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
     <Screen leading="close" title={title}>
       <EmptyMessage
@@ -23,6 +24,10 @@ function ClosedQuiz({ title, hasAnswers }: { title: string; hasAnswers: boolean 
         tone="neutral"
         title={t('classroom.quizStates.closed')}
         message={t('classroom.player.closedMessage')}
+        action={{
+          label: t('classroom.goToClasses'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Classes' })),
+        }}
       />
       {hasAnswers && <Notice message={t('classroom.player.answersKept')} />}
     </Screen>

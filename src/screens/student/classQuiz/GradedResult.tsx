@@ -11,7 +11,7 @@ import { attachKeys, getFinalMark, type KeyedQuestion } from '../../../../domain
 import { FallbackScreen } from '../../../components/classroom/FallbackScreen';
 import type { ReviewedAnswer } from '../../../components/quiz/AnswerReview';
 import { QuizResult } from '../../../components/quiz/QuizResult';
-import { Card, Column, IconTile, Row, Text } from '../../../components/ui';
+import { Card, Column, Decoration, IconTile, Row, Text } from '../../../components/ui';
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
 import { useAccount } from '../../../hooks/useSession';
 import { RetryFooter } from './RetryFooter';
@@ -49,7 +49,9 @@ export function GradedResult({ submission, keys, score }: GradedResultProps): Re
       {submission.comment ? (
         <Card>
           <Row gap="sm" align="flex-start">
-            <IconTile icon={MessageSquareText} size={36} />
+            <Decoration>
+              <IconTile icon={MessageSquareText} size={36} />
+            </Decoration>
             <Column fill gap="xxs">
               <Text variant="label" color="primary">
                 {t('classroom.result.comment')}

@@ -8,6 +8,7 @@ import type { DeliveryStatus } from '../../../../domain/classroom/assignments';
 import { ResponseList } from '../../../components/classroom/ResponseList';
 import {
   Column,
+  Decoration,
   IconTile,
   Row,
   Screen,
@@ -56,7 +57,9 @@ export function SubmissionReceipt({
       hero={
         <Column gap="sm" aria-live="polite">
           <Row gap="md">
-            <IconTile {...APPEARANCE_BY_STATUS[status]} size={56} />
+            <Decoration>
+              <IconTile {...APPEARANCE_BY_STATUS[status]} size={56} />
+            </Decoration>
             <Column fill>
               <Text role="heading" variant="title" color="onHero">
                 {t(`classroom.result.${status}Title`)}
