@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
-import { expect, test, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { AppError } from '../errors';
-import { createLiveQueries } from './liveQueries';
+import { createLiveQueries, LISTENER_IDLE_TIMEOUT_MS } from './liveQueries';
 
 const queryKey = ['notifications'];
 
@@ -25,16 +25,32 @@ function createLiveQuery() {
   };
 }
 
-test('observers of one key share a listener until the last unmounts', async () => {
+afterEach(() => vi.useRealTimers());
+
+test('observers of one key share a listener while any is mounted', async () => {
+  vi.useFakeTimers();
   const query = createLiveQuery();
   const unmountFirst = query.mountObserver();
   query.emitValue(1);
   await query.waitUntilIdle();
-  const unmountSecond = query.mountObserver();
+  query.mountObserver();
   unmountFirst();
+  vi.advanceTimersByTime(LISTENER_IDLE_TIMEOUT_MS);
   expect(query.listeners.size).toBe(1);
-  unmountSecond();
-  expect(query.listeners.size).toBe(0);
+});
+
+test('a listener without observers keeps updating the query until the idle timeout', async () => {
+  vi.useFakeTimers();
+  const query = createLiveQuery();
+  const unmount = query.mountObserver();
+  query.emitValue(1);
+  await query.waitUntilIdle();
+  unmount();
+  vi.advanceTimersByTime(LISTENER_IDLE_TIMEOUT_MS - 1);
+  query.emitValue(2);
+  vi.advanceTimersByTime(1);
+  query.emitValue(3);
+  expect(query.getState().data.value).toBe(2);
 });
 
 test('a later value updates the query', async () => {
