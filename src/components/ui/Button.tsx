@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { CONTROL_HEIGHT, RADIUS, SHADOW, SPACING, useColors, type ColorName } from '../../theme';
 import { Icon, type IconSource } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -45,7 +46,7 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({
+export const Button = memoizeControl(function Button({
   label,
   onPress,
   variant = 'primary',
@@ -102,7 +103,7 @@ export function Button({
       {endIcon && <Icon source={endIcon} color={labelColor} size={iconSize} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

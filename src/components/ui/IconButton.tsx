@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { createStyles, RADIUS, useColors, type ColorName } from '../../theme';
 import { Icon, type IconSource } from './Icon';
+import { memoizeControl } from './memoizeControl';
 import { Touchable } from './Touchable';
 
 const ICON_COLORS = {
@@ -20,7 +21,7 @@ export interface IconButtonProps {
   disabled?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memoizeControl(function IconButton({
   icon,
   label,
   onPress,
@@ -45,7 +46,7 @@ export function IconButton({
       <Icon source={icon} color={colors[ICON_COLORS[variant]]} />
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors } from '../../theme';
@@ -15,6 +15,14 @@ interface ProgressBarProps {
   /** A value from `useColors`. */
   color?: string;
 }
+
+const Segment = memo(function Segment({
+  backgroundColor,
+}: {
+  backgroundColor: string;
+}): ReactElement {
+  return <View style={[styles.segment, { backgroundColor }]} />;
+});
 
 export function ProgressBar({
   label,
@@ -38,7 +46,7 @@ export function ProgressBar({
     >
       {total <= MAX_SEGMENT_COUNT ? (
         Array.from({ length: total }, (_, index) => (
-          <View key={index} style={[styles.segment, index < value ? filled : unfilled]} />
+          <Segment key={index} {...(index < value ? filled : unfilled)} />
         ))
       ) : (
         <View style={[styles.segment, unfilled]}>

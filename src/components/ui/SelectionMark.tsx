@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, RADIUS, useColors } from '../../theme';
@@ -12,7 +12,10 @@ export interface SelectionProps {
 }
 
 /** The radio dot or check box inside a selectable control. */
-export function SelectionMark({ role, isSelected }: SelectionProps): ReactElement {
+export const SelectionMark = memo(function SelectionMark({
+  role,
+  isSelected,
+}: SelectionProps): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   if (role === 'radio') {
@@ -30,7 +33,7 @@ export function SelectionMark({ role, isSelected }: SelectionProps): ReactElemen
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   mark: {
