@@ -7,7 +7,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
-import { AppRegistry, Linking, Share } from 'react-native';
+import { AccessibilityInfo, AppRegistry, Linking, Share } from 'react-native';
 import { documentExporter } from '../../src/services/files/documentExporter';
 import {
   flushUpdates,
@@ -51,6 +51,12 @@ it('opens the surah picker over the ayah picker and the question editor', async 
   expect(getVisibleText()).toContain('286 ayat');
 });
 
+it('moves the screen reader’s focus to the question', async () => {
+  await launchApp('shaddah://quizzes/openQuiz');
+  const [heading, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+  expect([heading.props.role, eventType]).toEqual(['heading', 'focus']);
+});
+
 describe('a join link', () => {
   it('is passed to the share sheet', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: Share.sharedAction });
@@ -60,7 +66,7 @@ describe('a join link', () => {
   });
 
   it('fills in the code when the launch URL arrives late', async () => {
-    await launchApp(new Promise((resolve) => setTimeout(resolve, 400, JOIN_LINK)));
+    await launchApp(new Promise((resolve) => setTimeout(resolve, 600, JOIN_LINK)));
     expect(screen.getByLabelText('Join code')).toHaveDisplayValue(JOIN_CODE);
   });
 
@@ -99,6 +105,7 @@ describe('Worksheet Scan', () => {
   }
 
   it('links to the system settings when the camera is denied', async () => {
+    Linking.openSettings.mockResolvedValue();
     await takePhoto({ granted: false });
     await pressButton('Open settings');
     expect(launchCameraAsync).not.toHaveBeenCalled();

@@ -1,7 +1,10 @@
-import type { Text } from 'react-native';
+import { AccessibilityInfo, type Text } from 'react-native';
 
 // On phones the system moves a hardware keyboard's focus when the content changes.
 
-export function focusHeading(_heading: Text | null): void {}
+/** Moves the screen reader's focus, which would otherwise stay on the pressed button. */
+export function focusHeading(heading: Text | null): void {
+  if (heading) AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+}
 
 export function recoverLostFocus(): void {}
