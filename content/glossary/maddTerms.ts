@@ -2,7 +2,11 @@ import type { GlossaryTerms } from './glossaryEntry';
 
 /** The kinds of madd and their qualifiers. */
 export const MADD_TERMS: GlossaryTerms = {
-  madd: { en: 'lengthening, elongation, prolongation', latin: 'madd, mudud', ar: 'مد، مدود' },
+  madd: {
+    en: 'lengthening, elongation, prolongation',
+    latin: 'madd, mudud, maddiyyah',
+    ar: 'مد، مدود، مدية',
+  },
   wajib: { en: 'obligatory', latin: 'wajib, wujub', ar: 'واجب، وجوب', compounds: 'madd wajib' },
   jaiz: { en: 'permissible, permitted, allowed', latin: 'jaiz, jawaz', ar: 'جائز، جواز' },
   lazim: { en: 'necessary, compulsory', latin: 'lazim, luzum', ar: 'لازم، لزوم' },
@@ -35,7 +39,7 @@ export const MADD_TERMS: GlossaryTerms = {
   'madd-iwad': {
     en: 'compensating, compensation',
     latin: 'iwad, iwadh, ewad, awad',
-    ar: 'عوض',
+    ar: 'عوض، عوظ',
     compounds: 'madd madd-iwad, madd madd-iwad tanween',
   },
   'madd-muttasil': {
@@ -55,7 +59,7 @@ export const MADD_TERMS: GlossaryTerms = {
   'madd-arid': {
     en: 'temporary, stopping madd',
     latin: 'arid, aridh, aridi, arizi',
-    ar: 'عارض، عارضي',
+    ar: 'عارض، عارظ، عارضي',
     compounds:
       'madd madd-arid, madd-arid sukoon, madd madd-arid sukoon, madd madd-arid waqf, ' +
       'madd jaiz madd-arid, madd jaiz madd-arid sukoon',

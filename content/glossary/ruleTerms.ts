@@ -5,7 +5,7 @@ export const RULE_TERMS: GlossaryTerms = {
   izhar: {
     en: 'clear, clearly, clarity, clarification, manifestation',
     latin: 'izhar, idhar, edhar, azhar',
-    ar: 'إظهار، مظهر، مظهرة، تظهر',
+    ar: 'إظهار، إضهار، مظهر، مظهرة، تظهر',
     compounds: 'izhar without ghunnah',
   },
   idgham: {
@@ -16,7 +16,7 @@ export const RULE_TERMS: GlossaryTerms = {
   ikhfa: {
     en: 'hiding, hidden, hide, concealment, concealing',
     latin: 'ikhfa, ihfa, iqfa, akhfa',
-    ar: 'إخفاء، مخفاة، تخفى',
+    ar: 'إخفاء، إخفائ، مخفاة، تخفى',
     compounds: 'ikhfa ghunnah',
   },
   iqlab: {
@@ -46,15 +46,19 @@ export const RULE_TERMS: GlossaryTerms = {
   kamil: { en: 'complete, full', latin: 'kamil, tam', ar: 'كامل، تام' },
   naqis: { en: 'incomplete, partial', latin: 'naqis', ar: 'ناقص' },
   'izhar-halqi': {
-    compounds: 'izhar halqi, halqi, izhar halq, izhar ن, izhar halqi without ghunnah',
+    compounds:
+      'izhar halqi, halqi, izhar halq, izhar ن, izhar ن sukoon, izhar tanween, ' +
+      'izhar halqi without ghunnah',
   },
-  'izhar-shafawi': { compounds: 'izhar shafawi, izhar م, izhar shafawi without ghunnah' },
+  'izhar-shafawi': {
+    compounds: 'izhar shafawi, izhar م, izhar م sukoon, izhar shafawi without ghunnah',
+  },
   'izhar-mutlaq': { en: 'clear within a word', compounds: 'izhar mutlaq, mutlaq' },
   'ikhfa-haqiqi': {
     en: 'true ikhfa',
-    compounds: 'ikhfa haqiqi, haqiqi, ikhfa ن, ikhfa haqiqi ghunnah',
+    compounds: 'ikhfa haqiqi, haqiqi, ikhfa ن, ikhfa ن sukoon, ikhfa tanween, ikhfa haqiqi ghunnah',
   },
-  'ikhfa-shafawi': { compounds: 'ikhfa shafawi, ikhfa م, ikhfa shafawi ghunnah' },
+  'ikhfa-shafawi': { compounds: 'ikhfa shafawi, ikhfa م, ikhfa م sukoon, ikhfa shafawi ghunnah' },
   'idgham-ghunnah': { compounds: 'idgham ghunnah, idgham ب ghunnah' },
   'idgham-ghunnah-kamil': { compounds: 'idgham kamil ghunnah' },
   'idgham-ghunnah-naqis': { compounds: 'idgham naqis ghunnah' },
@@ -64,7 +68,8 @@ export const RULE_TERMS: GlossaryTerms = {
   },
   'idgham-shafawi': {
     latin: 'mimi',
-    compounds: 'idgham shafawi, idgham م, idgham idgham-shafawi, idgham shafawi ghunnah',
+    compounds:
+      'idgham shafawi, idgham م, idgham م sukoon, idgham idgham-shafawi, idgham shafawi ghunnah',
   },
   'idgham-mutamathilayn': {
     en: 'identical',

@@ -2,6 +2,7 @@ import { CLASSIFIER_TERM_IDS } from '../../../content/glossary/terms';
 import { getHarakat } from './harakat';
 import { getJoinedLetterSetKey, getLetterSetKeys } from './letterLists';
 import { splitAnswerWords, type Word } from './answerWords';
+import { findDescribedLetter, findMaddLetterSetKey, findTermWithTrueLength } from './qualifiers';
 import { getTermGroups } from './termGroups';
 import { getPrimaryValue, isSeparator, type Token } from './token';
 import { tokenizeWords } from './tokenize';
@@ -32,9 +33,9 @@ function getNumberMeaning(numbers: readonly Token[], isRange: boolean): string {
 
 function getLetterMeanings(letters: readonly Token[], words: readonly Word[]): string[] {
   const meanings = getLetterSetKeys(letters).map((key) => `letters:${key}`);
-  const loneLetterWords = words.filter((word) => word.normalized.length === 1);
+  const singleLetterWords = words.filter((word) => word.normalized.length === 1);
   // The harakah on a lone letter is part of the answer.
-  const harakat = letters.length === 1 ? getHarakat(loneLetterWords) : '';
+  const harakat = letters.length === 1 ? getHarakat(singleLetterWords) : '';
   return harakat ? [`${meanings[0]}${harakat}`, ...meanings] : meanings;
 }
 
@@ -67,9 +68,21 @@ function getTextMeanings(tokens: readonly Token[]): string[] {
   return text ? [`text:${text}`] : [];
 }
 
-function parseWords(words: Word[]): ParsedAnswer {
-  const tokens = tokenizeWords(words);
-  const groups = getTermGroups(tokens);
+/** What the answer means without a detail that the question did not ask for. */
+function getUnqualifiedMeanings(tokens: readonly Token[], groups: readonly Token[][]): string[] {
+  if (tokens.some((token) => token.kind === 'unknown')) return [];
+  const termId = findTermWithTrueLength(tokens);
+  if (termId) return [`terms:${termId}`];
+  const items = groups.flat();
+  const letterSetKey = findMaddLetterSetKey(items) ?? findDescribedLetter(groups);
+  return letterSetKey ? [`letters:${letterSetKey}`] : [];
+}
+
+function parseTokens(
+  tokens: readonly Token[],
+  groups: readonly Token[][],
+  words: Word[],
+): ParsedAnswer {
   const items = groups.flat();
   const mainItems = items.filter((token) => !isClassifier(token));
   const classifier = items.find(isClassifier)?.value;
@@ -97,9 +110,12 @@ function parseWords(words: Word[]): ParsedAnswer {
 
 /** Reads `text` as numbers, letters or glossary terms, or as free text if it has any other word. */
 export function parseAnswer(text: string): ParsedAnswer {
-  const answer = parseWords(splitAnswerWords(text));
-  const letterSetKey = getJoinedLetterSetKey(answer.words.map((word) => word.normalized).join(''));
-  return letterSetKey
-    ? { ...answer, meanings: [...answer.meanings, `letters:${letterSetKey}`] }
-    : answer;
+  const words = splitAnswerWords(text);
+  const tokens = tokenizeWords(words);
+  const groups = getTermGroups(tokens);
+  const answer = parseTokens(tokens, groups, words);
+  const meanings = [...answer.meanings, ...getUnqualifiedMeanings(tokens, groups)];
+  const letterSetKey = getJoinedLetterSetKey(words.map((word) => word.normalized).join(''));
+  if (letterSetKey) meanings.push(`letters:${letterSetKey}`);
+  return { ...answer, meanings };
 }
