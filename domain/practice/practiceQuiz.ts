@@ -29,7 +29,7 @@ export const practiceQuizSchema = z.object({
   /** Also the id of the quiz's `selfAttempts` document. */
   id: idSchema,
   request: quizRequestSchema,
-  /** A response is an option's text, so a quiz keeps the language that it started in. */
+  /** The language of the option texts in `responses`. */
   language: z.enum(LANGUAGES),
   questionIds: z.array(z.string()),
   questionIndex: z.number().int().min(0),

@@ -1,17 +1,25 @@
 import { useMemo } from 'react';
 
+import type { Language } from '../../../domain/language';
 import type { PracticeQuiz } from '../../../domain/practice/practiceQuiz';
+import { translateQuiz } from '../../../domain/practice/translateQuiz';
 import { findQuestion, listQuestionRefs } from '../../../domain/questions/bank';
 import type { BankQuestion } from '../../../domain/questions/question';
 import { useQuranText } from '../../components/quran/useQuranText';
 import type { QueryState } from '../../components/ui';
 import { useQuestionBank } from '../topics/useQuestionBank';
 
+interface QuizQuestions extends QueryState<BankQuestion[]> {
+  /** The quiz with its responses in the language of `data`. */
+  translatedQuiz: PracticeQuiz;
+}
+
 /** Rebuilds a quiz's questions once. A question that was withdrawn from the bank is omitted. */
-export function useQuizQuestions({
-  questionIds,
-  language,
-}: PracticeQuiz): QueryState<BankQuestion[]> {
+export function useQuizQuestions(
+  quiz: PracticeQuiz,
+  language: Language = quiz.language,
+): QuizQuestions {
+  const { questionIds } = quiz;
   const refs = useMemo(() => listQuestionRefs(questionIds), [questionIds]);
   const { data: quranText, ...textState } = useQuranText(refs);
   const bank = useQuestionBank(quranText);
@@ -19,5 +27,6 @@ export function useQuizQuestions({
     () => quranText && questionIds.flatMap((id) => findQuestion(bank, id, language) ?? []),
     [quranText, bank, questionIds, language],
   );
-  return { ...textState, data: questions };
+  const translatedQuiz = quranText ? translateQuiz(bank, quiz, language) : quiz;
+  return { ...textState, data: questions, translatedQuiz };
 }

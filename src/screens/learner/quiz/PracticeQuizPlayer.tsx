@@ -9,6 +9,7 @@ import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
 import { useQuizQuestions } from '../../../hooks/practice/useQuizQuestions';
 import { useSubmitPracticeQuiz } from '../../../hooks/practice/useSubmitPracticeQuiz';
 import { useSession } from '../../../hooks/useSession';
+import { useLocale } from '../../../i18n/locale';
 import { NoQuizScreen } from './NoQuizScreen';
 
 interface PracticeQuizPlayerProps {
@@ -20,7 +21,7 @@ interface PracticeQuizPlayerProps {
 }
 
 export function PracticeQuizPlayer({
-  quiz,
+  quiz: storedQuiz,
   onChange,
   saveError,
   onSubmitted,
@@ -28,7 +29,8 @@ export function PracticeQuizPlayer({
   const { t } = useTranslation();
   const { account } = useSession();
   const { formatQuiz } = usePracticeLabels();
-  const query = useQuizQuestions(quiz);
+  const { language } = useLocale();
+  const { translatedQuiz: quiz, ...query } = useQuizQuestions(storedQuiz, language);
   const questions = query.data ?? [];
   const submission = useSubmitPracticeQuiz(quiz, questions);
   const quizLabel = formatQuiz(quiz.request);
