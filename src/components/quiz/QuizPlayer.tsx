@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Keyboard,
+  StyleSheet,
   type ScrollView,
   type Text as NativeText,
 } from 'react-native';
@@ -13,10 +14,22 @@ import {
 import type { QuestionPrompt, QuestionResponse } from '../../../domain/questions/question';
 import { isAnswered } from '../../../domain/questions/questionTypes';
 import { joinDetails } from '../../i18n/format';
+import { SPACING } from '../../theme';
 import { QuotedAyah } from '../quran/QuotedAyah';
-import { Button, Card, ConfirmDialog, Notice, ProgressBar, Row, Screen, Text } from '../ui';
+import {
+  Button,
+  Card,
+  ConfirmDialog,
+  DoubleTapGuard,
+  Notice,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from '../ui';
 import { focusHeading } from '../ui/keyboardFocus';
 import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
+import { useIsShortWindow } from '../ui/useIsShortWindow';
 import { ResponseInput } from './ResponseInput';
 
 /** Characters. A longer prompt is set smaller, so that its options stay near the top. */
@@ -58,6 +71,7 @@ export function QuizPlayer({
 }: QuizPlayerProps): ReactElement {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
+  const isCompact = useIsShortWindow();
   const scrollRef = useRef<ScrollView>(null);
   const promptRef = useRef<NativeText>(null);
   useEffect(() => focusHeading(promptRef.current), [questionIndex]);
@@ -72,6 +86,8 @@ export function QuizPlayer({
     isAnswered(responses[id]) ? [] : [index],
   );
   const [firstUnansweredIndex] = unansweredIndexes;
+  const regularPromptVariant = question.prompt.length > LONG_PROMPT_LENGTH ? 'heading' : 'title';
+  const regularAyahSize = isNarrow ? 'medium' : 'large';
 
   function showQuestion(index: number): void {
     setIsConfirming(false);
@@ -93,23 +109,25 @@ export function QuizPlayer({
       subtitle={joinDetails(quizLabel, learnerName)}
       toolbar={<ProgressBar label={title} value={questionIndex + 1} total={questions.length} />}
       scrollRef={scrollRef}
-      gap="md"
+      gap={isCompact ? 'xs' : 'md'}
       footer={
-        <Row wrap gap="sm">
-          <Button
-            variant="secondary"
-            icon={ArrowLeft}
-            label={t('quiz.back')}
-            disabled={questionIndex === 0}
-            onPress={() => showQuestion(questionIndex - 1)}
-          />
-          <Button
-            grow
-            label={t(isLastQuestion ? 'quiz.submit' : 'quiz.next')}
-            endIcon={isLastQuestion ? Check : ArrowRight}
-            onPress={advanceQuiz}
-          />
-        </Row>
+        <DoubleTapGuard stepKey={question.id}>
+          <Row wrap gap="sm">
+            <Button
+              variant="secondary"
+              icon={ArrowLeft}
+              label={t('quiz.back')}
+              disabled={questionIndex === 0}
+              onPress={() => showQuestion(questionIndex - 1)}
+            />
+            <Button
+              grow
+              label={t(isLastQuestion ? 'quiz.submit' : 'quiz.next')}
+              endIcon={isLastQuestion ? Check : ArrowRight}
+              onPress={advanceQuiz}
+            />
+          </Row>
+        </DoubleTapGuard>
       }
     >
       {notice}
@@ -117,13 +135,13 @@ export function QuizPlayer({
         ref={promptRef}
         autoDirection
         role="heading"
-        variant={question.prompt.length > LONG_PROMPT_LENGTH ? 'heading' : 'title'}
+        variant={isCompact ? 'subtitle' : regularPromptVariant}
       >
         {question.prompt}
       </Text>
       {question.ayah && (
-        <Card>
-          <QuotedAyah quote={question.ayah} size={isNarrow ? 'medium' : 'large'} />
+        <Card style={isCompact && styles.compactCard}>
+          <QuotedAyah quote={question.ayah} size={isCompact ? 'small' : regularAyahSize} />
         </Card>
       )}
       <ResponseInput
@@ -131,6 +149,7 @@ export function QuizPlayer({
         response={responses[question.id]}
         onChange={(response) => onResponseChange(question.id, response)}
         onSubmitEditing={advanceQuiz}
+        isCompact={isCompact}
       />
       {isConfirming && (
         <ConfirmDialog
@@ -158,3 +177,5 @@ export function QuizPlayer({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ compactCard: { padding: SPACING.xs } });

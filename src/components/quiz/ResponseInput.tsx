@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   QUESTION_LIMITS,
@@ -7,12 +8,18 @@ import {
   type QuestionResponse,
 } from '../../../domain/questions/question';
 import { TRUE_FALSE_VALUES } from '../../../domain/questions/questionTypes';
+import { removeHarakat } from '../../../domain/text/normalize';
 import { useLocale } from '../../i18n/locale';
+import { SPACING, useIsLargeText } from '../../theme';
 import { useQuranText } from '../quran/useQuranText';
 import { ChoiceCard, Column, Text, TextField } from '../ui';
 import { listArabicTerms } from './arabicTerms';
 import { formatAnswer } from './formatAnswer';
 import { OptionLabel } from './OptionLabel';
+
+/** Characters without harakat: one line, and two lines, of a half-width option. */
+const MAX_GRID_WORD_LENGTH = 9;
+const MAX_GRID_OPTION_LENGTH = 20;
 
 interface ResponseInputProps {
   question: QuestionPrompt;
@@ -20,9 +27,24 @@ interface ResponseInputProps {
   onChange: (response: QuestionResponse) => void;
   /** Called for the keyboard's return key. */
   onSubmitEditing: () => void;
+  /** Reduces the options' height, and puts short options in two columns. */
+  isCompact?: boolean;
 }
 
-function ChoiceInput({ question, response, onChange }: ResponseInputProps): ReactElement {
+function fitsGridCell(option: string): boolean {
+  const text = removeHarakat(option);
+  return (
+    text.length <= MAX_GRID_OPTION_LENGTH &&
+    text.split(' ').every((word) => word.length <= MAX_GRID_WORD_LENGTH)
+  );
+}
+
+function ChoiceInput({
+  question,
+  response,
+  onChange,
+  isCompact,
+}: ResponseInputProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const { data: quranText } = useQuranText(question.ayah ? [question.ayah.ref] : []);
@@ -31,6 +53,8 @@ function ChoiceInput({ question, response, onChange }: ResponseInputProps): Reac
   const options = question.type === 'truefalse' ? TRUE_FALSE_VALUES : question.options;
   const selectedOptions = [response ?? []].flat();
   const arabicTerms = listArabicTerms(question.options);
+  const isLargeText = useIsLargeText();
+  const isGrid = isCompact && !isLargeText && options.every(fitsGridCell);
 
   function toggleOption(option: string): string[] {
     return question.options.filter((candidate) =>
@@ -41,9 +65,14 @@ function ChoiceInput({ question, response, onChange }: ResponseInputProps): Reac
   }
 
   return (
-    <Column gap="xs" role={isMultiple ? 'group' : 'radiogroup'} aria-label={t('quiz.options')}>
+    <Column
+      gap="xs"
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={t('quiz.options')}
+      style={isGrid && styles.grid}
+    >
       {isMultiple && (
-        <Text variant="label" color="textBody">
+        <Text variant="label" color="textBody" style={styles.instruction}>
           {t('quiz.types.multi')}
         </Text>
       )}
@@ -53,6 +82,7 @@ function ChoiceInput({ question, response, onChange }: ResponseInputProps): Reac
           role={isMultiple ? 'checkbox' : 'radio'}
           isSelected={selectedOptions.includes(option)}
           onPress={() => onChange(isMultiple ? toggleOption(option) : option)}
+          style={[isCompact && styles.compactOption, isGrid && styles.gridCell]}
         >
           <OptionLabel
             label={formatAnswer(question.type, option, t, language)}
@@ -88,3 +118,10 @@ function TypedInput({ response, onChange, onSubmitEditing }: ResponseInputProps)
 export function ResponseInput(props: ResponseInputProps): ReactElement {
   return props.question.type === 'short' ? <TypedInput {...props} /> : <ChoiceInput {...props} />;
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  gridCell: { flexGrow: 1, flexBasis: '40%' },
+  instruction: { width: '100%' },
+  compactOption: { minHeight: 48, gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+});

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
@@ -39,11 +40,14 @@ export function ConfirmDialog({
           {actions.map((action) => (
             <Button key={action.label} {...action} />
           ))}
-          <Button
-            variant="secondary"
-            label={cancelLabel ?? t('common.cancel')}
-            onPress={onCancel}
-          />
+          {/* This button appears over the footer button that opens the dialog. */}
+          <DoubleTapGuard>
+            <Button
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={onCancel}
+            />
+          </DoubleTapGuard>
         </>
       }
     >

@@ -3,6 +3,7 @@
 export * from './core';
 export { Chip } from './Chip';
 export { ChoiceCard, ChoiceTile } from './ChoiceCard';
+export { DoubleTapGuard } from './DoubleTapGuard';
 export { Field, SelectField } from './Field';
 export { LoadingPlaceholder } from './LoadingPlaceholder';
 export { ProgressBar } from './ProgressBar';

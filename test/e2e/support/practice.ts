@@ -53,8 +53,9 @@ export async function answerCorrectly(page: Page): Promise<void> {
   }
 }
 
+/** Uses the keyboard, because a click waits for the double-tap timeout. */
 export async function goToNextQuestion(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'Next', exact: true }).click();
+  await page.getByRole('button', { name: 'Next', exact: true }).press('Enter');
 }
 
 /** Skips the remaining questions, submits, and waits for the result. */

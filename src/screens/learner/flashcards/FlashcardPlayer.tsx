@@ -12,7 +12,15 @@ import { pickTopicExample } from '../../../../domain/questions/bank';
 import { createSeededRandom } from '../../../../domain/random';
 import type { TopicId } from '../../../../domain/tajweed/syllabus';
 import { Flashcard } from '../../../components/practice/Flashcard';
-import { Button, ErrorNotice, ProgressBar, Row, Screen, Text } from '../../../components/ui';
+import {
+  Button,
+  DoubleTapGuard,
+  ErrorNotice,
+  ProgressBar,
+  Row,
+  Screen,
+  Text,
+} from '../../../components/ui';
 import { useMarkFlashcard } from '../../../hooks/practice/useMarkFlashcard';
 import { useQuestionBank } from '../../../hooks/topics/useQuestionBank';
 import { useTopic } from '../../../hooks/topics/useTopic';
@@ -74,23 +82,25 @@ export function FlashcardPlayer({ deck, topicId }: FlashcardPlayerProps): ReactE
             {t(isRevealed ? 'practice.flashcards.question' : 'practice.flashcards.hint')}
           </Text>
           {/* The main button stays mounted, so that keyboard focus stays on it. */}
-          <Row wrap gap="sm">
-            {isRevealed && (
+          <DoubleTapGuard stepKey={`${topicId}/${isRevealed}`}>
+            <Row wrap gap="sm">
+              {isRevealed && (
+                <Button
+                  grow
+                  variant="secondary"
+                  icon={Lightbulb}
+                  label={t('practice.flashcards.neededHelp')}
+                  onPress={() => void marking.run(false)}
+                />
+              )}
               <Button
                 grow
-                variant="secondary"
-                icon={Lightbulb}
-                label={t('practice.flashcards.neededHelp')}
-                onPress={() => void marking.run(false)}
+                icon={isRevealed ? Check : Eye}
+                label={t(isRevealed ? 'practice.flashcards.knewIt' : 'practice.flashcards.reveal')}
+                onPress={() => (isRevealed ? void marking.run(true) : setRevealedTopicId(topicId))}
               />
-            )}
-            <Button
-              grow
-              icon={isRevealed ? Check : Eye}
-              label={t(isRevealed ? 'practice.flashcards.knewIt' : 'practice.flashcards.reveal')}
-              onPress={() => (isRevealed ? void marking.run(true) : setRevealedTopicId(topicId))}
-            />
-          </Row>
+            </Row>
+          </DoubleTapGuard>
         </>
       }
     >

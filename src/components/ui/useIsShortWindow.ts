@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+
+/** Points. */
+const MIN_REGULAR_HEIGHT = 700;
+
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+}
