@@ -14,6 +14,7 @@ import {
   getHeading,
   getRow,
   getVisibleText,
+  openClass,
   publishClassQuiz,
   QUIZ_TITLE,
   readSubmission,
@@ -71,6 +72,51 @@ test('family: two children join a class, take its quiz offline on one device, an
       answers: [{ response: ANSWERS_BY_CHILD_NAME[name] }],
     });
   }
+});
+
+test('family: a join link in a guardian’s account joins only the chosen child', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  const guardian = await driver.createUser('Amina Rahman');
+  const child = await driver.addChild(guardian, 'Maryam');
+  await device.signIn(guardian);
+  await page.goto(`/join/${school.joinCode}`);
+  await getButton(page, 'Join class').click();
+  await expect(getVisibleText(page, 'Choose who is joining.')).toBeVisible();
+
+  await chooseOption(page, 'Maryam');
+  await getButton(page, 'Join class').click();
+
+  await expect(getHeading(page, `Maryam is now in ${school.className}`)).toBeVisible();
+  const { docs } = await driver.db.memberships.where('userId', 'in', [guardian.id, child.id]).get();
+  expect(docs.map((membership) => membership.data().userId)).toEqual([child.id]);
+});
+
+test('family: a quiz published while a sibling is active can be opened offline', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  const guardian = await driver.createUser('Amina Rahman');
+  const child = await driver.addChild(guardian, 'Maryam');
+  await driver.addChild(guardian, 'Yusuf');
+  await driver.call(child, 'joinClass', { code: school.joinCode });
+  await device.signIn(guardian);
+  await switchToChild(page, 'Maryam');
+  await switchToChild(page, 'Yusuf');
+  await publishClassQuiz(driver, school);
+  await waitForStoredText(page, child, SAMPLE_QUESTIONS.mcq.prompt);
+  await device.goOffline();
+
+  await switchToChild(page, 'Maryam');
+  await openClass(page, school.className);
+  await getRow(page, QUIZ_TITLE).click();
+
+  await expect(getVisibleText(page, SAMPLE_QUESTIONS.mcq.prompt)).toBeVisible();
 });
 
 test('family: the adult’s account needs its password after a restart', async ({

@@ -10,8 +10,13 @@ import { getPublishedQuizzesKey, usePublishedQuizzes } from './useClassQuizzes';
 export function useClassAssignments(classId: string): PagedQueryResult<Assignment> {
   const { invalidate } = useQueryCache();
   const quizzesQuery = usePublishedQuizzes(classId);
-  const assignments = useAssignments(quizzesQuery.data ?? []);
   const openQuizzes = useLiveQuery(createOpenQuizzesQuery(classId)).data;
+  const listedQuizzes = quizzesQuery.data ?? [];
+  // Open quizzes are downloaded in the background, so offline they can be newer than the list.
+  const unlistedQuizzes = (openQuizzes ?? []).filter(
+    (openQuiz) => !listedQuizzes.some(({ id }) => id === openQuiz.id),
+  );
+  const assignments = useAssignments([...unlistedQuizzes, ...listedQuizzes]);
   const previousOpenQuizzes = useRef(openQuizzes);
 
   useEffect(() => {
@@ -20,5 +25,6 @@ export function useClassAssignments(classId: string): PagedQueryResult<Assignmen
     if (hasChanged) void invalidate([getPublishedQuizzesKey(classId)]);
   }, [openQuizzes, classId, invalidate]);
 
-  return { ...quizzesQuery, data: quizzesQuery.data && assignments };
+  if (!quizzesQuery.data && assignments.length === 0) return { ...quizzesQuery, data: undefined };
+  return { ...quizzesQuery, data: assignments, error: null, isLoading: false };
 }

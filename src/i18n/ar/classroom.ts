@@ -20,7 +20,7 @@ export const classroom: ArabicCatalog<typeof english> = {
   noDueDate: 'بلا موعد تسليم',
   empty: {
     studentTitle: 'لا صفوف بعد — انضم برمز',
-    studentMessage: 'سيعطيك معلّمك رمزًا من ٦ خانات.',
+    studentMessage: 'سيعطيك معلّمك رمزًا من ٦ أحرف وأرقام.',
     teacherTitle: 'أنشئ صفك الأول',
     teacherMessage: 'أعدّ الاختبارات وصحّح إجابات طلابك.',
   },
@@ -36,7 +36,13 @@ export const classroom: ArabicCatalog<typeof english> = {
     title: 'الانضمام إلى صف',
     heading: 'أدخل رمز صفك',
     message: 'ستنضم باسم {{name}}، وسيرى معلّمك اسمك وأعمالك في الصف.',
-    hint: 'اكتب الخانات الست، أو الصق رابط معلّمك.',
+    hint: 'اكتب حروف الرمز وأرقامه الستة، أو الصق رابط معلّمك.',
+    member: 'من سينضم؟',
+    memberRequired: 'اختر من سينضم.',
+    familyMessage: 'سيرى المعلّم اسم الطالب وأعماله في الصف.',
+    joinedTitle: '{{name}} الآن في {{className}}',
+    joinedMessage: 'تجد الصف واختباراته في حساب الطفل.',
+    joinAnother: 'ضمّ فرد آخر',
   },
   code: {
     label: 'رمز الانضمام',
@@ -197,6 +203,7 @@ export const classroom: ArabicCatalog<typeof english> = {
     waitingTitle: 'بانتظار الإرسال',
     waitingMessage:
       'إجاباتك محفوظة على هذا الجهاز مع وقت تسليمك، وتُرسل إلى معلّمك فور توفر الاتصال.',
+    resend: 'إعادة الإرسال',
     refusedTitle: 'لم يُقبل التسليم',
     refusedMessage: 'ما زالت إجاباتك محفوظة على هذا الجهاز.',
     receivedTitle: 'تم الاستلام',

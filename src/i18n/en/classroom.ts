@@ -35,6 +35,12 @@ export const classroom = {
     heading: 'Enter your class code',
     message: 'You’ll join as {{name}}. Your teacher will see your name and your class work.',
     hint: 'Type the 6 characters, or paste your teacher’s link.',
+    member: 'Who is joining?',
+    memberRequired: 'Choose who is joining.',
+    familyMessage: 'The teacher will see the student’s name and class work.',
+    joinedTitle: '{{name}} is now in {{className}}',
+    joinedMessage: 'The class and its quizzes are in their account.',
+    joinAnother: 'Add someone else',
   },
   code: {
     label: 'Join code',
@@ -186,6 +192,7 @@ export const classroom = {
     waitingTitle: 'Waiting to send',
     waitingMessage:
       'Your answers are safe on this device, with the time you handed in. They go to your teacher as soon as there is a connection.',
+    resend: 'Retry',
     refusedTitle: 'Not accepted',
     refusedMessage: 'Your answers are still on this device.',
     receivedTitle: 'Received',

@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { AccountTile, type AccountTileStatus } from '../../components/account/AccountTile';
 import { FooterHint } from '../../components/account/FooterHint';
 import { Button, ErrorNotice, Row, Screen, Text } from '../../components/ui';
+import { useChildAccounts } from '../../hooks/account/useChildAccounts';
 import { useAction } from '../../hooks/useAction';
-import { useChildren } from '../../hooks/useChildren';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAccount, useAdultAccount, useSession } from '../../hooks/useSession';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
@@ -26,8 +26,7 @@ export function SwitchAccountScreen({ navigation }: RouteProps<'SwitchAccount'>)
   const [selectedChildId, setSelectedChildId] = useState<string | null>(null);
   const [isPasswordSheetOpen, setIsPasswordSheetOpen] = useState(false);
   const signedInChildren = session.accounts.filter(({ kind }) => kind === 'child');
-  const children =
-    useChildren().data?.map(({ childId, name }) => ({ userId: childId, name })) ?? signedInChildren;
+  const { children } = useChildAccounts();
 
   function getStatus(userId: string): AccountTileStatus | null {
     if (userId === activeAccount.userId)

@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,19 +7,22 @@ import { StyleSheet } from 'react-native';
 import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
 import { normalizeJoinCode } from '../../../domain/classroom/joinCode';
 import { ClassFormScreen } from '../../components/classroom/ClassFormScreen';
-import { TextField } from '../../components/ui';
-import { useClassMutation } from '../../hooks/classroom/useClassMutation';
+import { JoiningMemberField } from '../../components/classroom/JoiningMemberField';
+import { ConfirmDialog, TextField } from '../../components/ui';
+import { useJoinClass } from '../../hooks/classroom/useJoinClass';
 import { useAccount } from '../../hooks/useSession';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { goBackOrHome } from '../../navigation/goBackOrHome';
 import type { RouteProps } from '../../navigation/routes';
 import { FONT_FAMILIES } from '../../theme';
 
 export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>): ReactElement {
   const { t } = useTranslation();
-  const { name } = useAccount();
+  const account = useAccount();
   const getFieldErrorMessage = useFieldErrorMessage();
-  const joinClass = useClassMutation('joinClass');
-  const { control, handleSubmit } = useForm({
+  const { members, isLoadingMembers, selectedMember, selectMember, joinClass } = useJoinClass();
+  const [joinedChild, setJoinedChild] = useState<{ name: string; className: string } | null>(null);
+  const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(CLASS_ENDPOINTS.joinClass.input),
     values: { code: normalizeJoinCode(route.params?.code ?? '') },
   });
@@ -28,11 +31,16 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
     fieldState,
   } = useController({ control, name: 'code' });
   const isCodeUnknown = joinClass.error === 'code_not_found';
+  const isActiveAccountSelected = selectedMember?.userId === account.userId;
+  const isMemberMissing = formState.isSubmitted && !selectedMember;
 
-  const submitForm = handleSubmit(async (values) => {
-    const result = await joinClass.run(values);
+  const submitForm = handleSubmit(async ({ code }) => {
+    if (!selectedMember) return;
+    const result = await joinClass.run({ userId: selectedMember.userId, code });
     if (!result.ok || !navigation.isFocused()) return;
-    navigation.replace('ClassDetail', { classId: result.value.classId });
+    const { classId, className } = result.value;
+    if (isActiveAccountSelected) navigation.replace('ClassDetail', { classId });
+    else setJoinedChild({ name: selectedMember.name, className });
   });
 
   function changeCode(text: string): void {
@@ -45,11 +53,23 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
     <ClassFormScreen
       title={t('classroom.join.title')}
       heading={t('classroom.join.heading')}
-      message={t('classroom.join.message', { name })}
+      message={
+        members.length > 1
+          ? t('classroom.join.familyMessage')
+          : t('classroom.join.message', { name: account.name })
+      }
       error={isCodeUnknown ? null : joinClass.error}
-      isSubmitting={joinClass.isPending}
+      isSubmitting={joinClass.isPending || isLoadingMembers}
       onSubmit={submitForm}
     >
+      {members.length > 1 && (
+        <JoiningMemberField
+          members={members}
+          selectedUserId={selectedMember?.userId}
+          onSelect={selectMember}
+          error={isMemberMissing ? t('classroom.join.memberRequired') : undefined}
+        />
+      )}
       <TextField
         label={t('classroom.code.label')}
         hint={t('classroom.join.hint')}
@@ -70,6 +90,15 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
         fontSize={28}
         style={styles.code}
       />
+      {joinedChild && (
+        <ConfirmDialog
+          title={t('classroom.join.joinedTitle', joinedChild)}
+          message={t('classroom.join.joinedMessage')}
+          actions={[{ label: t('common.done'), onPress: () => goBackOrHome(navigation) }]}
+          cancelLabel={t('classroom.join.joinAnother')}
+          onCancel={() => setJoinedChild(null)}
+        />
+      )}
     </ClassFormScreen>
   );
 }

@@ -1,11 +1,13 @@
 import type { UserDocument } from '../../../domain/account/documents';
-import type { FunctionInput } from '../../../domain/api/contract';
+import { COLLECTIONS } from '../../../domain/api/collections';
+import type { FunctionInput, FunctionOutput } from '../../../domain/api/contract';
 import { AppError } from '../errors';
 import { loadBackend } from '../loadBackend';
 import { listOutboxOwnerIds } from '../outbox/entryStore';
 import { CHILDREN_QUERY, getChildProgressKey, PROFILE_QUERY } from '../queries/accountQueries';
 import type { Fetched } from '../queries/fetched';
 import { fetchValue } from '../queries/queryDefinition';
+import { runMutation } from '../queries/runMutation';
 import type { AccountRegistry } from './accountRegistry';
 import type { AccountRuntime } from './accountRuntime';
 import {
@@ -18,10 +20,18 @@ import {
 import { wipeLocalData } from './cleanUpAccount';
 import type { SessionEnvironment } from './environment';
 
+export interface JoinClassRequest {
+  /** The active account, or any child of the family. */
+  userId: string;
+  code: string;
+}
+
 export interface FamilyOperations {
   /** Needs a connection only the first time that the child is opened on this device. */
   openChild: (childId: string) => Promise<void>;
   returnToAdult: (password: string) => Promise<void>;
+  /** Joins as `userId` without changing the active account. */
+  joinClass: (request: JoinClassRequest) => Promise<FunctionOutput<'joinClass'>>;
   renameChild: (input: FunctionInput<'renameChild'>) => Promise<void>;
   deleteChild: (childId: string) => Promise<void>;
   handOverChild: (input: FunctionInput<'handOverChildAccount'>) => Promise<void>;
@@ -50,6 +60,25 @@ async function signInChild(
     user,
     (runtime) => cacheProfile(runtime, profile),
   );
+}
+
+/** Signs the child in on this device if necessary. Rejects the adult's id as `childId`. */
+async function openChildRuntime(
+  environment: SessionEnvironment,
+  registry: AccountRegistry,
+  childId: string,
+): Promise<AccountRuntime> {
+  const guardian = getAdultRuntime(registry);
+  if (childId === guardian.userId) throw new AppError('forbidden');
+  if (!findRuntime(registry, childId)) await signInChild(environment, registry, childId);
+  // The child is about to change what the guardian has cached.
+  await guardian.queryClient.invalidateQueries({
+    queryKey: getChildProgressKey(childId),
+    refetchType: 'none',
+  });
+  const runtime = findRuntime(registry, childId);
+  if (!runtime) throw new AppError('session_ended');
+  return runtime;
 }
 
 /**
@@ -86,14 +115,7 @@ export function createFamilyOperations(
 ): FamilyOperations {
   return {
     async openChild(childId) {
-      const guardian = getAdultRuntime(registry);
-      if (childId === guardian.userId) throw new AppError('forbidden');
-      if (!findRuntime(registry, childId)) await signInChild(environment, registry, childId);
-      // The child is about to change what the guardian has cached.
-      await guardian.queryClient.invalidateQueries({
-        queryKey: getChildProgressKey(childId),
-        refetchType: 'none',
-      });
+      await openChildRuntime(environment, registry, childId);
       await registry.activateAccount(childId);
     },
 
@@ -101,6 +123,19 @@ export function createFamilyOperations(
       const { userId } = getAdultRuntime(registry);
       await confirmPassword(password);
       await registry.activateAccount(userId);
+    },
+
+    async joinClass({ userId, code }) {
+      const { active } = registry.getState();
+      const runtime =
+        active?.account.userId === userId
+          ? active.runtime
+          : await openChildRuntime(environment, registry, userId);
+      return runMutation(
+        runtime,
+        (backend, connection) => backend.callFunction(connection, 'joinClass', { code }),
+        { invalidates: [[COLLECTIONS.classes], [COLLECTIONS.memberships]] },
+      );
     },
 
     async renameChild({ childId, name }) {
