@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Row, type ButtonProps } from '../ui';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 
-/** Done, beside the main `action` if there is one. */
+/** Done, beside `action`. Done is the main button unless `action` has the default variant. */
 export function ResultFooter({ action }: { action?: ButtonProps }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -14,7 +14,7 @@ export function ResultFooter({ action }: { action?: ButtonProps }): ReactElement
     <Row wrap gap="sm">
       <Button
         grow
-        variant={action ? 'secondary' : 'primary'}
+        variant={action && !action.variant ? 'secondary' : 'primary'}
         label={t('common.done')}
         onPress={() => goBackOrHome(navigation)}
       />

@@ -21,6 +21,7 @@ export const home: ArabicCatalog<typeof english> = {
     teacherTools: 'أدوات المعلّم',
   },
   switchAccount: 'تبديل الحساب',
+  openDueQuiz: 'لديك اختبار مطلوب',
   ruleLanguage: 'لغة هذه البطاقة',
   lastFlashcards: 'آخر مرة: {{withoutHelp}} من {{total}} دون مساعدة',
   streak: {

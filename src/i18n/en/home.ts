@@ -18,6 +18,7 @@ export const home = {
     teacherTools: 'Teacher tools',
   },
   switchAccount: 'Switch account',
+  openDueQuiz: 'You have a quiz to do',
   ruleLanguage: 'Language of this card',
   lastFlashcards: 'Last time: {{withoutHelp}} of {{total}} without help',
   streak: {

@@ -22,7 +22,8 @@ export function QueuedResult({ submission }: { submission: QueuedSubmission }): 
   const [actionError, setActionError] = useState<ErrorCode | null>(null);
   const { status, entryId } = submission;
   const isRefused = status === 'refused';
-  const reason = submission.error ?? (isOnline ? null : 'offline');
+  // Offline, the receipt already says that sending is automatic, and an error would ask for a retry.
+  const reason = isRefused || isOnline ? submission.error : null;
 
   function reportResult(result: ActionResult): void {
     setActionError(result.ok ? null : result.error);
@@ -37,7 +38,8 @@ export function QueuedResult({ submission }: { submission: QueuedSubmission }): 
         <ResultFooter
           action={{
             icon: RefreshCw,
-            label: t('common.retry'),
+            label: t('classroom.result.resend'),
+            variant: isRefused ? undefined : 'secondary',
             onPress: () => retry(entryId).then(reportResult),
           }}
         />
