@@ -35,7 +35,8 @@ function normalizeQuestion(question: RawQuestion): RawQuestion {
       : hasTrueFalseOptions(normalized);
   const trueFalse = canBeTrueFalse ? parseTrueFalseStatement(normalized.prompt) : null;
   // A tick after a question, as opposed to a statement, is decoration.
-  if (!trueFalse || (trueFalse.key && isQuestionText(trueFalse.statement))) return normalized;
+  if (!trueFalse || (!trueFalse.hasMarker && isQuestionText(trueFalse.statement)))
+    return normalized;
   const inlineKeys = trueFalse.key ? [trueFalse.key] : [];
   return {
     ...normalized,

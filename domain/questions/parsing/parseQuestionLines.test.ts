@@ -165,6 +165,18 @@ describe('true/false', () => {
   ])('reads the key %j', (key) => {
     expect(readKeys(`1. Ra is heavy.${key}`)).toEqual([['false']]);
   });
+
+  it.each([
+    '1. Ra is heavy. T/F (False)',
+    '1. Ra is heavy. (True / False) - False',
+    '1. Ra is heavy. True or false? ✗',
+    '1. True or false: Ra is heavy. (False)',
+    '1. True or false: Ra is heavy. False',
+  ])('removes both the marker and the key from the prompt of %j', (text) => {
+    expect(parseText(text).questions).toMatchObject([
+      { type: 'truefalse', prompt: 'Ra is heavy.', answerKeys: ['false'] },
+    ]);
+  });
 });
 
 describe('keys', () => {

@@ -6,6 +6,8 @@ export interface TrueFalseStatement {
   statement: string;
   /** Set when the statement ends with its own key, such as `(True)`. */
   key: TruthValue | null;
+  /** Whether the prompt had a marker such as `T/F`, and not only a key. */
+  hasMarker: boolean;
 }
 
 const TRUE_WORD = '(?:true|t|صحيحة?|صح|صواب|ص|[✓✔✅√])';
@@ -47,13 +49,23 @@ export function parseTrueFalseKey(text: string): TruthValue | null {
   return ABBREVIATED_FALSE_VALUE.test(word) ? 'false' : parseTruthValue(word);
 }
 
-/** Removes a marker such as `(True / False)` from a single-spaced `prompt`. `null` if it has none. */
-export function parseTrueFalseStatement(prompt: string): TrueFalseStatement | null {
-  for (const marker of [TRAILING_MARKER, LEADING_MARKER, EMPTY_BRACKETS]) {
-    if (marker.test(prompt)) return { statement: prompt.replace(marker, ''), key: null };
-  }
-  const match = TRAILING_KEY.exec(prompt);
-  if (!match) return null;
+function splitTrailingKey(prompt: string): Omit<TrueFalseStatement, 'hasMarker'> {
+  // The marker `True - False` ends like a key.
+  const match = TRAILING_MARKER.test(prompt) ? null : TRAILING_KEY.exec(prompt);
+  if (!match) return { statement: prompt, key: null };
   const key = parseTrueFalseKey(match[1] ?? match[2] ?? match[3] ?? '');
   return { statement: prompt.slice(0, match.index), key };
+}
+
+/**
+ * Removes a marker such as `(True / False)` and a key such as `(True)` from a single-spaced
+ * `prompt`. Returns `null` if it has neither.
+ */
+export function parseTrueFalseStatement(prompt: string): TrueFalseStatement | null {
+  const { statement, key } = splitTrailingKey(prompt);
+  const marker = [TRAILING_MARKER, LEADING_MARKER, EMPTY_BRACKETS].find((pattern) =>
+    pattern.test(statement),
+  );
+  if (marker) return { statement: statement.replace(marker, ''), key, hasMarker: true };
+  return key === null ? null : { statement, key, hasMarker: false };
 }
