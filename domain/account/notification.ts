@@ -5,6 +5,7 @@ export type NotificationKind =
   | 'quiz_published'
   | 'quiz_reminder'
   | 'retry_granted'
+  | 'deadline_extended'
   | 'grade_released'
   | 'member_joined'
   | 'class_deleted';
@@ -50,6 +51,10 @@ const TEMPLATES: Record<NotificationKind, (params: NotificationParams) => Locali
   retry_granted: ({ quizTitle }) => ({
     en: `You can try ${quizTitle} again`,
     ar: `يمكنك إعادة المحاولة في ${quizTitle}`,
+  }),
+  deadline_extended: ({ quizTitle }) => ({
+    en: `You have more time for ${quizTitle}`,
+    ar: `لديك وقت إضافي لتسليم ${quizTitle}`,
   }),
   grade_released: ({ quizTitle }) => ({
     en: `Your grade for ${quizTitle} is ready`,

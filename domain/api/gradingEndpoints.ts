@@ -99,6 +99,6 @@ export const GRADING_ENDPOINTS = {
   grantRetry: {
     input: z.object({ quizId: idSchema, userId: idSchema, dueAt: timeSchema }),
     output: declareOutput(),
-    errors: [...GRADING_ERRORS, 'submission_not_found', 'member_not_found', 'due_date_past'],
+    errors: [...GRADING_ERRORS, 'member_not_found', 'due_date_past'],
   },
 } as const satisfies Record<string, Endpoint>;

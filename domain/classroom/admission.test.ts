@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { DAY_MS } from '../api/time';
-import { admitSubmission, buildAnswers } from './admission';
+import { admitFirstAttempt, admitSubmission, buildAnswers } from './admission';
 
 const QUIZ = {
   state: 'published',
@@ -48,6 +48,27 @@ describe('admitSubmission', () => {
       }),
       { seed: 1 },
     );
+  });
+});
+
+describe('admitFirstAttempt', () => {
+  it('counts work inside an extension as on time, also with keys out', () => {
+    const arrival = { quiz: { ...QUIZ, firstReleasedAt: 550 }, stampedAt: 600, now: 600 };
+    expect(admitFirstAttempt(arrival, 700)).toMatchObject({ arrivedLate: false, held: null });
+  });
+
+  it('refuses work stamped after the extension', () => {
+    expect(admitFirstAttempt({ quiz: QUIZ, stampedAt: 701, now: 701 }, 700)).toBeNull();
+  });
+
+  it('ignores an extension that ends before the quiz closes', () => {
+    const arrival = { quiz: QUIZ, stampedAt: 200, now: 400 };
+    expect(admitFirstAttempt(arrival, 300)).toMatchObject({ arrivedLate: false });
+  });
+
+  it('holds work stamped between an expired extension and the due time of a closed quiz', () => {
+    const arrival = { quiz: { ...QUIZ, state: 'closed', closesAt: 200 }, stampedAt: 400, now: 400 };
+    expect(admitFirstAttempt(arrival, 300)).toMatchObject({ held: 'closed_by_teacher' });
   });
 });
 

@@ -9,7 +9,7 @@ import type {
   SubmissionAnswer,
   SubmissionDocument,
 } from './documents';
-import { getEffectiveQuizState } from './quizState';
+import { getEffectiveQuizState, isEffectiveExtension } from './quizState';
 
 const MAX_ARRIVAL_DELAY_MS = 7 * DAY_MS;
 
@@ -22,7 +22,7 @@ export interface Arrival {
   >;
   /** The device's clock at submission. It cannot be verified. */
   stampedAt: number;
-  /** The student's own deadline if this is a retry. */
+  /** The student's own deadline if this is a retry or an extended first attempt. */
   retryDueAt: number | null;
   now: number;
 }
@@ -37,6 +37,16 @@ export function admitSubmission(arrival: Arrival): Admission | null {
     retryDueAt === null ? getEffectiveQuizState(quiz, now) === 'closed' : now > retryDueAt;
   const held = arrivedLate ? getHeldReason(arrival, submittedAt) : null;
   return { submittedAt, arrivedLate, held };
+}
+
+/** Admits a first attempt under the student's extension if it covers the stamp, otherwise as usual. */
+export function admitFirstAttempt(
+  arrival: Omit<Arrival, 'retryDueAt'>,
+  extendedDueAt: number | null,
+): Admission | null {
+  const isExtended = extendedDueAt !== null && isEffectiveExtension(arrival.quiz, extendedDueAt);
+  const admission = isExtended ? admitSubmission({ ...arrival, retryDueAt: extendedDueAt }) : null;
+  return admission ?? admitSubmission({ ...arrival, retryDueAt: null });
 }
 
 function getHeldReason({ quiz, retryDueAt, now }: Arrival, submittedAt: number): HeldReason | null {

@@ -62,7 +62,7 @@ export interface MembershipDocument<Time = number> extends VersionedDocument {
   workStatuses: Record<string, WorkStatus>;
   /** Released scores, 0-100, by quiz id. */
   scores: Record<string, number>;
-  /** Deadlines of retries that are granted and not yet used, by quiz id. */
+  /** Deadlines of retries and extensions that are granted and not yet used, by quiz id. */
   retryDeadlines: Record<string, Time>;
   topicStats: TopicStats;
 }

@@ -25,12 +25,18 @@ it.each([
   ['submitted', { workStatuses: { quiz: 'held' } }, 600],
   ['retry', RETRY, 600],
   ['graded', RETRY, 701],
+  ['open', { retryDeadlines: { quiz: 700 } }, 600],
+  ['missed', { retryDeadlines: { quiz: 700 } }, 701],
 ])('gives a student the status %s for %j at %i', (expected, membership, now) => {
   expect(getStudentQuizStatus(QUIZ, { ...MEMBERSHIP, ...membership }, now)).toBe(expected);
 });
 
 it("uses a retry's deadline until it expires", () => {
   expect([600, 701].map((now) => getStudentDeadline(QUIZ, RETRY, now))).toEqual([700, 500]);
+});
+
+it('ignores an extension that ends before the quiz closes', () => {
+  expect(getStudentDeadline(QUIZ, { ...MEMBERSHIP, retryDeadlines: { quiz: 450 } }, 400)).toBe(500);
 });
 
 describe('shouldConfirmRelease', () => {

@@ -18,22 +18,32 @@ export function getEffectiveQuizState(quiz: QuizTiming, now: number): QuizState 
   return quiz.state === 'published' && hasExpired ? 'closed' : quiz.state;
 }
 
-export function getActiveRetryDeadline(
-  quizId: string,
+/** An extension never shortens a first attempt, such as after the quiz is reopened for everyone. */
+export function isEffectiveExtension(
+  quiz: Pick<QuizDocument, 'closesAt'>,
+  deadline: number,
+): boolean {
+  return quiz.closesAt !== null && deadline > quiz.closesAt;
+}
+
+/** The unexpired deadline of a retry or, if nothing is handed in, of an extension. */
+export function getPersonalDeadline(
+  quiz: WithId<Pick<QuizDocument, 'closesAt'>>,
   work: StudentWork,
   now: number,
 ): number | null {
-  const deadline = work.retryDeadlines[quizId];
-  return deadline !== undefined && now <= deadline && !work.classArchived ? deadline : null;
+  const deadline = work.retryDeadlines[quiz.id];
+  if (deadline === undefined || now > deadline || work.classArchived) return null;
+  return quiz.id in work.workStatuses || isEffectiveExtension(quiz, deadline) ? deadline : null;
 }
 
-/** The due time that applies to one student: an active retry's, otherwise the quiz's. */
+/** The due time that applies to one student: their personal deadline, otherwise the quiz's. */
 export function getStudentDeadline(
-  quiz: WithId<Pick<QuizDocument, 'dueAt'>>,
+  quiz: WithId<Pick<QuizDocument, 'dueAt' | 'closesAt'>>,
   membership: StudentWork,
   now: number,
 ): number | null {
-  return getActiveRetryDeadline(quiz.id, membership, now) ?? quiz.dueAt;
+  return getPersonalDeadline(quiz, membership, now) ?? quiz.dueAt;
 }
 
 export function getStudentQuizStatus(
@@ -41,8 +51,8 @@ export function getStudentQuizStatus(
   membership: StudentWork,
   now: number,
 ): StudentQuizStatus {
-  if (getActiveRetryDeadline(quiz.id, membership, now) !== null) return 'retry';
   const workStatus = membership.workStatuses[quiz.id];
+  if (getPersonalDeadline(quiz, membership, now) !== null) return workStatus ? 'retry' : 'open';
   if (workStatus) return workStatus === 'graded' ? 'graded' : 'submitted';
   const isOpen = getEffectiveQuizState(quiz, now) === 'published' && !membership.classArchived;
   return isOpen ? 'open' : 'missed';

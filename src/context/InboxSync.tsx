@@ -7,6 +7,7 @@ import { useQueryCache } from '../hooks/useQueryCache';
 const MEMBERSHIP_CHANGE_KINDS: readonly NotificationKind[] = [
   'grade_released',
   'retry_granted',
+  'deadline_extended',
   'class_deleted',
 ];
 

@@ -1,12 +1,15 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/api/time';
 import {
+  chooseOption,
   confirmDialog,
   getButton,
   getHeading,
   getRow,
   getVisibleText,
   publishClassQuiz,
+  readSubmission,
   releaseGrade,
+  submitAnswers,
 } from './support/classroom';
 import { expect, test } from './support/fixtures';
 import { addStudent, readQuiz } from './support/grading';
@@ -126,4 +129,28 @@ test('a student who opens the Submissions link is refused', async ({
   await page.goto(`/quizzes/${quizId}/submissions`);
 
   await expect(getVisibleText(page, 'Only a teacher of this class can do this.')).toBeVisible();
+});
+
+test('term: a student who missed a closed quiz can take it once given more time', async ({
+  device,
+  page,
+  driver,
+  openDevice,
+  school,
+}) => {
+  const quizId = await publishClassQuiz(driver, school);
+  await driver.call(school.teacher, 'updateQuiz', { action: 'close', quizId });
+  const studentDevice = await openDevice();
+  await Promise.all([device.signIn(school.teacher), studentDevice.signIn(school.student)]);
+  await page.goto(`/quizzes/${quizId}/submissions`);
+
+  await getRow(page, 'More time').click();
+  await confirmDialog(page, 'Give more time');
+  await getRow(studentDevice.page, QUIZ_TITLE).click();
+  await chooseOption(studentDevice.page, 'Ikhfa');
+  await submitAnswers(studentDevice.page);
+
+  await expect
+    .poll(() => readSubmission(driver, quizId, school.student.id))
+    .toMatchObject({ attempt: 1, arrivedLate: false, held: null });
 });

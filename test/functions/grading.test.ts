@@ -249,3 +249,34 @@ describe('grantRetry', () => {
     ]);
   });
 });
+
+describe('grantRetry for a student who has not handed in', () => {
+  const EXTENDED_DUE_AT = DUE_AT + 3 * DAY_MS;
+
+  async function createExtension() {
+    const school = await createSchoolWithQuiz();
+    const { driver, teacher, student, quizId } = school;
+    driver.setNow(DUE_AT + DAY_MS);
+    await driver.call(teacher, 'grantRetry', {
+      quizId,
+      userId: student.id,
+      dueAt: EXTENDED_DUE_AT,
+    });
+    return {
+      ...school,
+      submitAnswers: () =>
+        driver.submitQuiz(student, quizId, CORRECT_RESPONSES, { isFirstAttempt: true }),
+    };
+  }
+
+  it('admits their first attempt after closing as on time', async () => {
+    const { submitAnswers } = await createExtension();
+    expect(await submitAnswers()).toMatchObject({ arrivedLate: false, held: null });
+  });
+
+  it('refuses work stamped after the extension', async () => {
+    const { driver, submitAnswers } = await createExtension();
+    driver.setNow(EXTENDED_DUE_AT + 1);
+    await expectRefusal(submitAnswers(), 'quiz_closed');
+  });
+});

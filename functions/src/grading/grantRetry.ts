@@ -6,11 +6,14 @@ import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import { isDueDatePast } from '../../../domain/classroom/quizState';
 import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
+import { readDocument } from '../core/firestore';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { requirePublishedQuiz } from '../quizzes/access';
-import { readStudentRecords } from './studentRecords';
 
-/** `attempt` rises only when the new answers arrive, so an unused retry changes nothing. */
+/**
+ * Gives one student a personal deadline: for a retry, or for the first attempt if nothing is handed
+ * in. `attempt` rises only when the new answers arrive, so an unused retry changes nothing.
+ */
 export async function grantRetry(
   context: CallContext,
   { quizId, userId, dueAt }: ParsedInput<'grantRetry'>,
@@ -18,25 +21,30 @@ export async function grantRetry(
   const { db } = context;
   if (isDueDatePast(dueAt, context.getNow())) throw new ApiError('due_date_past');
 
-  const { submission, membership } = await runCallerTransaction(context, async (transaction) => {
-    const quiz = await requirePublishedQuiz(context, transaction, quizId);
-    const [record] = await readStudentRecords(db, transaction, quiz, [userId]);
-    if (!record) throw new ApiError('submission_not_found');
-    if (!isActiveStudent(record.membership)) throw new ApiError('member_not_found');
+  const { quiz, submission, membership } = await runCallerTransaction(
+    context,
+    async (transaction) => {
+      const quiz = await requirePublishedQuiz(context, transaction, quizId);
+      const submissionRef = db.getSubmissionRef(quizId, userId);
+      const membershipRef = db.getMembershipRef(quiz.classId, userId);
+      const [submission, membership] = await Promise.all([
+        readDocument(transaction, submissionRef),
+        readDocument(transaction, membershipRef),
+      ]);
+      if (!membership || !isActiveStudent(membership)) throw new ApiError('member_not_found');
 
-    const retryDueAt = Timestamp.fromMillis(dueAt);
-    transaction.update(db.getSubmissionRef(quizId, userId), { retryDueAt });
-    transaction.update(db.getMembershipRef(quiz.classId, userId), {
-      [`retryDeadlines.${quizId}`]: retryDueAt,
-    });
-    return record;
-  });
+      const retryDueAt = Timestamp.fromMillis(dueAt);
+      if (submission) transaction.update(submissionRef, { retryDueAt });
+      transaction.update(membershipRef, { [`retryDeadlines.${quizId}`]: retryDueAt });
+      return { quiz, submission, membership };
+    },
+  );
 
   await notifyUsers(context, [userId], {
-    kind: 'retry_granted',
-    eventId: `${quizId}_${submission.attempt}_${dueAt}`,
-    classId: submission.classId,
+    kind: submission ? 'retry_granted' : 'deadline_extended',
+    eventId: `${quizId}_${submission?.attempt ?? 0}_${dueAt}`,
+    classId: quiz.classId,
     target: { targetType: 'quiz', targetId: quizId },
-    params: { className: membership.className, quizTitle: submission.quizTitle },
+    params: { className: membership.className, quizTitle: quiz.title },
   });
 }

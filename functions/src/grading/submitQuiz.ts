@@ -4,16 +4,27 @@ import { ApiError } from '../../../domain/api/apiErrors';
 import { getSubmissionId, SCHEMA_VERSION } from '../../../domain/api/collections';
 import type { ParsedInput } from '../../../domain/api/contract';
 import type { SubmissionReceipt } from '../../../domain/api/gradingEndpoints';
-import { admitSubmission, buildAnswers } from '../../../domain/classroom/admission';
+import {
+  admitFirstAttempt,
+  admitSubmission,
+  buildAnswers,
+} from '../../../domain/classroom/admission';
 import type { PaperDocument } from '../../../domain/classroom/documents';
 import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
 import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import type { CallContext } from '../core/context';
-import type { StoredSubmission } from '../core/database';
+import type { StoredMembership, StoredSubmission } from '../core/database';
 import { hasErrorCode, readDocument } from '../core/firestore';
 import { requireQuiz, type Quiz } from '../quizzes/access';
 
 type SubmitInput = ParsedInput<'submitQuiz'>;
+
+interface SubmissionSources {
+  quiz: Quiz;
+  paper: PaperDocument;
+  membership: StoredMembership;
+  previous: StoredSubmission | undefined;
+}
 
 const MAX_COMMIT_ATTEMPTS = 5;
 const CONFLICT_CODES = [
@@ -34,14 +45,17 @@ function buildReceipt(submission: StoredSubmission): SubmissionReceipt {
 
 function buildSubmission(
   input: SubmitInput,
-  { quiz, paper, previous }: { quiz: Quiz; paper: PaperDocument; previous?: StoredSubmission },
+  { quiz, paper, membership, previous }: SubmissionSources,
   now: number,
 ): StoredSubmission {
   const retryDueAt = previous?.retryDueAt?.toMillis() ?? null;
   if (previous && (retryDueAt === null || input.isFirstAttempt)) {
     throw new ApiError('already_submitted');
   }
-  const admission = admitSubmission({ quiz, stampedAt: input.submittedAt, retryDueAt, now });
+  const arrival = { quiz, stampedAt: input.submittedAt, now };
+  const admission = previous
+    ? admitSubmission({ ...arrival, retryDueAt })
+    : admitFirstAttempt(arrival, membership.retryDeadlines[quiz.id]?.toMillis() ?? null);
   if (!admission) throw new ApiError('quiz_closed');
 
   return {
@@ -97,7 +111,11 @@ async function storeSubmission(
   const paper = await readDocument(db.firestore, db.getPaperRef(quizId));
   if (!paper) throw new ApiError('quiz_not_found');
 
-  const submission = buildSubmission(input, { quiz, paper, previous }, context.getNow());
+  const submission = buildSubmission(
+    input,
+    { quiz, paper, membership, previous },
+    context.getNow(),
+  );
   const batch = db.firestore.batch();
   if (previous) {
     batch.update(

@@ -1,37 +1,59 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MembershipDocument } from '../../../domain/classroom/documents';
-import { getActiveRetryDeadline } from '../../../domain/classroom/quizState';
+import type { WithId } from '../../../domain/api/collections';
+import type { MembershipDocument, QuizDocument } from '../../../domain/classroom/documents';
+import { getPersonalDeadline } from '../../../domain/classroom/quizState';
 import { formatDate, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import type { LateSubmission } from '../../services/backend';
+import { Text } from '../ui';
 import { StudentCard } from './StudentCard';
 import { WorkStatusBadge } from './WorkStatusBadge';
 
 interface RosterCardProps {
-  quizId: string;
+  quiz: WithId<QuizDocument>;
   student: MembershipDocument;
   lateSubmission: LateSubmission | undefined;
   now: number;
-  onPress: () => void;
+  onOpenWork: () => void;
+  /** `undefined` if the deadline cannot be extended. */
+  onExtendDeadline: (() => void) | undefined;
 }
 
 export function RosterCard({
-  quizId,
+  quiz,
   student,
   lateSubmission,
   now,
-  onPress,
+  onOpenWork,
+  onExtendDeadline,
 }: RosterCardProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const status = student.workStatuses[quizId];
-  if (!status) return <StudentCard name={student.name} />;
+  const status = student.workStatuses[quiz.id];
+  const deadline = getPersonalDeadline(quiz, student, now);
+  const date = deadline === null ? undefined : formatDate(deadline, 'dateTime', language);
+  if (!status) {
+    return (
+      <StudentCard
+        name={student.name}
+        subtitle={date && t('grading.extension.granted', { date })}
+        trailing={
+          onExtendDeadline &&
+          !date && (
+            <Text variant="label" color="primary">
+              {t('grading.extension.label')}
+            </Text>
+          )
+        }
+        onPress={onExtendDeadline}
+      />
+    );
+  }
 
-  const score = student.scores[quizId];
+  const score = student.scores[quiz.id];
   const scoreKey = status === 'graded' ? 'grading.score' : 'grading.earlierScore';
-  const retryDeadline = getActiveRetryDeadline(quizId, student, now);
 
   function describeArrival({ held, receivedAt }: LateSubmission): string {
     if (held) return t(`grading.heldReasons.${held}`);
@@ -44,11 +66,10 @@ export function RosterCard({
       subtitle={joinDetails(
         score !== undefined && t(scoreKey, { score: formatPercent(score, language) }),
         lateSubmission && describeArrival(lateSubmission),
-        retryDeadline !== null &&
-          t('grading.retry.granted', { date: formatDate(retryDeadline, 'dateTime', language) }),
+        date && t('grading.retry.granted', { date }),
       )}
       trailing={<WorkStatusBadge status={status} />}
-      onPress={onPress}
+      onPress={onOpenWork}
     />
   );
 }

@@ -85,6 +85,7 @@ export const grading: ArabicCatalog<typeof english> = {
     label: 'حسب الطالب',
     markLabel: 'تصحيح السؤال {{number}}',
     answer: 'الإجابة',
+    choiceQuestions: 'أسئلة الاختيار',
     autoScored: 'صُحّح تلقائيًا',
     overridden: 'عدّله المعلّم',
     handedIn: 'سُلّم {{date}}',
@@ -160,6 +161,13 @@ export const grading: ArabicCatalog<typeof english> = {
       stale_attempt: 'لم تصدر الدرجة: سلّم الطالب محاولة جديدة للتو.',
       not_found: 'لم تصدر الدرجة: لم يعد هذا التسليم موجودًا.',
     },
+  },
+  extension: {
+    label: 'وقت إضافي',
+    title: 'منح {{name}} وقتًا إضافيًا',
+    message: 'يمكن لهذا الطالب وحده التسليم حتى هذا الموعد، ولا يتغيّر شيء لبقية الصف.',
+    confirm: 'منح الوقت',
+    granted: 'المهلة حتى {{date}}',
   },
   retry: {
     label: 'منح محاولة جديدة',

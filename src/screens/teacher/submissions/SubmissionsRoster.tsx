@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
@@ -16,6 +16,7 @@ import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { UnsavedMarksNotice } from '../grading/UnsavedMarksNotice';
+import { ExtensionSheet } from './ExtensionSheet';
 import { MissingHeading } from './MissingHeading';
 import { QuizTools } from './QuizTools';
 import { SchedulePanel } from './SchedulePanel';
@@ -48,6 +49,8 @@ export function SubmissionsRoster({ taughtQuiz }: { taughtQuiz: TaughtQuiz }): R
   const lateSubmissions = useLateSubmissions(quiz.classId, quiz.id).data;
   const progress = getQuizProgress(quiz.id, roster);
   const rows = buildRows(taughtQuiz);
+  const [studentToExtend, setStudentToExtend] = useState<MembershipDocument | null>(null);
+  const canExtend = !isArchived && (quiz.dueAt !== null || quiz.state === 'closed');
 
   function renderHeading(status: RosterStatus, studentCount: number): ReactElement {
     const label = t(`grading.statuses.${status}`);
@@ -60,11 +63,12 @@ export function SubmissionsRoster({ taughtQuiz }: { taughtQuiz: TaughtQuiz }): R
     const { userId } = student;
     return (
       <RosterCard
-        quizId={quiz.id}
+        quiz={quiz}
         student={student}
         lateSubmission={lateSubmissions?.find((submission) => submission.userId === userId)}
         now={now}
-        onPress={() => navigation.navigate('Grading', { quizId: quiz.id, userId })}
+        onOpenWork={() => navigation.navigate('Grading', { quizId: quiz.id, userId })}
+        onExtendDeadline={canExtend ? () => setStudentToExtend(student) : undefined}
       />
     );
   }
@@ -97,6 +101,14 @@ export function SubmissionsRoster({ taughtQuiz }: { taughtQuiz: TaughtQuiz }): R
           icon={Users}
           title={t('classroom.members.noStudents')}
           message={t('classroom.members.noStudentsMessage')}
+        />
+      )}
+      {studentToExtend && (
+        <ExtensionSheet
+          quiz={quiz}
+          student={studentToExtend}
+          now={now}
+          onClose={() => setStudentToExtend(null)}
         />
       )}
     </ListScreen>
