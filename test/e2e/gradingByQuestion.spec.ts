@@ -3,6 +3,7 @@ import {
   confirmDialog,
   getButton,
   getHeading,
+  getRow,
   getVisibleText,
   publishClassQuiz,
   readSubmission,
@@ -121,3 +122,21 @@ for (const [choice, expectedState] of [
     expect(await readQuiz(driver, quizId)).toMatchObject({ state: expectedState });
   });
 }
+
+test('Back from a student opened in Review grades returns to the review', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  const quizId = await publishClassQuiz(driver, school);
+  await driver.submitQuiz(school.student, quizId, ['Ikhfa']);
+  await device.signIn(school.teacher);
+  await page.goto(`/quizzes/${quizId}/grading`);
+  await getRow(page, school.student.name).click();
+  await expect(getButton(page, 'Release grade')).toBeVisible();
+
+  await getButton(page, 'Go back').click();
+
+  await expect(getButton(page, 'Release all')).toBeVisible();
+});

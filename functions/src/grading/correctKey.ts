@@ -8,10 +8,11 @@ import type { KeyEntry, QuizKey } from '../../../domain/classroom/documents';
 import { correctMarking, gradeAnswers } from '../../../domain/classroom/grading';
 import { getSavedMarking } from '../../../domain/classroom/marking';
 import { validateAnswerKeys } from '../../../domain/questions/questionTypes';
+import { splitIntoChunks } from '../core/arrays';
 import { runCallerTransaction } from '../core/caller';
 import type { CallContext } from '../core/context';
 import type { Database } from '../core/database';
-import { readDocument, splitIntoChunks } from '../core/firestore';
+import { readDocument } from '../core/firestore';
 import { requirePublishedQuiz, type Quiz } from '../quizzes/access';
 import { readQuizContent, type QuizContent } from '../quizzes/quizContent';
 import { getReleaseChunkSize } from './chunkSize';
@@ -38,12 +39,13 @@ function applyCorrection(content: QuizContent, correction: Correction): QuizKey 
   return keys;
 }
 
+/** Returns whether the released score changed. */
 function rescoreSubmission(
   context: CallContext,
   transaction: Transaction,
   record: StudentRecord,
   { questions, keys }: QuizContent,
-): void {
+): boolean {
   const { db } = context;
   const { submission } = record;
   const { quizId, classId, userId, answers, comment } = submission;
@@ -52,7 +54,7 @@ function rescoreSubmission(
   const { score, ...grade } = gradeAnswers(questions, answers, marks);
   if (score !== null) {
     releaseGrade(context, transaction, record, { ...grade, score, comment, keys, editTimes });
-    return;
+    return score !== submission.score;
   }
 
   // A restored short answer was never marked: the work returns to the teacher, and its score stands.
@@ -65,9 +67,10 @@ function rescoreSubmission(
   transaction.update(db.getMembershipRef(classId, userId), {
     [`workStatuses.${quizId}`]: 'submitted',
   });
+  return false;
 }
 
-/** Returns how many of the submissions of `userIds` held an outdated key. */
+/** Rescores the submissions of `userIds` that hold an outdated key. Returns how many scores changed. */
 function rescoreChunk(context: CallContext, quiz: Quiz, userIds: string[]): Promise<number> {
   const { db } = context;
   return db.firestore.runTransaction(async (transaction) => {
@@ -78,8 +81,11 @@ function rescoreChunk(context: CallContext, quiz: Quiz, userIds: string[]): Prom
       .filter(
         ({ submission }) => submission.keys && !isDeepStrictEqual(submission.keys, content.keys),
       );
-    for (const record of outdated) rescoreSubmission(context, transaction, record, content);
-    return outdated.length;
+    let changedCount = 0;
+    for (const record of outdated) {
+      if (rescoreSubmission(context, transaction, record, content)) changedCount += 1;
+    }
+    return changedCount;
   });
 }
 

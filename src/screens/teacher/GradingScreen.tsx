@@ -45,6 +45,12 @@ export function GradingScreen({ navigation, route }: RouteProps<'Grading'>): Rea
     navigation.setParams({ userId: nextMode === 'byStudent' ? firstStudent?.userId : undefined });
   }
 
+  function openStudent(studentId: string): void {
+    // Pushed from the review of grades, so that Back returns to it.
+    if (mode === 'byQuestion') navigation.push('Grading', { quizId, userId: studentId });
+    else navigation.setParams({ userId: studentId });
+  }
+
   const viewProps: GradingViewProps = {
     taughtQuiz: taughtQuiz.data,
     frame: {
@@ -59,7 +65,7 @@ export function GradingScreen({ navigation, route }: RouteProps<'Grading'>): Rea
         />
       ),
     },
-    onOpenStudent: (studentId) => navigation.setParams({ userId: studentId }),
+    onOpenStudent: openStudent,
     onFinish: () => navigation.popTo('Submissions', { quizId }),
   };
   return userId ? (

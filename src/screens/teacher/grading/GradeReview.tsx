@@ -61,6 +61,7 @@ export function GradeReview({
   );
 
   const waitingWork = [...held, ...unmarked, ...ready];
+  const isMarkingRequired = onResumeMarking !== null && ready.length === 0 && unmarked.length > 0;
   const exclusions = joinDetails(
     held.length > 0 && t('grading.heldCount', { heldCount: held.length }),
     unmarked.length > 0 && t('grading.review.unmarkedCount', { unmarkedCount: unmarked.length }),
@@ -70,6 +71,27 @@ export function GradeReview({
     const gradingResult = await release.releaseGrades(workToRelease, options);
     setResult(gradingResult);
     if (gradingResult) setWorkToRelease([]);
+  }
+
+  function renderMainAction(): ReactElement {
+    if (isMarkingRequired) {
+      return <Button label={t('grading.review.backToMarking')} onPress={onResumeMarking} />;
+    }
+    if (ready.length === 0 || taughtQuiz.isArchived) {
+      return <Button label={t('common.done')} onPress={onFinish} />;
+    }
+    return (
+      <StatusFooter
+        status={t('grading.review.readyCount', { readyCount: ready.length })}
+        hint={t(isOnline ? 'grading.review.hint' : 'common.needsConnection')}
+        action={{
+          label: t('grading.release.all'),
+          icon: Send,
+          disabled: !isOnline,
+          onPress: () => setWorkToRelease(ready),
+        }}
+      />
+    );
   }
 
   return (
@@ -88,20 +110,7 @@ export function GradeReview({
         footer={
           <>
             <UnsavedMarksNotice quizId={taughtQuiz.quiz.id} />
-            {ready.length > 0 && !taughtQuiz.isArchived ? (
-              <StatusFooter
-                status={t('grading.review.readyCount', { readyCount: ready.length })}
-                hint={t(isOnline ? 'grading.review.hint' : 'common.needsConnection')}
-                action={{
-                  label: t('grading.release.all'),
-                  icon: Send,
-                  disabled: !isOnline,
-                  onPress: () => setWorkToRelease(ready),
-                }}
-              />
-            ) : (
-              <Button label={t('common.done')} onPress={onFinish} />
-            )}
+            {renderMainAction()}
           </>
         }
       >
@@ -114,7 +123,7 @@ export function GradeReview({
           <Section
             title={t('grading.review.title')}
             action={
-              onResumeMarking
+              onResumeMarking && !isMarkingRequired
                 ? { label: t('grading.review.backToMarking'), onPress: onResumeMarking }
                 : undefined
             }
