@@ -10,6 +10,9 @@ export const HOME_CARD_IDS = [
 
 export type HomeCardId = (typeof HOME_CARD_IDS)[number];
 
+/** Stands in for a teacher's saved order until they reorder the cards. */
+export const TEACHER_CARD_ORDER: readonly HomeCardId[] = ['teacherTools'];
+
 function isHomeCardId(id: string): id is HomeCardId {
   return HOME_CARD_IDS.includes(id as HomeCardId);
 }

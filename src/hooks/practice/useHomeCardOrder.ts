@@ -1,8 +1,14 @@
 import { useMemo, useState } from 'react';
 
-import { listHomeCards, type HomeCardId } from '../../../domain/practice/homeCards';
+import { isActiveTeacher } from '../../../domain/classroom/quizProgress';
+import {
+  listHomeCards,
+  TEACHER_CARD_ORDER,
+  type HomeCardId,
+} from '../../../domain/practice/homeCards';
 import type { ErrorCode } from '../../services/errors';
 import { playLongPressHaptic } from '../../services/haptics';
+import { useMemberships } from '../useMemberships';
 import { useChangeProfile, useProfile } from '../useProfile';
 import { useAccount } from '../useSession';
 
@@ -19,10 +25,14 @@ export interface HomeCardOrder {
 export function useHomeCardOrder(): HomeCardOrder {
   const canTeach = useAccount().kind === 'adult';
   const savedOrder = useProfile().data?.homeCardOrder;
+  const isTeacher = useMemberships().data?.some(isActiveTeacher) ?? false;
   const changeProfile = useChangeProfile();
   const [isDragging, setIsDragging] = useState(false);
   const [error, setError] = useState<ErrorCode | null>(null);
-  const cardIds = useMemo(() => listHomeCards(savedOrder ?? [], canTeach), [savedOrder, canTeach]);
+  const cardIds = useMemo(() => {
+    const defaultOrder = isTeacher ? TEACHER_CARD_ORDER : [];
+    return listHomeCards(savedOrder?.length ? savedOrder : defaultOrder, canTeach);
+  }, [savedOrder, isTeacher, canTeach]);
 
   function startDrag(): void {
     setIsDragging(true);
