@@ -12,6 +12,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RouteProps } from '../../navigation/routes';
 
 const LISTED_STATUSES = ['active', 'removed'] as const;
+const LISTED_ROLES = ['student', 'teacher'] as const;
 
 export function ClassMembersScreen({
   navigation,
@@ -23,6 +24,9 @@ export function ClassMembersScreen({
   const [status, setStatus] = useState<(typeof LISTED_STATUSES)[number]>('active');
   const membership = useOwnMembership(classId).data;
   const membersQuery = useClassMembers(classId, status);
+  const listedMembers = LISTED_ROLES.flatMap((role) =>
+    (membersQuery.data ?? []).filter((member) => member.role === role),
+  );
   return (
     <ListScreen
       title={t('classroom.members.title')}
@@ -38,7 +42,7 @@ export function ClassMembersScreen({
           onChange={setStatus}
         />
       }
-      items={membersQuery.data ?? []}
+      items={listedMembers}
       getItemKey={({ id }) => id}
       renderItem={(member) => (
         <RowGroup>

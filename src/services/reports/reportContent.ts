@@ -85,7 +85,7 @@ export function buildReportContent(
         value: t('insights.completion', { handedInCount, expectedCount }),
       },
       {
-        label: t('insights.report.statuses.missing'),
+        label: t('insights.statuses.missing'),
         value:
           missingCount > 0
             ? formatNumber(missingCount, language)

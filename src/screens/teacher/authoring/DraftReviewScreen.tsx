@@ -16,7 +16,7 @@ import { useDraftingReport } from '../../../hooks/authoring/useAiDraft';
 import { useDraftReview } from '../../../hooks/authoring/useDraftReview';
 import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEditor';
 import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
-import { useTopicName } from '../../../hooks/topics/useTopicSummary';
+import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { joinDetails } from '../../../i18n/format';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
@@ -41,7 +41,7 @@ function DraftingReportNotice({ draft }: DraftProps): ReactElement | null {
 
 function ReviewList({ draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
-  const getTopicName = useTopicName();
+  const getTopicName = useShortTopicName();
   const navigation = useNavigation();
   const { id: quizId, topicId, difficulty } = draft.quiz;
   const settingsInput = useQuizSettings(draft);

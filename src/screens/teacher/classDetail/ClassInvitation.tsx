@@ -1,6 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -61,6 +62,9 @@ export function ClassInvitation({
   const [copiedCode, setCopiedCode] = useState<string | null>(null);
   const [isRegenerating, setIsRegenerating] = useState(false);
   const joinCode = classroom?.joinCode;
+
+  // Clears the "copied" notice when the screen loses focus.
+  useFocusEffect(useCallback(() => () => setCopiedCode(null), []));
 
   async function shareInvitation(code: string): Promise<void> {
     const link = createJoinLink(webUrl, code);
