@@ -85,6 +85,7 @@ function listAccountCases(language) {
     ['quizzes/draft/bank', authoring.bank.showOthers],
     ['quizzes/draft/review', QUESTION.prompt],
     ['quizzes/draft/preview', QUESTION.prompt],
+    ['quizzes/ungradedQuiz/preview', QUESTION.prompt],
     ['quizzes/ungradedQuiz/submissions', STUDENT_NAME],
     ['quizzes/ungradedQuiz/grading', QUESTION.prompt],
     ['quizzes/ungradedQuiz/grading?userId=student', grading.release.single],

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { COLLECTIONS, KEY_DOCUMENT_ID } from '../../../domain/api/collections';
-import type { KeyDocument, SubmissionDocument } from '../../../domain/classroom/documents';
-import { attachKeys, type KeyedQuestion } from '../../../domain/classroom/grading';
+import { COLLECTIONS } from '../../../domain/api/collections';
+import type { SubmissionDocument } from '../../../domain/classroom/documents';
 import { mergeMarkChanges, type MarkChange } from '../../../domain/grading/markChanges';
 import {
   applyMarkChanges,
@@ -10,17 +9,14 @@ import {
 } from '../../../domain/grading/studentWork';
 import type { QueryState } from '../../components/ui';
 import { getMarksQueryKey } from '../../services/grading/marksCache';
-import { useQuizPaper } from '../classroom/useQuizPaper';
 import { combineQueries } from '../combineQueries';
 import { useLiveQuery } from '../useLiveQuery';
 import { useServerQuery } from '../useServerQuery';
+import { useKeyedQuestions, type KeyedQuestions } from './useKeyedQuestions';
 import { useQueuedMarks } from './useQueuedMarks';
 import type { TaughtQuiz } from './useTaughtQuiz';
 
-export interface QuizWork {
-  questions: KeyedQuestion[];
-  /** Rescoring after a key correction has not finished. */
-  isRegrading: boolean;
+export interface QuizWork extends KeyedQuestions {
   /** With every mark, including those that the server has not acknowledged. */
   workList: StudentWork[];
   /** With released marks only, so that it keeps its identity while the teacher marks. */
@@ -33,12 +29,7 @@ export function useQuizWork(
   userId: string | null,
 ): QueryState<QuizWork> {
   const filter = { classId: quiz.classId, quizId: quiz.id, userId };
-  const paper = useQuizPaper(quiz.id);
-  const key = useLiveQuery<KeyDocument | null>({
-    key: [COLLECTIONS.content, quiz.id, KEY_DOCUMENT_ID],
-    watch: (backend, connection, listener) => backend.watchQuizKey(connection, quiz.id, listener),
-    isPersisted: false,
-  });
+  const keyedQuestions = useKeyedQuestions(quiz.id);
   const submissions = useLiveQuery<SubmissionDocument[]>({
     key: [COLLECTIONS.submissions, 'ofQuiz', quiz.id, userId],
     watch: (backend, connection, listener) =>
@@ -52,10 +43,6 @@ export function useQuizWork(
   });
   const queuedChanges = useQueuedMarks(quiz.id)?.operation.changes;
 
-  const questions = useMemo(
-    () => paper.data && key.data && attachKeys(paper.data.questions, key.data.keys),
-    [paper.data, key.data],
-  );
   const baseWorkList = useMemo(
     () => submissions.data && listStudentWork(roster, submissions.data),
     [roster, submissions.data],
@@ -65,10 +52,8 @@ export function useQuizWork(
     return applyMarkChanges(baseWorkList, mergeMarkChanges(savedMarks.data, queuedChanges ?? []));
   }, [baseWorkList, savedMarks.data, queuedChanges]);
 
-  const isRegrading = key.data?.regrading ?? false;
-  const data =
-    questions && workList && baseWorkList
-      ? { questions, isRegrading, workList, baseWorkList }
-      : undefined;
-  return combineQueries(data, [paper, key, submissions, savedMarks]);
+  const data = keyedQuestions.data &&
+    workList &&
+    baseWorkList && { ...keyedQuestions.data, workList, baseWorkList };
+  return combineQueries(data, [keyedQuestions, submissions, savedMarks]);
 }

@@ -19,11 +19,13 @@ export const READ_ONLY_MESSAGE_KEYS = {
 
 interface DraftLoaderProps {
   quizId: string;
-  /** The screen's title while neither view is shown. */
+  /** The screen's title while no view is shown. */
   title: string;
   editableView: ComponentType<DraftProps>;
   /** For a teacher who may not edit the draft. Without it, they are only told why. */
   readOnlyView?: ComponentType<DraftProps>;
+  /** For a published or closed quiz. Without it, the screen links to Submissions. */
+  publishedView?: ComponentType<DraftProps>;
 }
 
 function UnavailableDraft({ draft }: DraftProps): ReactElement {
@@ -65,11 +67,12 @@ export function DraftLoader({
   title,
   editableView,
   readOnlyView,
+  publishedView,
 }: DraftLoaderProps): ReactElement {
   const query = useDraft(quizId);
-  const DraftView = query.data?.readOnlyReason ? readOnlyView : editableView;
-  if (DraftView && query.data?.quiz.state === 'draft')
-    return <DraftView key={quizId} draft={query.data} />;
+  const draftView = query.data?.readOnlyReason ? readOnlyView : editableView;
+  const QuizView = query.data?.quiz.state === 'draft' ? draftView : publishedView;
+  if (QuizView && query.data) return <QuizView key={quizId} draft={query.data} />;
   return (
     <Screen title={title}>
       <QueryContent query={query}>{(draft) => <UnavailableDraft draft={draft} />}</QueryContent>

@@ -6,27 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { calculateScore } from '../../../../domain/classroom/scores';
 import type { QuestionResponse } from '../../../../domain/questions/question';
 import { isResponseCorrect } from '../../../../domain/questions/questionTypes';
+import { FallbackScreen } from '../../../components/classroom/FallbackScreen';
 import type { ReviewedAnswer } from '../../../components/quiz/AnswerReview';
 import { QuizPlayer } from '../../../components/quiz/QuizPlayer';
 import { QuizResult } from '../../../components/quiz/QuizResult';
-import { Button, EmptyMessage, Notice, Screen } from '../../../components/ui';
+import { Button, EmptyMessage, Notice, Screen, type ButtonProps } from '../../../components/ui';
+import { useKeyedQuestions } from '../../../hooks/grading/useKeyedQuestions';
 import { joinDetails } from '../../../i18n/format';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 
-function QuizPreview({ draft }: DraftProps): ReactElement {
+interface QuizPreviewProps {
+  title: string;
+  questions: readonly ReviewedAnswer['question'][];
+  finishAction: ButtonProps;
+}
+
+function QuizPreview({ title, questions, finishAction }: QuizPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const questions = draft.questions.filter(({ reviewState }) => reviewState === 'approved');
   const [questionIndex, setQuestionIndex] = useState(0);
   const [responses, setResponses] = useState<Record<string, QuestionResponse>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const quizLabel = joinDetails(t('authoring.preview.label'), draft.quiz.title);
-  const finishAction = {
-    label: t('authoring.preview.finish'),
-    onPress: () =>
-      navigation.dispatch(StackActions.popTo('QuizBuilder', { quizId: draft.quiz.id })),
-  };
+  const quizLabel = joinDetails(t('authoring.preview.label'), title);
 
   if (questions.length === 0) {
     return (
@@ -76,14 +77,47 @@ function QuizPreview({ draft }: DraftProps): ReactElement {
   );
 }
 
+function DraftPreview({ draft: { quiz, questions } }: DraftProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <QuizPreview
+      title={quiz.title}
+      questions={questions.filter(({ reviewState }) => reviewState === 'approved')}
+      finishAction={{
+        label: t('authoring.preview.finish'),
+        onPress: () => navigation.dispatch(StackActions.popTo('QuizBuilder', { quizId: quiz.id })),
+      }}
+    />
+  );
+}
+
+function PublishedPreview({ draft: { quiz } }: DraftProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useKeyedQuestions(quiz.id);
+  if (!query.data) return <FallbackScreen subject="player" query={query} />;
+  return (
+    <QuizPreview
+      title={quiz.title}
+      questions={query.data.questions.filter(({ voided }) => !voided)}
+      finishAction={{
+        label: t('common.done'),
+        onPress: () => navigation.dispatch(StackActions.popTo('Submissions', { quizId: quiz.id })),
+      }}
+    />
+  );
+}
+
 export function QuizPreviewScreen({ route }: RouteProps<'QuizPreview'>): ReactElement {
   const { t } = useTranslation();
   return (
     <DraftLoader
       quizId={route.params.quizId}
       title={t('authoring.preview.title')}
-      editableView={QuizPreview}
-      readOnlyView={QuizPreview}
+      editableView={DraftPreview}
+      readOnlyView={DraftPreview}
+      publishedView={PublishedPreview}
     />
   );
 }
