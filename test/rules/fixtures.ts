@@ -109,6 +109,7 @@ export const DOCUMENTS: Record<string, object> = {
   'quizzes/open/content/paper': { classId: 'year3' },
   'quizzes/open/content/key': { classId: 'year3' },
   'submissions/open_student': {
+    arrivedLate: true,
     classId: 'year3',
     quizId: 'open',
     userId: 'student',
