@@ -71,6 +71,22 @@ function commitChanges(
   return batch.commit();
 }
 
+/** The rules accept a new drafted question only as pending, so a reviewed one takes two commits. */
+async function commitWithNewQuestions(
+  quizRef: DocumentReference,
+  changes: DraftChanges,
+  newQuestionIds: readonly string[],
+): Promise<void> {
+  const pendingVersions = newQuestionIds
+    .flatMap((questionId) => changes.questions?.[questionId] ?? [])
+    .filter(({ source, reviewState }) => needsReview(source) && reviewState !== 'pending')
+    .map((question): OrderedQuestion => ({ ...question, reviewState: 'pending' }));
+  if (pendingVersions.length > 0) {
+    await commitChanges(quizRef, { ...changes, ...buildUpdateChanges(pendingVersions) });
+  }
+  await commitChanges(quizRef, changes);
+}
+
 /** Omits the edits that another device has superseded. */
 async function resolveChanges(
   connection: AccountConnection,
@@ -94,14 +110,11 @@ export async function saveDraftChanges(
 ): Promise<void> {
   const quizRef = doc(connection.db, COLLECTIONS.quizzes, operation.quizId);
   const changes = await resolveChanges(connection, quizRef, operation.changes);
-  // The rules accept a new drafted question only as pending, so one that was reviewed before its
-  // first delivery takes two commits.
-  const pendingVersions = (changes.createdQuestionIds ?? [])
-    .flatMap((questionId) => changes.questions?.[questionId] ?? [])
-    .filter(({ source, reviewState }) => needsReview(source) && reviewState !== 'pending')
-    .map((question): OrderedQuestion => ({ ...question, reviewState: 'pending' }));
-  if (pendingVersions.length > 0) {
-    await commitChanges(quizRef, { ...changes, ...buildUpdateChanges(pendingVersions) });
+  try {
+    await commitWithNewQuestions(quizRef, changes, changes.createdQuestionIds ?? []);
+  } catch (error) {
+    if (toErrorCode(error) !== 'forbidden') throw error;
+    // A question that another device deleted before this edit is new to the server.
+    await commitWithNewQuestions(quizRef, changes, Object.keys(changes.questions ?? {}));
   }
-  await commitChanges(quizRef, changes);
 }

@@ -1,5 +1,7 @@
 import { collection, query, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
+import { SAMPLE_QUESTIONS } from '../../../dev/driver/sampleQuestions';
+import { buildDraftQuestion } from '../../../domain/classroom/draft';
 import { readPage } from '../../../src/services/backend/reads';
 import { readServerDocument } from './adminServices';
 import { startSignedInDevice } from './testDevice';
@@ -116,20 +118,42 @@ test('a late change of a setting does not undo a newer one', async () => {
   expect(await device.fetchProfile()).toMatchObject({ language: 'en' });
 });
 
-test("resending a draft's creation keeps later edits", async () => {
+async function startDraft() {
   const { device, userId } = await startSignedInDevice();
   const { classId } = await device.callFunction('createClass', {
     requestId: 'request',
     name: 'Year 3',
   });
   const quizId = crypto.randomUUID();
-  const creation = { classId, authorId: userId, createdAt: 1000 };
+  return {
+    quizId,
+    creation: { classId, authorId: userId, createdAt: 1000 },
+    sendChanges: (changes) => sendOperation(device, { kind: 'draftChanges', quizId, changes }),
+  };
+}
+
+test("resending a draft's creation keeps later edits", async () => {
+  const { quizId, creation, sendChanges } = await startDraft();
   const first = { creation, settings: { title: 'First' }, editTimes: { title: 1000 } };
   const second = { settings: { title: 'Second' }, editTimes: { title: 2000 } };
-  for (const changes of [first, second, first]) {
-    await sendOperation(device, { kind: 'draftChanges', quizId, changes });
-  }
+  for (const changes of [first, second, first]) await sendChanges(changes);
   expect(await readServerDocument(`quizzes/${quizId}`)).toMatchObject({ title: 'Second' });
+});
+
+test.each([
+  ['before its deletion is dropped', 1500, undefined],
+  ['after its deletion restores it', 2500, 'approved'],
+])('a late edit of a question made %s', async (_title, editTime, expectedState) => {
+  const { quizId, creation, sendChanges } = await startDraft();
+  const question = { ...buildDraftQuestion(SAMPLE_QUESTIONS.mcq, 'ai_topic'), id: 'q1', order: 0 };
+  await sendChanges({ creation, questions: { q1: question }, editTimes: { q1: 1000 } });
+  await sendChanges({ questions: { q1: null }, editTimes: { q1: 2000 } });
+  await sendChanges({
+    questions: { q1: { ...question, reviewState: 'approved' } },
+    editTimes: { q1: editTime },
+  });
+  const storedQuestion = await readServerDocument(`quizzes/${quizId}/questions/q1`);
+  expect(storedQuestion?.reviewState).toBe(expectedState);
 });
 
 test('marking a deleted notification read counts as delivered', async () => {
