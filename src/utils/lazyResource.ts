@@ -1,15 +1,14 @@
 import { useEffect, useSyncExternalStore } from 'react';
+import { createObservable, type Observable } from '../services/observable';
 
 export interface LazyResourceState<Value> {
   value: Value | undefined;
   error: unknown;
 }
 
-export interface LazyResource<Value> {
+export interface LazyResource<Value> extends Observable<LazyResourceState<Value>> {
   /** Starts loading unless the value is loaded or loading. Call again to retry after a failure. */
   load: () => void;
-  getState: () => LazyResourceState<Value>;
-  subscribe: (listener: () => void) => () => void;
 }
 
 /**
@@ -17,14 +16,11 @@ export interface LazyResource<Value> {
  * holds its fallback for 300 ms) and a failed import can be retried.
  */
 export function createLazyResource<Value>(importValue: () => Promise<Value>): LazyResource<Value> {
-  const listeners = new Set<() => void>();
-  let state: LazyResourceState<Value> = { value: undefined, error: null };
+  const { getState, setState, subscribe } = createObservable<LazyResourceState<Value>>({
+    value: undefined,
+    error: null,
+  });
   let isRequested = false;
-
-  function setState(nextState: LazyResourceState<Value>): void {
-    state = nextState;
-    listeners.forEach((listener) => listener());
-  }
 
   return {
     load: () => {
@@ -38,11 +34,8 @@ export function createLazyResource<Value>(importValue: () => Promise<Value>): La
         },
       );
     },
-    getState: () => state,
-    subscribe: (listener) => {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState,
+    subscribe,
   };
 }
 
