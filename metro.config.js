@@ -7,5 +7,11 @@ config.cacheVersion = Object.entries(process.env)
   .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
   .sort()
   .join();
+// A module is evaluated when it is first used, not at launch.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+// An escaped Arabic letter takes six bytes instead of two.
+config.transformer.minifierConfig.output.ascii_only = false;
 
 module.exports = config;

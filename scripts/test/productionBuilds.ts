@@ -1,11 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { PROJECT_ID } from '../support/environment';
 import { buildFunctions } from '../support/functionsBundle';
 import { ScriptError } from '../support/lifecycle';
 import { listFiles, resolveFromRoot, ROOT_DIRECTORY } from '../support/paths';
 import { runProcessQuietly } from '../support/processes';
+import { measureInitialScripts } from '../web/initialScripts';
 
+const MAX_INITIAL_SCRIPT_BYTES = 400_000;
 const PLATFORMS = ['web', 'android', 'ios'];
 const DEV_SOURCE_PATTERN = /^\/?(dev|test|bench|scripts)\//;
 const DEV_STRINGS = [PROJECT_ID, '@shaddah.test'];
@@ -22,6 +25,18 @@ export async function verifyAppExports(): Promise<void> {
     const sourceMapPaths = filePaths.filter((filePath) => filePath.endsWith('.map'));
     assertNoDevSources(platform, sourceMapPaths.flatMap(readSourcePaths));
     filePaths.filter((filePath) => !filePath.endsWith('.map')).forEach(assertNoDevStrings);
+  }
+  await assertInitialScriptSize(outputDirectory);
+}
+
+async function assertInitialScriptSize(outputDirectory: string): Promise<void> {
+  const byteCount = await measureInitialScripts((urlPath) =>
+    readFile(path.join(outputDirectory, urlPath === '/' ? 'index.html' : urlPath)),
+  );
+  if (byteCount > MAX_INITIAL_SCRIPT_BYTES) {
+    throw new ScriptError(
+      `The web build loads ${byteCount} bytes of gzipped JavaScript up front. The limit is ${MAX_INITIAL_SCRIPT_BYTES}.`,
+    );
   }
 }
 

@@ -2,6 +2,7 @@ import { cpSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { resolveFromRoot } from '../support/paths';
 import { runProcessQuietly, type ProcessOptions } from '../support/processes';
+import { addCompileHints } from './compileHints';
 import { addInstallationTags } from './indexHtml';
 import { copyLatinFonts } from './latinFonts';
 import { ICON_DIRECTORY_NAME, MANIFEST_FILE_NAME, WEB_MANIFEST } from './manifest';
@@ -15,6 +16,7 @@ export async function makeExportInstallable(outputDirectory: string): Promise<vo
   cpSync(resolveFromRoot('src/assets/web'), path.join(outputDirectory, ICON_DIRECTORY_NAME), {
     recursive: true,
   });
+  addCompileHints(outputDirectory);
   copyLatinFonts(outputDirectory);
   // Last, because the service worker holds a hash of every other file.
   await generateServiceWorker(outputDirectory);

@@ -2,6 +2,8 @@
 // Metro loads whatever two chunks share before the first screen.
 import '../i18n/deferredCatalogs';
 
+import { warmUpScreens } from './warmUp';
+
 export { NotFoundScreen } from './common/NotFoundScreen';
 export { ForgotPasswordScreen } from './guest/ForgotPasswordScreen';
 export { SignInScreen } from './guest/SignInScreen';
@@ -49,3 +51,5 @@ export { GradebookScreen } from './teacher/insights/GradebookScreen';
 export { StudentReportScreen } from './teacher/insights/StudentReportScreen';
 // Not a screen: it is here to keep the core text out of the first chunk.
 export { QuranTextDownload } from '../components/quran/QuranTextDownload';
+
+warmUpScreens();

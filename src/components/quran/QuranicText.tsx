@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { FONT_FAMILIES, LINE_HEIGHT_RATIOS, useColors } from '../../theme';
+import { cacheStyle } from '../ui/cacheStyle';
 import { useScaledFont } from '../ui/useScaledFont';
 
 export const QURAN_FONT_SIZES = { small: 22, medium: 27, large: 32 };
@@ -30,7 +31,7 @@ export function QuranicText({ children, size, color }: QuranicTextProps): ReactE
     <NativeText
       accessibilityLanguage="ar"
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={{
+      style={cacheStyle({
         color: color ?? colors.text,
         fontFamily: FONT_FAMILIES.quran,
         fontSize,
@@ -38,7 +39,7 @@ export function QuranicText({ children, size, color }: QuranicTextProps): ReactE
         // Native text views clip glyphs that overhang their advance width, such as a final ra.
         paddingHorizontal: Math.round(fontSize / 6),
         writingDirection: 'rtl',
-      }}
+      })}
     >
       {children}
     </NativeText>

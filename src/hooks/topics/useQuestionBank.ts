@@ -4,6 +4,9 @@ import { createQuestionBank, type QuestionBank } from '../../../domain/questions
 import type { QuranText } from '../../../domain/quran/quranText';
 import { useCorrectedTopics } from './useCorrectedTopics';
 
+/** Shared, so that a quiz's player and result do not analyse its ayat again. */
+const analysisByRef: QuestionBank['analysisByRef'] = new Map();
+
 /** The bank with published corrections applied. `quranText` defaults to the core text. */
 export function useQuestionBank(quranText?: QuranText): QuestionBank {
   const correctedTopics = useCorrectedTopics();
@@ -11,6 +14,6 @@ export function useQuestionBank(quranText?: QuranText): QuestionBank {
     const correctedQuestions = Object.fromEntries(
       correctedTopics.map(({ id, questions }) => [id, questions]),
     );
-    return createQuestionBank({ quranText, correctedQuestions });
+    return { ...createQuestionBank({ quranText, correctedQuestions }), analysisByRef };
   }, [quranText, correctedTopics]);
 }
