@@ -2,11 +2,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { DraftQuestion } from '../../../domain/classroom/documents';
+import type { OrderedQuestion } from '../../../domain/classroom/draftChanges';
 import { isQuestionValid } from '../../../domain/questions/questionSchema';
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { formatNumber } from '../../i18n/format';
@@ -29,16 +29,16 @@ import {
 import { ReviewStateBadge } from './ReviewStateBadge';
 
 interface QuestionRowProps {
-  question: DraftQuestion;
+  question: OrderedQuestion;
   index: number;
   isLast: boolean;
-  onEdit: () => void;
-  onMove: (targetIndex: number) => void;
-  onOpenMenu: () => void;
+  onEdit: (question: OrderedQuestion) => void;
+  onMove: (question: OrderedQuestion, targetIndex: number) => void;
+  onOpenMenu: (questionId: string) => void;
 }
 
 /** One question in the Quiz Builder's list. */
-export function QuestionRow({
+export const QuestionRow = memo(function QuestionRow({
   question,
   index,
   isLast,
@@ -58,7 +58,7 @@ export function QuestionRow({
       <Touchable
         role="button"
         aria-label={`${t('authoring.builder.editQuestion', { number })}: ${prompt}`}
-        onPress={onEdit}
+        onPress={() => onEdit(question)}
         style={styles.summary}
       >
         <Badge tone="success" label={formatNumber(number, language)} />
@@ -101,26 +101,26 @@ export function QuestionRow({
             icon={ArrowUp}
             label={t('authoring.builder.moveUp', { number })}
             disabled={index === 0}
-            onPress={() => onMove(index - 1)}
+            onPress={() => onMove(question, index - 1)}
           />
           <IconButton
             variant="plain"
             icon={ArrowDown}
             label={t('authoring.builder.moveDown', { number })}
             disabled={isLast}
-            onPress={() => onMove(index + 1)}
+            onPress={() => onMove(question, index + 1)}
           />
           <IconButton
             variant="plain"
             icon={Ellipsis}
             label={t('authoring.builder.moreActions', { number })}
-            onPress={onOpenMenu}
+            onPress={() => onOpenMenu(question.id)}
           />
         </Row>
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 2 },

@@ -5,6 +5,7 @@ import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { calculateAverage } from '../../../domain/classroom/scores';
 import { joinDetails } from '../../i18n/format';
 import { Avatar, ListRow } from '../ui';
+import { memoizeControl } from '../ui/memoizeControl';
 import { ScoreText } from './ScoreText';
 
 interface MemberRowProps {
@@ -12,7 +13,10 @@ interface MemberRowProps {
   onPress: () => void;
 }
 
-export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
+export const MemberRow = memoizeControl(function MemberRow({
+  member,
+  onPress,
+}: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const isStudent = member.role === 'student';
   const scores = isStudent ? Object.values(member.scores) : [];
@@ -28,4 +32,4 @@ export function MemberRow({ member, onPress }: MemberRowProps): ReactElement {
       onPress={onPress}
     />
   );
-}
+});

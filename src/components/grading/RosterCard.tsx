@@ -8,6 +8,7 @@ import { formatDate, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import type { LateSubmission } from '../../services/backend';
 import { Text } from '../ui';
+import { memoizeControl } from '../ui/memoizeControl';
 import { StudentCard } from './StudentCard';
 import { WorkStatusBadge } from './WorkStatusBadge';
 
@@ -21,7 +22,7 @@ interface RosterCardProps {
   onExtendDeadline: (() => void) | undefined;
 }
 
-export function RosterCard({
+export const RosterCard = memoizeControl(function RosterCard({
   quiz,
   student,
   lateSubmission,
@@ -72,4 +73,4 @@ export function RosterCard({
       onPress={onOpenWork}
     />
   );
-}
+});

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
+import { playLongPressHaptic } from '../../services/haptics';
 import { cardListStyles, type CardListProps } from './cardList';
 import { NESTED_LIST_PROPS, useTouchScrollLock } from './dragSupport';
 
@@ -54,6 +55,7 @@ export function DraggableCardList({
         }}
         onDragBegin={() => {
           setIsDragging(true);
+          playLongPressHaptic();
           onDragStart();
         }}
         onDragEnd={({ data }) => {

@@ -21,6 +21,7 @@ import { formatDate, formatList, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { createStyles, RADIUS, SPACING, type Tone } from '../../theme';
 import { Card, Column, Decoration, IconTile, Text, type IconSource } from '../ui';
+import { memoizeControl } from '../ui/memoizeControl';
 
 const TILES_BY_KIND: Record<NotificationKind, { icon: IconSource; tone: Tone }> = {
   quiz_published: { icon: ClipboardList, tone: 'success' },
@@ -48,7 +49,7 @@ interface NotificationRowProps {
   onPress: () => void;
 }
 
-export function NotificationRow({
+export const NotificationRow = memoizeControl(function NotificationRow({
   notification,
   today,
   onPress,
@@ -82,7 +83,7 @@ export function NotificationRow({
       {!read && <View style={styles.unreadDot} />}
     </Card>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.sm },

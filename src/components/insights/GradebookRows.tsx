@@ -11,6 +11,7 @@ import type {
 import { getScoreBand, isLowScore } from '../../../domain/insights/scoreBands';
 import { formatList, formatNumber, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { memoizeControl } from '../ui/memoizeControl';
 import { GridRow, type CellAppearance, type GridCell } from './GridRow';
 import type { ColumnPage } from './useColumnPage';
 
@@ -34,7 +35,11 @@ interface StudentRowProps {
   onPress: () => void;
 }
 
-export function GradebookStudentRow({ row, page, onPress }: StudentRowProps): ReactElement {
+export const GradebookStudentRow = memoizeControl(function GradebookStudentRow({
+  row,
+  page,
+  onPress,
+}: StudentRowProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const describeAverage = useAverageDescription();
@@ -75,7 +80,7 @@ export function GradebookStudentRow({ row, page, onPress }: StudentRowProps): Re
       onPress={onPress}
     />
   );
-}
+});
 
 export function GradebookClassRow({
   gradebook,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { COLUMN_STYLE, MIN_TOUCH_SIZE, SPACING, useFontScale } from '../../theme';
@@ -38,11 +38,14 @@ export function useColumnPage(
   const index = Math.min(requestedIndex, count - 1);
   // The last page overlaps the one before it, so that every page is full.
   const endIndex = Math.min((index + 1) * columnsPerPage, headings.length);
-  return {
-    index,
-    count,
-    columnWidth,
-    setIndex,
-    selectVisible: (items) => items.slice(endIndex - columnsPerPage, endIndex),
-  };
+  return useMemo<ColumnPage>(
+    () => ({
+      index,
+      count,
+      columnWidth,
+      setIndex,
+      selectVisible: (items) => items.slice(endIndex - columnsPerPage, endIndex),
+    }),
+    [index, count, columnWidth, endIndex, columnsPerPage],
+  );
 }

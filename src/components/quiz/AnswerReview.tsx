@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -22,7 +22,11 @@ export interface ReviewedAnswer {
 const COLORS_BY_OUTCOME = { correct: 'primary', incorrect: 'danger', voided: 'textBody' } as const;
 
 /** One answer with its key and reason. A correct one shows only the ayah's highlighted words. */
-export function AnswerReview({ question, response, outcome }: ReviewedAnswer): ReactElement {
+export const AnswerReview = memo(function AnswerReview({
+  question,
+  response,
+  outcome,
+}: ReviewedAnswer): ReactElement {
   const detailsStyle = useWrappingStyle(140);
   const { t } = useTranslation();
   const { language } = useLocale();
@@ -81,7 +85,7 @@ export function AnswerReview({ question, response, outcome }: ReviewedAnswer): R
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   topic: { paddingTop: SPACING.xxs },

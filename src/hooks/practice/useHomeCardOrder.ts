@@ -7,7 +7,6 @@ import {
   type HomeCardId,
 } from '../../../domain/practice/homeCards';
 import type { ErrorCode } from '../../services/errors';
-import { playLongPressHaptic } from '../../services/haptics';
 import { useMemberships } from '../useMemberships';
 import { useChangeProfile, useProfile } from '../useProfile';
 import { useAccount } from '../useSession';
@@ -36,7 +35,6 @@ export function useHomeCardOrder(): HomeCardOrder {
 
   function startDrag(): void {
     setIsDragging(true);
-    playLongPressHaptic();
   }
 
   async function saveOrder(homeCardOrder: HomeCardId[]): Promise<void> {

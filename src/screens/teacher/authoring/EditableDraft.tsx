@@ -4,6 +4,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { needsReview } from '../../../../domain/classroom/draft';
 import { getRemainingCapacity } from '../../../../domain/classroom/draftEdits';
@@ -90,6 +91,9 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
     useQuestionList(draft);
   const [menuQuestionId, setMenuQuestionId] = useState<string | null>(null);
   const menuQuestion = questions.find(({ id }) => id === menuQuestionId);
+  // Stable handlers, so that an edit renders only the rows that it changes.
+  const handleEdit = useLatestCallback(openEditor);
+  const handleMove = useLatestCallback(moveQuestion);
   useDeleteEmptyDraftOnExit(draft);
 
   return (
@@ -104,9 +108,9 @@ export function EditableDraft({ draft }: DraftProps): ReactElement {
             question={question}
             index={index}
             isLast={index === questions.length - 1}
-            onEdit={() => openEditor(question)}
-            onMove={(targetIndex) => moveQuestion(question, targetIndex)}
-            onOpenMenu={() => setMenuQuestionId(question.id)}
+            onEdit={handleEdit}
+            onMove={handleMove}
+            onOpenMenu={setMenuQuestionId}
           />
         )}
         listFooter={

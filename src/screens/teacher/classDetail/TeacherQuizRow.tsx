@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WithId } from '../../../../domain/api/collections';
@@ -33,7 +33,11 @@ interface TeacherQuizRowProps {
   roster: readonly MembershipDocument[] | undefined;
 }
 
-export function TeacherQuizRow({ quiz, state, roster }: TeacherQuizRowProps): ReactElement {
+export const TeacherQuizRow = memo(function TeacherQuizRow({
+  quiz,
+  state,
+  roster,
+}: TeacherQuizRowProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const navigation = useNavigation();
@@ -70,4 +74,4 @@ export function TeacherQuizRow({ quiz, state, roster }: TeacherQuizRowProps): Re
       }
     />
   );
-}
+});
