@@ -8,7 +8,6 @@ import { formatDate, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import type { LateSubmission } from '../../services/backend';
 import { Text } from '../ui';
-import { memoizeControl } from '../ui/memoizeControl';
 import { StudentCard } from './StudentCard';
 import { WorkStatusBadge } from './WorkStatusBadge';
 
@@ -22,7 +21,7 @@ interface RosterCardProps {
   onExtendDeadline: (() => void) | undefined;
 }
 
-export const RosterCard = memoizeControl(function RosterCard({
+export function RosterCard({
   quiz,
   student,
   lateSubmission,
@@ -73,4 +72,4 @@ export const RosterCard = memoizeControl(function RosterCard({
       onPress={onOpenWork}
     />
   );
-});
+}
