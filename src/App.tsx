@@ -1,6 +1,6 @@
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OfflineFrame } from './components/OfflineFrame';
 import type { AppDependencies } from './config/dependencies';
@@ -17,6 +17,7 @@ import { AppNavigator } from './navigation/AppNavigator';
 import { CrashBoundary } from './navigation/CrashBoundary';
 import { markInitialStateHandled, resetLaunchState } from './navigation/linking';
 import { createStyles, ThemeProvider } from './theme';
+import { initialWindowMetrics } from './theme/initialMetrics';
 import { useAppFonts } from './theme/useAppFonts';
 
 void preventAutoHideAsync();

@@ -53,8 +53,8 @@ function listGuestCases(language) {
 }
 
 function listAccountCases(language) {
-  const { classroom, home, practice } = CATALOGS[language];
-  const { account, authoring, grading } = DEFERRED_CATALOGS[language];
+  const { home, practice } = CATALOGS[language];
+  const { account, authoring, classroom, grading } = DEFERRED_CATALOGS[language];
   return [
     ['', home.order.dragHint],
     ['classes', CLASS_NAME],

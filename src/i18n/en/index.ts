@@ -1,5 +1,5 @@
 import { auth } from './auth';
-import { classroom } from './classroom';
+import { classroomCore } from './classroomCore';
 import { common } from './common';
 import { errors } from './errors';
 import { home } from './home';
@@ -10,7 +10,7 @@ import { validation } from './validation';
 
 export const en = {
   auth,
-  classroom,
+  classroom: classroomCore,
   common,
   errors,
   home,
