@@ -1,9 +1,9 @@
 import { AnimatedFlashList, type FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
-  useDeferredValue,
   useEffect,
   useEffectEvent,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
@@ -18,6 +18,7 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 const AnimatedList = AnimatedFlashList as typeof FlashList;
 
 const INITIAL_ROW_COUNT = 2;
+const FIRST_FRAME_DELAY_MS = 50;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -52,10 +53,15 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   // FlashList measures its first screenful in several blocking passes, which would delay the tap.
-  const hasAllRows = useDeferredValue(
-    true,
+  const [hasAllRows, setHasAllRows] = useState(
     items.length <= INITIAL_ROW_COUNT || scrollTargetKey !== undefined,
   );
+  // Not useDeferredValue: FlashList stores `data` while rendering, so after an interrupted render
+  // it would call `renderItem` with indexes that the committed `data` lacks.
+  useEffect(() => {
+    const timer = setTimeout(() => setHasAllRows(true), FIRST_FRAME_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
   // Not state, which would render every row again.
   const isLoaded = useRef(false);
 
