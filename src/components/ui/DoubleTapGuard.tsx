@@ -19,7 +19,12 @@ export function DoubleTapGuard({ stepKey = '', children }: DoubleTapGuardProps):
     const timer = setTimeout(() => setEnabledStepKey(stepKey), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [stepKey]);
-  return <View style={stepKey !== enabledStepKey && styles.disabled}>{children}</View>;
+  // If the view were flattened, each change would reattach its children and drop their focus.
+  return (
+    <View collapsable={false} style={stepKey !== enabledStepKey && styles.disabled}>
+      {children}
+    </View>
+  );
 }
 
-const styles = StyleSheet.create({ disabled: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ disabled: { pointerEvents: 'none', userSelect: 'none' } });

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 import { MODAL_ANIMATION } from './animation';
 import type { SheetModalProps } from './sheetModalProps';
@@ -29,7 +29,8 @@ export function SheetModal({
       navigationBarTranslucent
       animationType={MODAL_ANIMATION}
       aria-label={label}
-      aria-hidden={isCovered}
+      // Android itself hides a covered dialog from TalkBack.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       {...modalProps}
     >
       <CoverContext value={setIsCovered}>{children}</CoverContext>
