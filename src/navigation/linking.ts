@@ -33,7 +33,7 @@ export function createLinking(webUrl: string, isSignedIn: boolean): LinkingOptio
   return {
     prefixes: [APP_SCHEME_PREFIX, webUrl],
     // The default drops the URL after a 150 ms timeout, which a cold start can exceed.
-    getInitialURL: () => Linking.getInitialURL(),
+    getInitialURL: () => (isLaunchUrlHandled ? null : Linking.getInitialURL()),
     config: { initialRouteName: isSignedIn ? 'Tabs' : 'Welcome', screens: ROUTE_PATHS },
     getStateFromPath: (path, config) => {
       const route = getStateFromPath(path, config)?.routes.at(-1);
@@ -50,8 +50,9 @@ export function getInitialState(isSignedIn: boolean): InitialState | undefined {
 }
 
 export function markInitialStateHandled(isSignedIn: boolean): void {
+  // After a sign-out, a browser's navigator has parsed the previous account's URL as a link.
+  if (isSignedIn || isLaunchUrlHandled) routeAfterSignIn = null;
   isLaunchUrlHandled = true;
-  if (isSignedIn) routeAfterSignIn = null;
 }
 
 /** Android can start a new activity, with a new launch URL, in a process that is still running. */

@@ -29,6 +29,21 @@ test('acceptance 12: a deleted account cannot sign in and is gone from its class
   await expect(page.getByText(school.student.name)).toHaveCount(0);
 });
 
+test('the next account to sign in after a deletion starts on Home', async ({
+  device,
+  page,
+  school,
+}) => {
+  await device.signIn(school.student);
+  await openAccountDeletion(page);
+  await confirmAccountDeletion(page);
+
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, school.teacher.email, school.teacher.password);
+
+  await expect(getHeading(page, school.teacher.name)).toBeVisible();
+});
+
 test('a teacher is told of the classes that have no other teacher', async ({
   device,
   page,
