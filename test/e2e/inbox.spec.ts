@@ -8,7 +8,14 @@ import {
   waitForDeviceRegistration,
   waitForStoredText,
 } from './support/account';
-import { getButton, getRow, getVisibleText, openClass, QUIZ_TITLE } from './support/classroom';
+import {
+  getButton,
+  getRow,
+  getVisibleText,
+  openClass,
+  publishClassQuiz,
+  QUIZ_TITLE,
+} from './support/classroom';
 import { expect, test } from './support/fixtures';
 import type { School } from './support/school';
 
@@ -89,6 +96,23 @@ test('offline: Clear all survives a restart', async ({ device, page, driver, sch
   await expect
     .poll(async () => (await readProfile(driver, school.student))?.inboxClearedAt)
     .toBeTruthy();
+});
+
+test('opening a quiz from Home marks its notification as read', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  await publishClassQuiz(driver, school);
+  await device.signIn(school.student);
+  await page.getByRole('tab', { name: 'Inbox, 1 unread' }).waitFor();
+
+  await getRow(page, QUIZ_TITLE).click();
+  await getVisibleText(page, SAMPLE_QUESTIONS.mcq.prompt).waitFor();
+  await getButton(page, 'Close').click();
+
+  await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible();
 });
 
 test('the Inbox lists the newest first and loads older rows on demand', async ({

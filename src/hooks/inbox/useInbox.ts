@@ -5,6 +5,7 @@ import { useLiveQueries, useLiveQuery } from '../useLiveQuery';
 import { useChangeProfile } from '../useProfile';
 import { useServices } from '../useServices';
 import { createNotificationsQuery, type InboxItem } from './notificationsQuery';
+import { UNREAD_QUERY } from './useUnreadNotifications';
 import { useVisibleNotifications } from './useVisibleNotifications';
 
 const FIRST_PAGE_SIZE = 20;
@@ -44,7 +45,10 @@ export function useInbox(): Inbox {
         isPersisted: false,
       })),
   );
-  const query = extendedQueries.find(({ data }) => data) ?? firstPageQuery;
+  const unreadQuery = useLiveQuery(UNREAD_QUERY);
+  // The badge's rows are stored even if the Inbox was never opened with a connection.
+  const baseQuery = firstPageQuery.error && unreadQuery.data?.length ? unreadQuery : firstPageQuery;
+  const query = extendedQueries.find(({ data }) => data) ?? baseQuery;
   const notifications = useVisibleNotifications(query);
 
   return {

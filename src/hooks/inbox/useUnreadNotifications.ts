@@ -5,7 +5,7 @@ import { useVisibleNotifications } from './useVisibleNotifications';
 /** A larger count is shown as this number and a plus sign. */
 export const MAX_BADGE_COUNT = 9;
 
-const UNREAD_QUERY = createNotificationsQuery({
+export const UNREAD_QUERY = createNotificationsQuery({
   maxCount: MAX_BADGE_COUNT + 1,
   isUnreadOnly: true,
 });

@@ -10,6 +10,7 @@ import { QuizPlayer } from '../../../components/quiz/QuizPlayer';
 import { EmptyMessage, ErrorNotice, Notice, Screen } from '../../../components/ui';
 import { useClassAttempt } from '../../../hooks/classroom/useClassAttempt';
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
+import { useMarkNotificationsRead } from '../../../hooks/inbox/useMarkNotificationsRead';
 import { useAccount } from '../../../hooks/useSession';
 import type { ErrorCode } from '../../../services/errors';
 import { DeadlineNotice } from './DeadlineNotice';
@@ -54,6 +55,7 @@ export function AssignmentPlayer({
   const attempt = useClassAttempt(assignment);
   const [submitError, setSubmitError] = useState<ErrorCode | null>(null);
   const progress = attempt.progress.data;
+  useMarkNotificationsRead('quiz', quiz.id);
 
   async function submitAttempt(): Promise<void> {
     onSubmitStart();

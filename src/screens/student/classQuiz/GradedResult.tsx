@@ -2,6 +2,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getSubmissionId } from '../../../../domain/api/collections';
 import type {
   QuizKey,
   SubmissionAnswer,
@@ -13,6 +14,7 @@ import type { ReviewedAnswer } from '../../../components/quiz/AnswerReview';
 import { QuizResult } from '../../../components/quiz/QuizResult';
 import { Card, Column, Decoration, IconTile, Row, Text } from '../../../components/ui';
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
+import { useMarkNotificationsRead } from '../../../hooks/inbox/useMarkNotificationsRead';
 import { useAccount } from '../../../hooks/useSession';
 import { RetryFooter } from './RetryFooter';
 
@@ -34,6 +36,7 @@ export function GradedResult({ submission, keys, score }: GradedResultProps): Re
   const { t } = useTranslation();
   const { name } = useAccount();
   const paperQuery = useQuizPaper(submission.quizId);
+  useMarkNotificationsRead('submission', getSubmissionId(submission.quizId, submission.userId));
   if (!paperQuery.data) return <FallbackScreen subject="player" query={paperQuery} />;
   const questions = attachKeys(paperQuery.data.questions, keys);
   return (
