@@ -54,7 +54,8 @@ function ChoiceInput({
   const selectedOptions = [response ?? []].flat();
   const arabicTerms = listArabicTerms(question.options);
   const isLargeText = useIsLargeText();
-  const isGrid = isCompact && !isLargeText && options.every(fitsGridCell);
+  const isGrid =
+    isCompact && !isLargeText && arabicTerms.length === 0 && options.every(fitsGridCell);
 
   function toggleOption(option: string): string[] {
     return question.options.filter((candidate) =>

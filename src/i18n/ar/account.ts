@@ -98,7 +98,7 @@ export const account: ArabicCatalog<typeof english> = {
   child: {
     open: 'التدرّب بحساب {{name}}',
     dueSection: 'الاختبارات المطلوبة',
-    nothingDueHint: 'للانضمام إلى صف، افتح حساب الطفل وأدخل رمز الانضمام.',
+    nothingDueHint: 'لضمّ طفلك إلى صف، افتح رابط المعلّم أو اختر «الانضمام إلى صف».',
     gradesSection: 'أحدث الدرجات',
     noGrades: 'لا درجات بعد',
     noGradesHint: 'تظهر الدرجات هنا حين يعلنها المعلّم.',

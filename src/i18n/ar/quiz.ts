@@ -58,7 +58,7 @@ export const quiz: ArabicCatalog<typeof english> = {
   praiseWithName: '{{praise}} يا {{name}}',
   correctCount: 'أصبت في {{correctCount}} من {{total}}',
   streak_zero: 'لا أيام متتالية بعد',
-  streak_one: 'اليوم الأول',
+  streak_one: 'مواظبة يوم واحد',
   streak_two: 'يومان متتاليان',
   streak_few: '{{count}} أيام متتالية',
   streak_many: '{{count}} يومًا متتاليًا',

@@ -92,7 +92,7 @@ export const account = {
   child: {
     open: 'Practise as {{name}}',
     dueSection: 'Due work',
-    nothingDueHint: 'To join a class, open their account and enter the teacher’s code.',
+    nothingDueHint: 'To add them to a class, open the teacher’s link or choose Join class.',
     gradesSection: 'Latest grades',
     noGrades: 'No grades yet',
     noGradesHint: 'Grades appear here once a teacher releases them.',
