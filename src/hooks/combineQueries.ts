@@ -5,7 +5,7 @@ export type CombinedQuery<Value> = Pick<QueryResult<Value>, 'data' | 'error' | '
 /** The state of `data`, which is derived from all of `queries`. */
 export function combineQueries<Value>(
   data: Value | undefined,
-  queries: readonly QueryResult<unknown>[],
+  queries: readonly CombinedQuery<unknown>[],
 ): CombinedQuery<Value> {
   return {
     data,

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
