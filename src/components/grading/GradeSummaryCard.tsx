@@ -47,7 +47,7 @@ export function GradeSummaryCard({
     <StudentCard
       {...cardProps}
       subtitle={joinDetails(
-        t('quiz.correctCount', { correctCount, total }),
+        t('grading.correctCount', { correctCount, total }),
         state === 'graded' && t('grading.changedSinceRelease'),
         work.comment !== '' && t('grading.review.hasComment'),
       )}

@@ -31,7 +31,7 @@ function CorrectShare({ analysis }: { analysis: QuestionAnalysis }): ReactElemen
   const { percentCorrect, correctCount, markedCount, unmarkedCount, blankCount } = analysis;
   const isLow = isLowScore(percentCorrect);
   const counts = joinDetails(
-    markedCount > 0 && t('quiz.correctCount', { correctCount, total: markedCount }),
+    markedCount > 0 && t('grading.correctCount', { correctCount, total: markedCount }),
     blankCount > 0 && t('grading.analysis.blankCount', { blankCount }),
     unmarkedCount > 0 && t('grading.toMarkCount', { unmarkedCount }),
   );

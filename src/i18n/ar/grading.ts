@@ -14,6 +14,7 @@ export const grading: ArabicCatalog<typeof english> = {
   submissionCount_many: '{{count}} تسليمًا',
   submissionCount_other: '{{count}} تسليم',
   toMarkCount: 'بقي للتصحيح {{unmarkedCount}}',
+  correctCount: 'الصحيح {{correctCount}} من {{total}}',
   heldCount: 'المعلَّق ({{heldCount}})',
   score: 'الدرجة {{score}}',
   earlierScore: 'الدرجة السابقة {{score}}',

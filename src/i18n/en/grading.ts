@@ -7,6 +7,7 @@ export const grading = {
   submissionCount_one: '{{count}} submission',
   submissionCount_other: '{{count}} submissions',
   toMarkCount: '{{unmarkedCount}} to mark',
+  correctCount: '{{correctCount}} of {{total}} correct',
   heldCount: '{{heldCount}} held',
   score: 'Score {{score}}',
   earlierScore: 'Earlier score {{score}}',

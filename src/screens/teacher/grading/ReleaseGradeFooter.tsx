@@ -61,7 +61,7 @@ export function ReleaseGradeFooter({
     if (status === 'released') return t('grading.byStudent.releasedHint');
     if (!isOnline) return t('common.needsConnection');
     if (work.submission.state === 'graded') return t('grading.changedSinceRelease');
-    return t('quiz.correctCount', { correctCount, total });
+    return t('grading.correctCount', { correctCount, total });
   }
 
   return (
