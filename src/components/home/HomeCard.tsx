@@ -15,6 +15,7 @@ interface HomeCardProps extends MovableCardProps {
   subtitle: string;
   /** Replaces the chevron. It must not be a control. */
   trailing?: ReactNode;
+  endIcon?: ReactNode;
   onPress: () => void;
 }
 

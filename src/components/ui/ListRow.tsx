@@ -20,6 +20,8 @@ export interface ListRowProps {
   onPress?: () => void;
   onLongPress?: () => void;
   hasChevron?: boolean;
+  /** Replaces the chevron. Unlike `trailing`, it never wraps. */
+  endIcon?: ReactNode;
 }
 
 export function ListRow({
@@ -31,6 +33,7 @@ export function ListRow({
   onPress,
   onLongPress,
   hasChevron = onPress !== undefined,
+  endIcon,
 }: ListRowProps): ReactElement {
   const labelsStyle = useWrappingStyle(120);
   const colors = useColors();
@@ -50,7 +53,7 @@ export function ListRow({
         </View>
         {trailing}
       </View>
-      {hasChevron && <Icon source={ChevronRight} color={colors.controlBorder} />}
+      {endIcon ?? (hasChevron && <Icon source={ChevronRight} color={colors.controlBorder} />)}
     </>
   );
   return onPress ? (

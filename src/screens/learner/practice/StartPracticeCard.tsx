@@ -31,7 +31,7 @@ export function StartPracticeCard({
       {...cardProps}
       icon={icon}
       subtitle={formatPractice(practice)}
-      trailing={
+      endIcon={
         <View style={styles.arrow}>
           <Icon source={ArrowRight} color={colors.onFill} />
         </View>

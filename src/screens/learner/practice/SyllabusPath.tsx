@@ -58,7 +58,7 @@ function FamilySteps({ family: { id, topicIds }, topicResults }: FamilyStepsProp
                 ? t('practice.path.masteredInFamily', { masteredCount, total })
                 : t('practice.topicCount', { count: total })
             }
-            trailing={
+            endIcon={
               <Icon source={isExpanded ? ChevronUp : ChevronDown} color={colors.controlBorder} />
             }
           />
