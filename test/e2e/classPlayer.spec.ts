@@ -3,6 +3,7 @@ import { SAMPLE_QUESTIONS } from '../../dev/driver/sampleQuestions';
 import { LANGUAGES } from '../../domain/language';
 import { AYAH_TEXTS_BY_SURAH } from '../../domain/quran/generated/fullText';
 import { splitDisplayWords } from '../../domain/quran/words';
+import { DOUBLED_TEXT_DISPLAY, REGULAR_DISPLAY, setDisplay } from './support/accessibility/audit';
 import {
   chooseOption,
   getButton,
@@ -99,7 +100,7 @@ for (const language of LANGUAGES) {
   });
 }
 
-test('the stacked marks of 22:61 are set verbatim in the Qur’an font, unclipped', async ({
+test('accessibility: the stacked marks of 22:61 are unclipped at normal and doubled size', async ({
   device,
   page,
   driver,
@@ -112,10 +113,13 @@ test('the stacked marks of 22:61 are set verbatim in the Qur’an font, unclippe
 
   await getRow(page, QUIZ_TITLE).click();
 
-  for (const text of words.slice(-2)) {
-    const word = page.getByRole('img').getByText(text, { exact: true });
-    await expect(word).toHaveCSS('font-family', /AmiriQuran/);
-    expect(await measureGlyphClearance(word)).toBeGreaterThan(0);
+  for (const display of [REGULAR_DISPLAY, DOUBLED_TEXT_DISPLAY]) {
+    await setDisplay(page, display);
+    for (const text of words.slice(-2)) {
+      const word = page.getByRole('img').getByText(text, { exact: true });
+      await expect(word).toHaveCSS('font-family', /AmiriQuran/);
+      expect(await measureGlyphClearance(word)).toBeGreaterThan(0);
+    }
   }
 });
 

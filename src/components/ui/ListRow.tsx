@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING, useColors, type ColorName } from '../../theme';
+import { SPACING, useColors, useIsLargeText, type ColorName } from '../../theme';
 import { Decoration } from './Decoration';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -37,6 +37,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const labelsStyle = useWrappingStyle(120);
   const colors = useColors();
+  const rowStyle = [styles.row, useIsLargeText() && hasChevron && styles.wideRow];
   const content = (
     <>
       <Decoration>{leading}</Decoration>
@@ -57,11 +58,11 @@ export function ListRow({
     </>
   );
   return onPress ? (
-    <Touchable role="button" onPress={onPress} onLongPress={onLongPress} style={styles.row}>
+    <Touchable role="button" onPress={onPress} onLongPress={onLongPress} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -73,6 +74,8 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: SPACING.xs + 2,
   },
+  // Moves the chevron into the card's padding, so that the longest topic name fits a line.
+  wideRow: { gap: 0, marginEnd: -SPACING.sm },
   body: {
     flex: 1,
     flexDirection: 'row',
