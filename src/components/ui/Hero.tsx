@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING } from '../../theme';
 import { HeroBackdrop } from './HeroBackdrop';
-import { useReducedMotion } from './useReducedMotion';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 const PARALLAX_RATIO = 0.5;
 

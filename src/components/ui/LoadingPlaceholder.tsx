@@ -6,7 +6,7 @@ import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
 import { usePulseStyle } from './usePulseStyle';
-import { useReducedMotion } from './useReducedMotion';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 /** Skeleton cards shown while content loads. */
 export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {

@@ -19,5 +19,5 @@ export { Column, Row } from './Stack';
 export { Text } from './Text';
 export { Touchable } from './Touchable';
 export { useAnnouncement } from './useAnnouncement';
-export { useReducedMotion } from './useReducedMotion';
+export { useReducedMotion } from '../../hooks/useReducedMotion';
 export { useTileStyle, useWrappingStyle } from './wrappingStyles';

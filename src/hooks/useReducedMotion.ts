@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
-import { useObservable } from '../../hooks/useObservable';
-import { createObservable } from '../../services/observable';
+import { useObservable } from './useObservable';
+import { createObservable } from '../services/observable';
 
 // One listener serves the app: given several, react-native-web removes the wrong one on unmount.
 const reducedMotion = createObservable(true);
