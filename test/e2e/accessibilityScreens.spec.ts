@@ -1,7 +1,10 @@
+import type { Page } from '@playwright/test';
 import { I18N } from '../../src/i18n/i18n';
+import { listAccountViews, ROLES } from './support/accessibility/accountViews';
 import { auditPage, recordConsoleErrors } from './support/accessibility/audit';
+import { listGuestViews } from './support/accessibility/guestViews';
+import { openView, type View } from './support/accessibility/openView';
 import { seedSchool } from './support/accessibility/seedSchool';
-import { listViews, openView, ROLES } from './support/accessibility/views';
 import {
   chooseOption,
   getHeading,
@@ -17,25 +20,43 @@ const APPEARANCES = [
   { language: 'ar', colorScheme: 'dark' },
 ] as const;
 
+async function auditViews(page: Page, screenName: string, views: View[] = []): Promise<void> {
+  for (const view of views) {
+    await openView(page, view);
+    expect.soft(await auditPage(page), `${screenName}: ${view.text}`).toEqual([]);
+  }
+}
+
 for (const { language, colorScheme } of APPEARANCES) {
+  const { t } = I18N[language];
+
+  test(`accessibility: every guest screen passes the audit (${language}, ${colorScheme})`, async ({
+    openDevice,
+  }) => {
+    const { page } = await openDevice({ language, colorScheme });
+    const consoleErrors = recordConsoleErrors(page);
+    await page.goto('/');
+
+    for (const [screenName, views] of Object.entries(listGuestViews(t))) {
+      await auditViews(page, screenName, views);
+    }
+
+    expect(consoleErrors).toEqual([]);
+  });
+
   for (const role of ROLES) {
-    test(`accessibility: every screen of a ${role} passes the audit (${language}, ${colorScheme})`, async ({
+    test(`accessibility: every ${role} screen passes the audit (${language}, ${colorScheme})`, async ({
       driver,
       openDevice,
     }) => {
       test.slow();
       const school = await seedSchool(driver, language);
       const device = await openDevice({ language, colorScheme });
-      const { page } = device;
-      const consoleErrors = recordConsoleErrors(page);
-      if (role === 'guest') await page.goto('/');
-      else await device.signIn(school.accounts[role]);
+      const consoleErrors = recordConsoleErrors(device.page);
+      await device.signIn(school.accounts[role]);
 
-      for (const [screenName, views] of Object.entries(listViews(school, I18N[language].t))) {
-        for (const view of views[role] ?? []) {
-          await openView(page, view);
-          expect.soft(await auditPage(page), `${screenName}: ${view.text}`).toEqual([]);
-        }
+      for (const [screenName, views] of Object.entries(listAccountViews(school, t))) {
+        await auditViews(device.page, screenName, views[role]);
       }
 
       expect(consoleErrors).toEqual([]);

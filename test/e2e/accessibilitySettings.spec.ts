@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DOUBLED_TEXT_DISPLAY, setDisplay } from './support/accessibility/audit';
-import { navigateInApp } from './support/accessibility/views';
+import { navigateInApp } from './support/accessibility/openView';
 import { getButton, getVisibleText } from './support/classroom';
 import { expect, test } from './support/fixtures';
 

@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING } from '../../theme';
 import { HeroBackdrop } from './HeroBackdrop';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 const PARALLAX_RATIO = 0.5;
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, View } from 'react-native';
 
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
 import { usePulseStyle } from './usePulseStyle';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 
 /** Skeleton cards shown while content loads. */
 export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {

@@ -1,83 +1,31 @@
-import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { SAMPLE_QUESTIONS } from '../../../../dev/driver/sampleQuestions';
 import '../../../../src/i18n/deferredCatalogs';
 import type { RouteName, TabParams } from '../../../../src/navigation/routes';
-import { getVisibleText } from '../classroom';
+import type { GuestScreenName } from './guestViews';
+import type { View } from './openView';
 import type { SeededSchool } from './seedSchool';
 
-export const ROLES = ['guest', 'newStudent', 'student', 'teacher'] as const;
+export const ROLES = ['newStudent', 'student', 'teacher'] as const;
 
-type ScreenName = Exclude<RouteName, 'Tabs'> | keyof TabParams;
-
-/** One state of a screen, or a sheet over it. */
-export interface View {
-  /** Without a path, the view continues from the one before it. */
-  path?: string;
-  /** The names of the buttons to press, in order. */
-  buttons?: string[];
-  /** Text that shows only once the content has loaded. */
-  text: string;
-}
+type ScreenName = Exclude<RouteName, 'Tabs' | GuestScreenName> | keyof TabParams;
 
 type ViewsByRole = Partial<Record<(typeof ROLES)[number], View[]>>;
 
-/** Opens `path` as the browser's Back button does, which is much faster than reloading the app. */
-export async function navigateInApp(page: Page, path: string): Promise<void> {
-  await page.evaluate((url) => {
-    history.replaceState(null, '', url);
-    dispatchEvent(new PopStateEvent('popstate'));
-  }, path);
-}
-
-export async function openView(page: Page, { path, buttons = [], text }: View): Promise<void> {
-  if (path) await navigateInApp(page, path);
-  for (const name of buttons) await page.getByRole('button', { name }).last().click();
-  await expect(getVisibleText(page, text).first()).toBeVisible();
-  await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
-}
-
 /** The return type makes a new route a type error until it is listed here. */
-export function listViews(school: SeededSchool, t: TFunction): Record<ScreenName, ViewsByRole> {
+export function listAccountViews(
+  school: SeededSchool,
+  t: TFunction,
+): Record<ScreenName, ViewsByRole> {
   const { studentName, childName, className, gradedTitle, openTitle, prompt } = school;
   const classPath = `/classes/${school.classId}`;
   const memberPath = `${classPath}/members/${school.accounts.student.id}`;
   const draftPath = `/quizzes/${school.draftId}`;
   const ungradedPath = `/quizzes/${school.ungradedQuizId}`;
   const next = t('quiz.next');
-  const reveal = t('practice.flashcards.reveal');
-  const neededHelp = t('practice.flashcards.neededHelp');
   const close = t('common.close');
 
   return {
-    Welcome: { guest: [{ path: '/welcome', text: t('home.cards.ruleOfTheDay') }] },
-    SignUp: { guest: [{ path: '/sign-up', text: t('auth.signUpTitle') }] },
-    SignIn: { guest: [{ path: '/sign-in', text: t('auth.signInTitle') }] },
-    ForgotPassword: { guest: [{ path: '/forgot-password', text: t('auth.resetTitle') }] },
-    Syllabus: { guest: [{ path: '/topics', text: t('practice.selfQuizHint') }] },
-    Lesson: { guest: [{ path: '/topics/ikhfa-haqiqi', text: t('practice.lesson.commonMistake') }] },
-    SelfQuizSetup: { guest: [{ path: '/practice/setup', text: t('practice.setup.families') }] },
-    FlashcardSetup: { guest: [{ path: '/flashcards/setup', text: t('practice.setup.families') }] },
-    Flashcards: {
-      guest: [
-        {
-          path: '/topics/idgham-mutamathilayn',
-          buttons: [t('practice.lesson.flashcards'), reveal],
-          text: t('practice.flashcards.question'),
-        },
-        {
-          buttons: [neededHelp, reveal, neededHelp, reveal, neededHelp],
-          text: t('practice.flashcards.studyMissed'),
-        },
-      ],
-    },
-    PassagePicker: { guest: [{ path: '/passages', text: t('practice.passage.juz') }] },
-    PassageReader: {
-      guest: [{ path: '/passages/surah/113', text: t('practice.passage.tapHint') }],
-    },
-    About: { guest: [{ path: '/about', text: t('account.about.creditsTitle') }] },
-    NotFound: { guest: [{ path: '/no-such-page', text: t('common.notFound.message') }] },
-
     PracticeQuiz: {
       newStudent: [
         {
