@@ -6,6 +6,7 @@ import { formatList } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type Colors } from '../../theme';
 import { Column, Text, Touchable } from '../ui';
+import { cacheStyle } from '../ui/cacheStyle';
 
 const CELL_MARGIN = 2;
 /** Points. A larger name would break mid-word beside a column of scores. */
@@ -43,16 +44,23 @@ function getCellColors(appearance: CellAppearance, colors: Colors): CellColors {
 
 function Cell({ cell, columnWidth }: { cell: GridCell; columnWidth: number }): ReactElement {
   const { foreground, background, border } = getCellColors(cell.appearance, useColors());
+  const textStyle = cacheStyle({ color: foreground });
   const width = columnWidth - 2 * CELL_MARGIN;
   return (
-    <View style={[styles.cell, { width, backgroundColor: background, borderColor: border }]}>
+    <View
+      style={[
+        styles.cell,
+        cacheStyle({ backgroundColor: background, borderColor: border }),
+        { width },
+      ]}
+    >
       {cell.value ? (
-        <Text variant="label" align="center" style={{ color: foreground }}>
+        <Text variant="label" align="center" style={textStyle}>
           {cell.value}
         </Text>
       ) : null}
       {cell.caption ? (
-        <Text variant="micro" align="center" style={{ color: foreground }}>
+        <Text variant="micro" align="center" style={textStyle}>
           {cell.caption}
         </Text>
       ) : null}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors, type ColorPair, type Tone } from '../../theme';
+import { cacheStyle } from './cacheStyle';
 import { Icon, type IconSource } from './Icon';
 import { Text } from './Text';
 
@@ -20,9 +21,13 @@ interface BadgeProps {
 export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const { foreground, background } = useColorPair(tone);
   return (
-    <View style={[styles.badge, { backgroundColor: background }]}>
+    <View style={[styles.badge, cacheStyle({ backgroundColor: background })]}>
       {icon && <Icon source={icon} color={foreground} size={14} />}
-      <Text variant="caption" weight="semibold" style={[styles.label, { color: foreground }]}>
+      <Text
+        variant="caption"
+        weight="semibold"
+        style={cacheStyle({ flexShrink: 1, color: foreground })}
+      >
         {label}
       </Text>
     </View>
@@ -40,7 +45,7 @@ export function IconTile({ icon, tone = 'success', size = 44 }: IconTileProps): 
   const { foreground, background } = useColorPair(tone);
   const shape = { width: size, height: size, borderRadius: size * 0.32 };
   return (
-    <View style={[styles.tile, shape, { backgroundColor: background }]}>
+    <View style={[styles.tile, cacheStyle({ ...shape, backgroundColor: background })]}>
       <Icon source={icon} color={foreground} size={size / 2} />
     </View>
   );
@@ -56,6 +61,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxs,
     borderRadius: RADIUS.sm,
   },
-  label: { flexShrink: 1 },
   tile: { alignItems: 'center', justifyContent: 'center' },
 });

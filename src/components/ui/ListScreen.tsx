@@ -18,6 +18,8 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 const AnimatedList = AnimatedFlashList as typeof FlashList;
 
 const INITIAL_ROW_COUNT = 2;
+/** Points. It is FlashList's default on phones; on the web the default renders twice as far. */
+const DRAW_DISTANCE = 250;
 const FIRST_FRAME_DELAY_MS = 50;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
@@ -89,6 +91,7 @@ export function ListScreen<Item>({
             ref={listRef}
             onLoad={handleLoad}
             data={hasAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
+            drawDistance={DRAW_DISTANCE}
             keyExtractor={getItemKey}
             getItemType={getItemType}
             renderItem={({ item, index }) => (
