@@ -17,5 +17,12 @@ test.each([
 
 test('the expanded question has its own section, and the others hold at most ten', () => {
   const sections = buildReviewSections(createQuestions(Array(15).fill('pending')), 'q2');
-  expect(sections.map(({ questions }) => questions.length)).toEqual([2, 1, 10, 2]);
+  expect(sections.map(({ questions }) => questions.length)).toEqual([2, 1, 7, 5]);
+});
+
+test('expanding the next question leaves later sections unchanged', () => {
+  const questions = createQuestions(Array(15).fill('pending'));
+  expect(buildReviewSections(questions, 'q3').at(-1)).toEqual(
+    buildReviewSections(questions, 'q2').at(-1),
+  );
 });

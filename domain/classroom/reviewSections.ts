@@ -4,7 +4,7 @@ import type { OrderedQuestion } from './draftChanges';
 const MAX_SECTION_ROW_COUNT = 10;
 
 export interface ReviewSection {
-  /** The id of the first question. */
+  /** The question's id, for the expanded section. */
   id: string;
   /** An expanded section has exactly one question. */
   isExpanded: boolean;
@@ -22,19 +22,27 @@ export function findNextPending(
   );
 }
 
-/** Groups consecutive collapsed questions, around the one with `expandedId`. */
+/**
+ * Groups consecutive collapsed questions, around the one with `expandedId`. Sections start at fixed
+ * indexes, so that expanding another question leaves most of them unchanged.
+ */
 export function buildReviewSections(
   questions: readonly OrderedQuestion[],
   expandedId: string | undefined,
 ): ReviewSection[] {
   const sections: ReviewSection[] = [];
-  for (const question of questions) {
+  const expandedIndex = questions.findIndex(({ id }) => id === expandedId);
+  for (const [index, question] of questions.entries()) {
     const isExpanded = question.id === expandedId;
+    const blockIndex = Math.floor(index / MAX_SECTION_ROW_COUNT);
+    const id = isExpanded
+      ? question.id
+      : `${blockIndex}/${index < expandedIndex ? 'before' : 'after'}`;
     const last = sections.at(-1);
-    if (last && !last.isExpanded && !isExpanded && last.questions.length < MAX_SECTION_ROW_COUNT) {
+    if (last?.id === id) {
       last.questions.push(question);
     } else {
-      sections.push({ id: question.id, isExpanded, questions: [question] });
+      sections.push({ id, isExpanded, questions: [question] });
     }
   }
   return sections;

@@ -6,6 +6,7 @@ import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { SPACING } from '../../theme';
 import { Row, Text, Touchable, useWrappingStyle } from '../ui';
+import { memoizeControl } from '../ui/memoizeControl';
 import { ReviewStateBadge } from './ReviewStateBadge';
 
 interface ReviewRowProps {
@@ -15,7 +16,11 @@ interface ReviewRowProps {
 }
 
 /** A collapsed question in Draft Review. */
-export function ReviewRow({ question, number, onPress }: ReviewRowProps): ReactElement {
+export const ReviewRow = memoizeControl(function ReviewRow({
+  question,
+  number,
+  onPress,
+}: ReviewRowProps): ReactElement {
   const promptStyle = useWrappingStyle(110);
   const { language } = useLocale();
   const isRejected = question.reviewState === 'rejected';
@@ -38,7 +43,7 @@ export function ReviewRow({ question, number, onPress }: ReviewRowProps): ReactE
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

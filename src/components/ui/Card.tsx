@@ -33,9 +33,18 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
+interface RowGroupProps {
+  /** Later rows mount after the first frame. A list item needs them all, to be measured once. */
+  initialRowCount?: number;
+  children: ReactNode;
+}
+
 /** A card of rows with a divider between each pair. */
-export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  const rows = useProgressiveChildren(children, INITIAL_ROW_COUNT);
+export function RowGroup({
+  initialRowCount = INITIAL_ROW_COUNT,
+  children,
+}: RowGroupProps): ReactElement {
+  const rows = useProgressiveChildren(children, initialRowCount);
   return (
     <Card style={useStyles().rowGroup}>
       {rows.map((row, index) => (

@@ -77,7 +77,7 @@ function ReviewList({ draft }: DraftProps): ReactElement {
       ));
     }
     return (
-      <RowGroup>
+      <RowGroup initialRowCount={section.questions.length}>
         {section.questions.map((question) => (
           <ReviewRow
             key={question.id}
