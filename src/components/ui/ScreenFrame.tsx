@@ -5,6 +5,7 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useMemo,
   useState,
   type ReactElement,
@@ -103,6 +104,8 @@ export function ScreenFrame({
   const statusBarStyle = hasHero || topOffset > 0 ? 'light' : 'auto';
   useFocusEffect(useCallback(() => setStatusBarStyle(statusBarStyle), [statusBarStyle]));
   useFocusEffect(recoverLostFocus);
+  // Any render can remove or disable the focused control.
+  useEffect(recoverLostFocus);
   // Large text leaves the content too little room between a fixed header and the footer.
   const isHeaderFixed = !useIsLargeText() && !hasHero;
 

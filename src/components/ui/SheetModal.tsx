@@ -3,6 +3,7 @@ import { createContext, useContext, useEffect, useState, type ReactElement } fro
 import { Modal, Platform } from 'react-native';
 
 import { MODAL_ANIMATION } from './animation';
+import { recoverLostFocus } from './keyboardFocus';
 import type { SheetModalProps } from './sheetModalProps';
 
 /** Lets a sheet tell the sheet that opened it that it is covered. */
@@ -19,6 +20,8 @@ export function SheetModal({
     setIsParentCovered(true);
     return () => setIsParentCovered(false);
   }, [setIsParentCovered]);
+  // The timer runs after the modal has tried to refocus its opener, which may be gone.
+  useEffect(() => () => void setTimeout(recoverLostFocus), []);
 
   // A modal would otherwise cover the screen that a link or a notification opens.
   if (!useIsFocused()) return null;

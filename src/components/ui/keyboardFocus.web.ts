@@ -14,11 +14,12 @@ export function focusHeading(heading: HTMLElement | null): void {
   heading.focus({ preventScroll: true });
 }
 
-/** Focuses the screen's first heading if the focused control was removed or covered. */
+/** Focuses the first heading if the focused control was removed, disabled or covered. */
 export function recoverLostFocus(): void {
   if (!isKeyboardInUse) return;
-  const { activeElement, body } = document;
-  if (activeElement && activeElement !== body && isDisplayed(activeElement)) return;
-  const headings = Array.from(document.querySelectorAll<HTMLElement>('[role="heading"]'));
+  const { activeElement } = document;
+  if (activeElement?.matches(':not(body, :disabled)') && isDisplayed(activeElement)) return;
+  const root = document.querySelector('[role="dialog"]') ?? document;
+  const headings = Array.from(root.querySelectorAll<HTMLElement>('[role="heading"]'));
   focusHeading(headings.find(isDisplayed) ?? null);
 }
