@@ -27,4 +27,4 @@ export function DoubleTapGuard({ stepKey = '', children }: DoubleTapGuardProps):
   );
 }
 
-const styles = StyleSheet.create({ disabled: { pointerEvents: 'none', userSelect: 'none' } });
+const styles = StyleSheet.create({ disabled: { pointerEvents: 'box-only', userSelect: 'none' } });
