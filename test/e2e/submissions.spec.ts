@@ -7,6 +7,7 @@ import {
   getRow,
   getVisibleText,
   publishClassQuiz,
+  QUIZ_TITLE,
   readSubmission,
   releaseGrade,
   submitAnswers,
