@@ -38,7 +38,11 @@ test('offline: a quiz seen on Home can be taken from a cold start', async ({
 }) => {
   // This ayah is outside the core text, so it needs the full text's chunk.
   const ayah = { ref: '22:61', words: [0] };
-  await publishClassQuiz(driver, school, { questions: [{ ...SAMPLE_QUESTIONS.mcq, ayah }] });
+  const quizId = await publishClassQuiz(driver, school, { questions: [SAMPLE_QUESTIONS.mcq] });
+  // Set after publishing, because Playwright cannot run the handler's dynamic import of the text.
+  const paperRef = driver.db.getPaperRef(quizId);
+  const [question] = (await paperRef.get()).get('questions');
+  await paperRef.update({ questions: [{ ...question, ayah }] });
   await device.signIn(school.student);
   await waitForStoredText(page, SAMPLE_QUESTIONS.mcq.prompt);
   await device.goOffline();
