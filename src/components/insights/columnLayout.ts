@@ -35,8 +35,10 @@ function estimateWordWidth(word: string): number {
   return [...word].reduce((width, character) => width + estimateCharacterWidth(character), 0);
 }
 
-function estimateMinWidth(heading: string): number {
-  return Math.max(...heading.split(/\s/).map(estimateWordWidth)) + 2 * getHeadingMargin(heading);
+function estimateMinWidth(heading: string, fontScale: number): number {
+  // The overhang does not grow with the text, so enlarged headings cannot count on it.
+  const margin = fontScale > 1 ? HEADING_MARGIN : getHeadingMargin(heading);
+  return Math.max(...heading.split(/\s/).map(estimateWordWidth)) + 2 * margin;
 }
 
 /** Fits as many equal columns as possible without breaking a word of a heading. */
@@ -46,7 +48,10 @@ export function calculateColumnLayout({
   minColumnWidth,
   fontScale,
 }: ColumnLayoutInput): ColumnLayout {
-  const minWidth = Math.max(minColumnWidth, ...headings.map(estimateMinWidth));
+  const minWidth = Math.max(
+    minColumnWidth,
+    ...headings.map((heading) => estimateMinWidth(heading, fontScale)),
+  );
   const maxWidth = MAX_COLUMN_WIDTH * fontScale;
   const requiredWidth = Math.min(minWidth * fontScale, maxWidth);
   const fittingCount = Math.floor(
