@@ -2,6 +2,7 @@ import type { Browser, BrowserContext, Page, ViewportSize } from '@playwright/te
 import type { Language } from '../../../domain/language';
 import { auth as arabicAuthStrings } from '../../../src/i18n/ar/auth';
 import { auth as englishAuthStrings } from '../../../src/i18n/en/auth';
+import { createChannelTracker, type ChannelTracker } from './channelTracker';
 import { startNetworkProxy, type NetworkProxy, type NetworkState } from './networkProxy';
 
 export interface DeviceOptions {
@@ -30,12 +31,14 @@ const HOME_TAB_NAME = /^(Home|الرئيسية)$/;
 /** One phone: a browser context with its own storage and its own network. */
 export class Device {
   readonly pageErrors: Error[] = [];
+  private readonly channelTracker: ChannelTracker;
 
   constructor(
     readonly page: Page,
     private readonly proxy: NetworkProxy,
     private readonly language: Language,
   ) {
+    this.channelTracker = createChannelTracker(page.context());
     page.context().on('weberror', (webError) => this.pageErrors.push(webError.error()));
   }
 
@@ -79,7 +82,8 @@ export class Device {
 
   async close(): Promise<void> {
     await this.page.context().close();
-    await this.proxy.close();
+    this.proxy.close();
+    await this.channelTracker.removeAllTargets();
   }
 
   private async setNetworkState(state: NetworkState): Promise<void> {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request as createRequest } from 'node:http';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createChannelTracker } from './channelTracker';
+import { isListenChannelUrl } from './channelTracker';
 
 /** `disconnected` is `offline` with the app's own files unreachable too, as in a real browser. */
 export type NetworkState = 'online' | 'offline' | 'disconnected' | 'stalled';
@@ -10,7 +10,7 @@ export type NetworkState = 'online' | 'offline' | 'disconnected' | 'stalled';
 export interface NetworkProxy {
   url: string;
   setState: (state: NetworkState) => void;
-  close: () => Promise<void>;
+  close: () => void;
 }
 
 export interface ProxyHosts {
@@ -30,7 +30,6 @@ export async function startNetworkProxy({
 }: ProxyHosts): Promise<NetworkProxy> {
   let state: NetworkState = 'online';
   const backendResponses = new Set<ServerResponse>();
-  const channels = createChannelTracker();
 
   const server = createServer((request, response) => {
     const url = new URL(request.url ?? '', 'http://invalid');
@@ -40,8 +39,10 @@ export async function startNetworkProxy({
       forwardRequest(url, request, response);
     } else if (!backendHosts.includes(url.host) || state === 'offline') {
       response.destroy();
+    } else if (isListenChannelUrl(url) && url.searchParams.get('TYPE') === 'terminate') {
+      // The emulator would keep the channel's targets, and the tracker could not remove them.
+      response.end();
     } else {
-      channels.trackRequest(url);
       backendResponses.add(response);
       response.once('close', () => backendResponses.delete(response));
       if (state === 'online') forwardRequest(url, request, response);
@@ -60,10 +61,9 @@ export async function startNetworkProxy({
     }
   }
 
-  async function close(): Promise<void> {
+  function close(): void {
     server.close();
     server.closeAllConnections();
-    await channels.terminateAll();
   }
 
   return { url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`, setState, close };
