@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import {
+  countPersonalDeadlines,
   getEffectiveQuizState,
   getStudentDeadline,
   getStudentQuizStatus,
@@ -48,4 +49,12 @@ describe('shouldConfirmRelease', () => {
   ])('when %s is %s', (_, expected, quiz, missingCount, now) => {
     expect(shouldConfirmRelease(quiz, missingCount, now)).toBe(expected);
   });
+});
+
+it('counts only the unexpired personal deadlines of a closed quiz', () => {
+  const students = [{}, { quiz: 550 }, { quiz: 700 }].map((retryDeadlines) => ({
+    ...MEMBERSHIP,
+    retryDeadlines,
+  }));
+  expect(countPersonalDeadlines(QUIZ, students, 600)).toBe(1);
 });

@@ -68,6 +68,15 @@ export function shouldConfirmRelease(
   return isOpen && missingCount > 0 && quiz.firstReleasedAt === null;
 }
 
+/** How many of `students` can still submit even if the quiz is closed. */
+export function countPersonalDeadlines(
+  quiz: WithId<Pick<QuizDocument, 'closesAt'>>,
+  students: readonly StudentWork[],
+  now: number,
+): number {
+  return students.filter((student) => getPersonalDeadline(quiz, student, now) !== null).length;
+}
+
 /** A quiz allows one reminder in 24 hours. */
 export function wasRemindedRecently(quiz: Pick<QuizDocument, 'remindedAt'>, now: number): boolean {
   return quiz.remindedAt !== null && now - quiz.remindedAt < DAY_MS;

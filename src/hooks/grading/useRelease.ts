@@ -1,6 +1,6 @@
 import type { GradingResult } from '../../../domain/api/gradingEndpoints';
 import { getQuizProgress } from '../../../domain/classroom/quizProgress';
-import { shouldConfirmRelease } from '../../../domain/classroom/quizState';
+import { countPersonalDeadlines, shouldConfirmRelease } from '../../../domain/classroom/quizState';
 import { createMarkChange, type StudentWork } from '../../../domain/grading/studentWork';
 import type { ErrorCode } from '../../services/errors';
 import { useCurrentTime } from '../useCurrentTime';
@@ -11,6 +11,8 @@ export interface Release {
   /** Whether this would be the first release while other students can still hand in. */
   revealsKeysEarly: boolean;
   missingCount: number;
+  /** Before the first release, the students with an extension who have not handed in; then 0. */
+  extensionCount: number;
   /** Resolves to `null` if the request failed. */
   releaseGrades: (
     workList: readonly StudentWork[],
@@ -23,10 +25,13 @@ export interface Release {
 export function useRelease({ quiz, roster }: TaughtQuiz): Release {
   const { run, isPending, error } = useScoringMutation('gradeSubmissions');
   const now = useCurrentTime([quiz.closesAt]);
-  const missingCount = getQuizProgress(quiz.id, roster).missingStudents.length;
+  const { missingStudents } = getQuizProgress(quiz.id, roster);
+  const missingCount = missingStudents.length;
   return {
     revealsKeysEarly: shouldConfirmRelease(quiz, missingCount, now),
     missingCount,
+    extensionCount:
+      quiz.firstReleasedAt === null ? countPersonalDeadlines(quiz, missingStudents, now) : 0,
     async releaseGrades(workList, { closeQuiz }) {
       // The server already has the marks. Resending them could overwrite a co-teacher's newer ones.
       const grades = workList.map((work) => createMarkChange(work, {}));

@@ -145,6 +145,8 @@ export const grading: ArabicCatalog<typeof english> = {
     openTitle_many: 'ما زال بإمكان {{count}} طالبًا التسليم',
     openTitle_other: 'ما زال بإمكان {{count}} طالب التسليم',
     openMessage: 'تظهر الإجابات الصحيحة مع الدرجة، وقد تصل إلى من لم يسلّم. هل تغلق الاختبار أولًا؟',
+    extensionWarning:
+      'عدد من مُدّد لهم الوقت ولم يسلّموا: {{studentCount}}. قد تصل إليهم الإجابات الصحيحة.',
     closeAndRelease: 'إغلاق وإصدار',
     stayOpen: 'إصدار مع إبقائه مفتوحًا',
     saveForLater: 'حفظ لوقت لاحق',

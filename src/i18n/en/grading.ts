@@ -124,6 +124,8 @@ export const grading = {
     openTitle_other: '{{count}} students can still hand in',
     openMessage:
       'A released grade shows the correct answers, which could be passed on. Close the quiz first?',
+    extensionWarning:
+      'Students with more time who have not handed in: {{studentCount}}. The correct answers could reach them.',
     closeAndRelease: 'Close and release',
     stayOpen: 'Release and stay open',
     saveForLater: 'Save for later',

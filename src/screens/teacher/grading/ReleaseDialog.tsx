@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, type ButtonProps } from '../../../components/ui';
+import { ConfirmDialog, Notice, type ButtonProps } from '../../../components/ui';
 import type { Release } from '../../../hooks/grading/useRelease';
 
 interface ReleaseDialogProps {
@@ -40,6 +40,13 @@ export function ReleaseDialog({
     if (!release.isPending) onCancel();
   }
 
+  const extensionWarning = release.extensionCount > 0 && (
+    <Notice
+      tone="warning"
+      message={t('grading.release.extensionWarning', { studentCount: release.extensionCount })}
+    />
+  );
+
   if (!offersClosing) {
     return (
       <ConfirmDialog
@@ -48,7 +55,9 @@ export function ReleaseDialog({
         actions={[createAction(t('grading.release.confirm'), { closeQuiz: false })]}
         error={release.error}
         onCancel={cancelIfIdle}
-      />
+      >
+        {extensionWarning}
+      </ConfirmDialog>
     );
   }
   return (
@@ -65,6 +74,8 @@ export function ReleaseDialog({
       cancelLabel={t('grading.release.saveForLater')}
       error={release.error}
       onCancel={cancelIfIdle}
-    />
+    >
+      {extensionWarning}
+    </ConfirmDialog>
   );
 }

@@ -52,7 +52,7 @@ export function ReleaseGradeFooter({
   }
 
   function requestRelease(): void {
-    if (release.revealsKeysEarly) setIsConfirming(true);
+    if (release.revealsKeysEarly || release.extensionCount > 0) setIsConfirming(true);
     else void releaseGrade({ closeQuiz: false });
   }
 
