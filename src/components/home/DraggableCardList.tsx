@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, {
   ScaleDecorator,
@@ -8,7 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
-import { playLongPressHaptic } from '../../services/haptics';
+import { useDragState } from '../../hooks/useDragState';
 import { cardListStyles, type CardListProps } from './cardList';
 import { NESTED_LIST_PROPS, useTouchScrollLock } from './dragSupport';
 
@@ -23,7 +23,7 @@ export function DraggableCardList({
   onDragStart,
   onDragEnd,
 }: CardListProps): ReactElement {
-  const [isDragging, setIsDragging] = useState(false);
+  const { isDragging, beginDrag, endDrag } = useDragState();
   useTouchScrollLock(isDragging);
   const touchTranslation = useRef<SharedValue<number>>(null);
   const renderItem = useCallback(
@@ -54,12 +54,11 @@ export function DraggableCardList({
           touchTranslation.current = touchTranslate;
         }}
         onDragBegin={() => {
-          setIsDragging(true);
-          playLongPressHaptic();
+          beginDrag();
           onDragStart();
         }}
         onDragEnd={({ data }) => {
-          setIsDragging(false);
+          endDrag();
           onDragEnd(data);
         }}
       />
