@@ -5,6 +5,8 @@ import {
   limit,
   orderBy,
   query,
+  queryEqual,
+  refEqual,
   startAfter,
   Timestamp,
   type DocumentReference,
@@ -15,6 +17,7 @@ import {
 import type { WithId } from '../../../domain/api/collections';
 import type { Page, PageCursor } from '../queries/fetched';
 import type { Connection } from './connection';
+import { createFreshReader } from './freshReader';
 import { convertTimestamps } from './timestamps';
 
 export interface PageOptions<Document> {
@@ -23,6 +26,15 @@ export interface PageOptions<Document> {
   pageSize: number;
   cursor: PageCursor | null;
 }
+
+const readQuerySnapshot = createFreshReader(
+  (target: Query) => getDocsFromServer(target),
+  queryEqual,
+);
+const readDocumentSnapshot = createFreshReader(
+  (target: DocumentReference) => getDocFromServer(target),
+  refEqual,
+);
 
 export function toDocument<Document>(snapshot: QueryDocumentSnapshot): WithId<Document> {
   const fields = convertTimestamps(snapshot.data({ serverTimestamps: 'estimate' })) as Document;
@@ -34,7 +46,7 @@ async function readSnapshots(
   connection: Connection,
   documentQuery: Query,
 ): Promise<QueryDocumentSnapshot[]> {
-  const { docs } = await getDocsFromServer(documentQuery);
+  const { docs } = await readQuerySnapshot(documentQuery);
   connection.onDocumentsRead?.(Math.max(docs.length, 1));
   return docs;
 }
@@ -43,7 +55,7 @@ export async function readDocument<Document>(
   connection: Connection,
   reference: DocumentReference,
 ): Promise<WithId<Document> | null> {
-  const snapshot = await getDocFromServer(reference);
+  const snapshot = await readDocumentSnapshot(reference);
   connection.onDocumentsRead?.(1);
   return snapshot.exists() ? toDocument<Document>(snapshot) : null;
 }

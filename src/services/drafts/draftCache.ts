@@ -7,6 +7,7 @@ import {
 } from '../../../domain/classroom/draftChanges';
 import type { OperationOf } from '../outbox/operations';
 import type { Fetched } from '../queries/fetched';
+import { invalidateKey } from '../queries/invalidateKey';
 
 export function getDraftQueryKeys(quizId: string): Record<keyof QuizDraft, QueryKey> {
   return {
@@ -41,6 +42,6 @@ export function cacheDraftDelivery(
   // While the draft is open, the quiz lists are hidden, and they refetch when they regain focus.
   const isDraftOpen = queryClient.getQueryCache().find({ queryKey: keys.questions })?.isActive();
   if (isDraftOpen) return;
-  void queryClient.invalidateQueries({ queryKey: [COLLECTIONS.quizzes] });
-  void queryClient.invalidateQueries({ queryKey: [COLLECTIONS.questions] });
+  void invalidateKey(queryClient, [COLLECTIONS.quizzes]);
+  void invalidateKey(queryClient, [COLLECTIONS.questions]);
 }

@@ -5,6 +5,7 @@ import type { Connectivity, RequestOptions } from '../connectivity/connectivity'
 import { AppError, isTransientError, logError, toErrorCode } from '../errors';
 import { loadBackend, type Backend } from '../loadBackend';
 import type { RowStorage } from '../storage/rowStorage';
+import { invalidateKey } from './invalidateKey';
 import { createLiveQueries, type LiveQueries } from './liveQueries';
 import { createQueryPersistence } from './queryPersistence';
 
@@ -107,7 +108,7 @@ export function createDataSource<Target extends Connection>({
     liveQueries,
     runRequest,
     invalidateQueries(keys) {
-      const refetches = keys.map((queryKey) => queryClient.invalidateQueries({ queryKey }));
+      const refetches = keys.map((queryKey) => invalidateKey(queryClient, queryKey));
       return waitAtMost(Promise.all(refetches), REFETCH_WAIT_MS);
     },
     start() {
