@@ -39,6 +39,10 @@ export function query(source, ...filters) {
   return { ...source, filters: [...source.filters, ...filters] };
 }
 
+// The stand-in never joins reads, so identity is enough.
+export const queryEqual = Object.is;
+export const refEqual = Object.is;
+
 export function where(field, operator, operand) {
   return (data) => OPERATORS[operator](data[field], operand);
 }
