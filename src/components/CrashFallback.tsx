@@ -1,9 +1,9 @@
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../i18n/useTranslation';
 import { COLUMN_STYLE, createStyles, SPACING } from '../theme';
 import { Button, Column, EmptyMessage } from './ui/core';
 

@@ -1,8 +1,8 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTranslation } from '../i18n/useTranslation';
 import { createStyles, SPACING, useColors } from '../theme';
 import { Icon, Row, Text, useAnnouncement } from './ui/core';
 import { ScreenTopOffsetContext } from './ui/ScreenFrame';

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { ACCOUNT_LIMITS } from '../../domain/account/limits';
 import { toFieldErrorCode } from '../../domain/api/fieldErrors';
 import { AI_LIMITS, CLASSROOM_LIMITS } from '../../domain/classroom/limits';
 import { QUESTION_LIMITS } from '../../domain/questions/question';
 import { isErrorCode, toErrorCode } from '../services/errors';
+import { useTranslation } from './useTranslation';
 
 /** Interpolation values, so that a message always states the limit that is enforced. */
 const LIMITS = { ...ACCOUNT_LIMITS, ...CLASSROOM_LIMITS, ...AI_LIMITS, ...QUESTION_LIMITS };

@@ -1,11 +1,11 @@
 import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
 import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../components/ui/core';
 import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { useErrorMessage } from '../i18n/useErrorMessage';
+import { useTranslation } from '../i18n/useTranslation';
 import type { ErrorCode } from '../services/errors';
 import type { TapTarget } from '../services/notificationTaps';
 import { useLazyResource } from '../utils/lazyResource';

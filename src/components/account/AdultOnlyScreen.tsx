@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { EmptyMessage, Screen } from '../ui';
 
 /** Replaces an adult's screen that a child opened through a link. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { ChildProgress } from '../../../domain/api/accountEndpoints';
 import { formatDate, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { formatDueDate } from '../classroom/formatDueDate';
 import { ScoreText } from '../classroom/ScoreText';

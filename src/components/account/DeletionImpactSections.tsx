@@ -1,7 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import type { DeletionImpact } from '../../services/backend';
 import { Avatar, IconTile, ListRow, RowGroup, Section, Text } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, ErrorNotice, Notice, Row, Sheet, type ButtonProps } from '../ui';
 
 interface FormSheetProps {

@@ -1,10 +1,10 @@
 import Languages from 'lucide-react-native/icons/languages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { type Language } from '../../../domain/language';
 import { LANGUAGE_OPTIONS } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { Decoration, IconTile, Row, SegmentedControl, Text } from '../ui';
 import { SETTING_ICON_SIZE } from './SettingRow';

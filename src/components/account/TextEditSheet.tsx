@@ -1,10 +1,10 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import type { ActionResult } from '../../hooks/actionResult';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FormTextField } from '../ui/FormTextField';
 import { FormSheet } from './FormSheet';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Column, ErrorNotice, Screen, Text, type ButtonProps } from '../ui';
 
 interface AuthScreenProps {

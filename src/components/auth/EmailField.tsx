@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 
 export function EmailField<Values extends FieldValues, Output>(

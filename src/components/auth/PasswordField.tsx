@@ -2,9 +2,9 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ACCOUNT_LIMITS } from '../../../domain/account/limits';
+import { useTranslation } from '../../i18n/useTranslation';
 import { IconButton } from '../ui';
 import { FormTextField, type FormTextFieldProps } from '../ui/FormTextField';
 

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { QUESTION_LIMITS, type QuestionType } from '../../../domain/questions/question';
@@ -12,6 +11,7 @@ import {
 } from '../../../domain/questions/questionForm';
 import { MIN_OPTION_COUNT } from '../../../domain/questions/questionSchema';
 import { TRUE_FALSE_VALUES } from '../../../domain/questions/questionTypes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import {
   Button,

@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AyahQuote } from '../../../domain/questions/question';
+import { useTranslation } from '../../i18n/useTranslation';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Button, Card, Row } from '../ui';
 import { AyahPicker } from './AyahPicker';

@@ -1,7 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AyahQuote } from '../../../domain/questions/question';
@@ -10,6 +9,7 @@ import { getSurah } from '../../../domain/quran/surahs';
 import { toAsciiDigits } from '../../../domain/text/digits';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { QuotedAyah } from '../quran/QuotedAyah';

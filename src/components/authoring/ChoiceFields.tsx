@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Language } from '../../../domain/language';
 import { DIFFICULTIES, type Difficulty } from '../../../domain/questions/question';
 import { LANGUAGE_OPTIONS } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Field, SegmentedControl } from '../ui';
 
 interface ValueProps<Value> {

@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AyahQuote } from '../../../domain/questions/question';
 import { describeWordRules } from '../../../domain/tajweed/wordRules';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useQuranText } from '../quran/useQuranText';
 import { TopicBadge } from '../topics/TopicBadge';
 import { Column, Row, Text } from '../ui';

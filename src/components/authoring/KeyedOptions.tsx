@@ -1,11 +1,11 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { QuestionContent } from '../../../domain/questions/question';
 import { TRUE_FALSE_VALUES } from '../../../domain/questions/questionTypes';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../theme';
 import { toggleItem } from '../../utils/toggleItem';
 import { formatAnswer } from '../quiz/formatAnswer';

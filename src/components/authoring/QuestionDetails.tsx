@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionContent } from '../../../domain/questions/question';
+import { useTranslation } from '../../i18n/useTranslation';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Text } from '../ui';
 import { KeyedOptions } from './KeyedOptions';

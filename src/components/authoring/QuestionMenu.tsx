@@ -2,8 +2,8 @@ import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Column, Sheet } from '../ui';
 
 interface QuestionMenuProps {

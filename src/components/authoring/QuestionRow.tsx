@@ -3,7 +3,6 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { OrderedQuestion } from '../../../domain/classroom/draftChanges';
@@ -11,6 +10,7 @@ import { isQuestionValid } from '../../../domain/questions/questionSchema';
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING, useColors } from '../../theme';
 import { formatAnswer } from '../quiz/formatAnswer';
 import {

@@ -4,11 +4,11 @@ import { startOfDay } from 'date-fns/startOfDay';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuizSettings } from '../../../domain/classroom/documents';
 import { isDueDatePast } from '../../../domain/classroom/quizState';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TopicSelectField } from '../topics/TopicSelectField';
 import { Button, Column, Row, TextField } from '../ui';
 import { DateTimeField } from '../ui/DateTimeField';

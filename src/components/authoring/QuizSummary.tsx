@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuizSettings } from '../../../domain/classroom/documents';
 import { formatDate } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TopicBadge } from '../topics/TopicBadge';
 import { Badge, Card, Row, Text } from '../ui';
 

@@ -3,13 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { DraftQuestion } from '../../../domain/classroom/documents';
 import type { ReviewState } from '../../../domain/questions/question';
 import { isQuestionValid } from '../../../domain/questions/questionSchema';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Card, Divider, Notice, Row, Text } from '../ui';
 import { QuestionDetails } from './QuestionDetails';
 import { ReviewStateBadge } from './ReviewStateBadge';

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReviewState } from '../../../domain/questions/question';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Tone } from '../../theme';
 import { Badge, type IconSource } from '../ui';
 

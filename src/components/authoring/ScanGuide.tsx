@@ -3,8 +3,8 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card, Column, Decoration, EmptyMessage, IconTile, Row, Text } from '../ui';
 
 const TIPS = [

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScanStage } from '../../services/worksheets/scanFlow';
 import { SPACING, useColors } from '../../theme';
 import { Card, Column, ProgressBar, Text, useAnnouncement } from '../ui';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Difficulty, QuestionContent } from '../../../domain/questions/question';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme';
 import { Card, Row, Text, Touchable } from '../ui';
 import { SelectionMark } from '../ui/SelectionMark';

@@ -1,8 +1,8 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SkippedLine } from '../../../domain/questions/parsing/parseResult';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
 import { Column, Icon, Row, Text } from '../ui';
 

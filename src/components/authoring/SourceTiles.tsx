@@ -3,9 +3,9 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { Card, Column, IconTile, Row, Text, useTileStyle } from '../ui';
 

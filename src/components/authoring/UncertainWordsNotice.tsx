@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatList } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Notice } from '../ui';
 
 export function UncertainWordsNotice({ words }: { words: readonly string[] }): ReactElement | null {

@@ -1,7 +1,7 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Button, Row, Text, useAnnouncement } from '../ui';
 

@@ -5,9 +5,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { AssignmentStatus } from '../../../domain/classroom/assignments';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Tone } from '../../theme';
 import { Badge, type IconSource } from '../ui/core';
 

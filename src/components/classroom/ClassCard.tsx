@@ -2,12 +2,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { calculateAverage } from '../../../domain/classroom/scores';
 import { formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Badge, IconTile, ListRow, RowGroup } from '../ui';
 
 const ICONS_BY_ROLE = { teacher: GraduationCap, student: BookOpen };

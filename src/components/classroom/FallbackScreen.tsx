@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ErrorCode } from '../../services/errors';
 import { EmptyMessage, QueryContent, Screen, type QueryState } from '../ui';
 

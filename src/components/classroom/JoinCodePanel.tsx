@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
 import { Column, HeroPanel, Row, Sheet, Text, Touchable, useWrappingStyle } from '../ui';
 import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';

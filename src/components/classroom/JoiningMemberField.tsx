@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { FamilyMember } from '../../hooks/account/useChildAccounts';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Chip, Field, Row } from '../ui';
 
 interface JoiningMemberFieldProps {

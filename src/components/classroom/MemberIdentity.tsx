@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AccountIdentity } from '../account/AccountIdentity';
 import { StudentStats } from './StudentStats';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { calculateAverage } from '../../../domain/classroom/scores';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Avatar, ListRow } from '../ui';
 import { memoizeControl } from '../ui/memoizeControl';
 import { ScoreText } from './ScoreText';

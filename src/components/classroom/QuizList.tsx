@@ -1,7 +1,7 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, IconTile, ListRow, QueryContent, RowGroup, type QueryState } from '../ui';
 
 interface QuizListProps {

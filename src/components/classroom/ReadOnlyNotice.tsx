@@ -1,8 +1,8 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Notice } from '../ui';
 
 interface ReadOnlyNoticeProps {

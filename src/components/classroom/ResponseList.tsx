@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { PaperQuestion } from '../../../domain/classroom/documents';
 import type { QuestionResponse } from '../../../domain/questions/question';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { formatAnswer } from '../quiz/formatAnswer';
 import { Column, RowGroup, Text } from '../ui';

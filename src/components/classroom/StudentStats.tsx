@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { calculateAverage } from '../../../domain/classroom/scores';
 import { formatNumber, formatPercent } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { HeroStats } from '../ui/HeroStats';
 
 /** One student's totals in a class, for use on the hero. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import type { MarkingGroup } from '../../../domain/grading/markingGroups';
 import { formatList } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { formatAnswer } from '../quiz/formatAnswer';
 import { MarkableResponse } from './MarkableResponse';
 

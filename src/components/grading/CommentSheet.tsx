@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { commentSchema } from '../../../domain/classroom/classroomFields';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, ErrorNotice, Sheet, TextField } from '../ui';
 
 const AUTOSAVE_DELAY_MS = 800;

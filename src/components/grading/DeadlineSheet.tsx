@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { timeSchema } from '../../../domain/api/commonFields';
@@ -10,6 +9,7 @@ import { extendDeadline } from '../../../domain/grading/deadlines';
 import { formatDate } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Chip, ErrorNotice, Notice, Row, Sheet, Text } from '../ui';
 import { DateTimeField } from '../ui/DateTimeField';
 

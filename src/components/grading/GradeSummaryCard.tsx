@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import { summarizeWork, type StudentWork } from '../../../domain/grading/studentWork';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ScoreText } from '../classroom/ScoreText';
 import { Badge } from '../ui';
 import { StudentCard } from './StudentCard';

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import {
@@ -10,6 +9,7 @@ import {
   type KeyCorrection,
 } from '../../../domain/grading/keyCorrection';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ResponseInput } from '../quiz/ResponseInput';
 import { Button, ErrorNotice, Field, Notice, Sheet, Text, TextField } from '../ui';
 import { FormTextField } from '../ui/FormTextField';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, useColors, type Colors } from '../../theme';
 import { Icon, Row, Touchable } from '../ui';
 

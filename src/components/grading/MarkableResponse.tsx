@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, SPACING, useFontScale } from '../../theme';
 import { Card, Column, Row, Text, useWrappingStyle } from '../ui';
 import { MarkButtons, type MarkControlProps } from './MarkButtons';

@@ -2,7 +2,6 @@ import Ban from 'lucide-react-native/icons/ban';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import { analyzeQuestion, type QuestionAnalysis } from '../../../domain/grading/questionAnalysis';
@@ -10,6 +9,7 @@ import type { StudentWork } from '../../../domain/grading/studentWork';
 import { isLowScore } from '../../../domain/insights/scoreBands';
 import { formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useColors } from '../../theme';
 import { Badge, Button, Card, Column, ProgressBar, Row, Text } from '../ui';
 import { QuestionHeading } from './QuestionHeading';

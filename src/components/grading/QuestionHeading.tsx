@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Button, Column, Row, Text, type ButtonProps } from '../ui';

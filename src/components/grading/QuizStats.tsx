@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuizProgress } from '../../../domain/classroom/quizProgress';
 import { formatNumber, formatPercent } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { HeroStats } from '../ui/HeroStats';
 
 export function QuizStats({ progress }: { progress: QuizProgress<unknown> }): ReactElement {

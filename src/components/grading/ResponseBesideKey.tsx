@@ -1,10 +1,10 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../domain/classroom/grading';
 import type { QuestionResponse } from '../../../domain/questions/question';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, SPACING, useColors, useIsLargeText, type ColorName } from '../../theme';
 import { formatAnswer } from '../quiz/formatAnswer';
 import { Column, Icon, Row, Text } from '../ui';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WithId } from '../../../domain/api/collections';
 import type { MembershipDocument, QuizDocument } from '../../../domain/classroom/documents';
 import { getPersonalDeadline } from '../../../domain/classroom/quizState';
 import { formatDate, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LateSubmission } from '../../services/backend';
 import { Text } from '../ui';
 import { StudentCard } from './StudentCard';

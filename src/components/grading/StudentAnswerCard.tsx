@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getAutoMark, type KeyedQuestion } from '../../../domain/classroom/grading';
 import { getCurrentMark, getResponse, type StudentWork } from '../../../domain/grading/studentWork';
 import { suggestMark } from '../../../domain/grading/suggestMark';
 import { isAnswered } from '../../../domain/questions/questionTypes';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Divider } from '../ui';
 import { MarkableResponse } from './MarkableResponse';
 import { QuestionHeading } from './QuestionHeading';

@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WorkStatus } from '../../../domain/classroom/documents';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Tone } from '../../theme';
 import { Badge, type IconSource } from '../ui';
 

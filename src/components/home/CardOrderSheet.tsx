@@ -1,9 +1,9 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, ErrorNotice, IconButton, ListRow, Notice, Row, RowGroup, Sheet } from '../ui/core';
 
 interface CardOrderSheetProps {

@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { createLazyResource, useLazyResource } from '../../utils/lazyResource';
 import { Text } from '../ui/core';
 import { cardListStyles, type CardListProps } from './cardList';

@@ -1,6 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { TopicSummary } from '../../../content/topics/topicSummary';
@@ -8,6 +7,7 @@ import { LANGUAGES, type Language } from '../../../domain/language';
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING, useColors } from '../../theme';
 import { AyahWords } from '../quran/AyahWords';
 import {

@@ -2,13 +2,13 @@ import { parseISO } from 'date-fns/parseISO';
 import Check from 'lucide-react-native/icons/check';
 import Flame from 'lucide-react-native/icons/flame';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { listWeekDays } from '../../../domain/practice/days';
 import { getCurrentStreak } from '../../../domain/practice/streak';
 import { formatDate } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
 import { Column, HeroPanel, Icon, Row, Text } from '../ui/core';
 

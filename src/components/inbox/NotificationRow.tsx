@@ -7,7 +7,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
@@ -19,6 +18,7 @@ import type { Language } from '../../../domain/language';
 import { shiftDay, toLocalDay } from '../../../domain/practice/days';
 import { formatDate, formatList, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING, type Tone } from '../../theme';
 import { Card, Column, Decoration, IconTile, Text, type IconSource } from '../ui';
 import { memoizeControl } from '../ui/memoizeControl';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SCORE_BANDS } from '../../../domain/insights/scoreBands';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useColors } from '../../theme';
 import { Row, Text } from '../ui';
 

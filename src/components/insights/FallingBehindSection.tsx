@@ -1,8 +1,8 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { StudentBehind } from '../../../domain/insights/classInsights';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ScoreText } from '../classroom/ScoreText';
 import { Avatar, Button, IconTile, ListRow, RowGroup, Section } from '../ui';
 

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getTopicOrFamilyName } from '../../../content/topics';
 import type { FamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Chip, Row, Sheet } from '../ui';
 
 interface FamilyFilterProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type {
   Gradebook,
@@ -11,6 +10,7 @@ import type {
 import { getScoreBand, isLowScore } from '../../../domain/insights/scoreBands';
 import { formatList, formatNumber, formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { memoizeControl } from '../ui/memoizeControl';
 import { GridRow, type CellAppearance, type GridCell } from './GridRow';
 import type { ColumnPage } from './useColumnPage';

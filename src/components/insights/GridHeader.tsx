@@ -1,8 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Column, IconButton, Row, Text, Touchable } from '../ui';
 import { getHeadingMargin } from './columnLayout';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { getScoreBand, isLowScore } from '../../../domain/insights/scoreBands';
 import { getColumnPercent, type TopicColumn } from '../../../domain/insights/topicColumns';
 import { formatNumber, formatPercent } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { GridRow, type GridCell } from './GridRow';
 
 export interface LabeledColumn extends TopicColumn {

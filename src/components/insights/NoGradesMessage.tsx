@@ -1,7 +1,7 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card, EmptyMessage } from '../ui';
 
 export function NoGradesMessage(): ReactElement {

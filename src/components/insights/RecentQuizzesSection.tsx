@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuizSummary } from '../../../domain/insights/gradebook';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ScoreText } from '../classroom/ScoreText';
 import { ListRow, RowGroup, Section } from '../ui';
 

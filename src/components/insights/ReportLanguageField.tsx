@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type Language } from '../../../domain/language';
 import { LANGUAGE_OPTIONS } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SegmentedField } from '../authoring/ChoiceFields';
 
 interface ReportLanguageFieldProps {

@@ -1,13 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getFamily, type Topic } from '../../../content/topics';
 import type { AyahQuote } from '../../../domain/questions/question';
 import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SHADOW, SPACING, useColors } from '../../theme';
 import { QuotedAyah } from '../quran/QuotedAyah';
 import { Badge, Card, Column, Icon, Row, Text } from '../ui';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { getJuzStartRef, JUZ_COUNT, type Passage } from '../../../domain/quran/passage';
 import { getSurah, getSurahName } from '../../../domain/quran/surahs';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SurahPicker } from '../quran/SurahPicker';
 import { Card, ListRow, RowGroup, SegmentedControl, SelectField, Sheet } from '../ui';
 

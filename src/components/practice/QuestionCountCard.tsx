@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SELF_QUIZ_COUNTS } from '../../../domain/practice/practiceQuiz';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card, SegmentedControl, Stepper } from '../ui';
 
 const PRESET_COUNTS = [5, 10, 15, 20];

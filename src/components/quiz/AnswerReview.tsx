@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { QuestionContent, QuestionResponse } from '../../../domain/questions/question';
 import { isAnswered } from '../../../domain/questions/questionTypes';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { AyahExcerpt, canExcerptQuote } from '../quran/AyahExcerpt';
 import { QuotedAyah } from '../quran/QuotedAyah';

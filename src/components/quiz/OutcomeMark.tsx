@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, useColors, type ColorName } from '../../theme';
 import { Icon, type IconSource } from '../ui';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { ListScreen } from '../ui/ListScreen';
 import { AnswerReview, type ReviewedAnswer } from './AnswerReview';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -10,6 +9,7 @@ import {
 import { TRUE_FALSE_VALUES } from '../../../domain/questions/questionTypes';
 import { removeHarakat } from '../../../domain/text/normalize';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING, useIsLargeText } from '../../theme';
 import { useQuranText } from '../quran/useQuranText';
 import { ChoiceCard, Column, Text, TextField } from '../ui';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Row, type ButtonProps } from '../ui';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 

@@ -1,7 +1,7 @@
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { useColors } from '../../theme';
 import { Badge, Column, Row, Text, useWrappingStyle } from '../ui';
 import { ScoreRing } from './ScoreRing';

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { splitDisplayWords } from '../../../domain/quran/words';
 import { getFamilyId, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { getViewDirectionProps } from '../../i18n/bidi';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, useColors } from '../../theme';
 import { Touchable } from '../ui/core';
 import { QuranicText, type QuranTextSize } from './QuranicText';

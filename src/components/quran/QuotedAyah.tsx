@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AyahQuote } from '../../../domain/questions/question';
 import { formatAyahCaption } from '../../../domain/quran/ayahRef';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles } from '../../theme';
 import { Column, ErrorNotice, LoadingPlaceholder, Row, Text } from '../ui';
 import { AyahWords, type AyahWordsProps } from './AyahWords';

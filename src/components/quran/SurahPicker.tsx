@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { searchSurahs } from '../../../domain/quran/searchSurahs';
 import { getSurahName } from '../../../domain/quran/surahs';
 import { formatNumber } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Badge, Divider, EmptyMessage, ListRow, Sheet, Text, TextField } from '../ui';
 
 interface SurahPickerProps {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FAMILIES } from '../../../content/topics';
 import type { TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { useTopicName } from '../../hooks/topics/useTopicSummary';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Chip, ChoiceCard, Column, Row, SelectField, Sheet, Text } from '../ui';
 
 interface TopicSelectFieldProps {

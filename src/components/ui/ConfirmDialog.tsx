@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button, type ButtonProps } from './Button';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { ErrorNotice } from './Notice';

@@ -1,9 +1,9 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card } from './Card';
 import { EmptyMessage } from './EmptyMessage';
 import { LoadingPlaceholder } from './LoadingPlaceholder';

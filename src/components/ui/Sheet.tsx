@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { useLocale } from '../../i18n/locale';
 import { LocaleView } from '../../i18n/LocaleView';
+import { useTranslation } from '../../i18n/useTranslation';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING } from '../../theme';
 import { Bar } from './Bar';
 import { FormScrollView } from './FormScrollView';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getPublishBlockers, type PublishBlocker } from '../../../domain/classroom/publishBlockers';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { OpenDraft } from './useDraft';
 import { useIsOnline } from '../useIsOnline';
 import { useErrorMessage } from '../../i18n/useErrorMessage';

@@ -1,7 +1,7 @@
 import { hashKey, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Assignment } from '../../../domain/classroom/assignments';
+import { useTranslation } from '../../i18n/useTranslation';
 import { logError } from '../../services/errors';
 import type { ReminderGroup, ReminderPermission } from '../../services/reminders/reminder';
 import { reminderScheduler } from '../../services/reminders/reminderScheduler';

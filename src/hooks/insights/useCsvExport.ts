@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { CLASSROOM_LIMITS } from '../../../domain/classroom/limits';
 import { buildGradebook, type Gradebook } from '../../../domain/insights/gradebook';
 import { formatGradebookCsv } from '../../../domain/insights/gradebookCsv';
 import { toLocalDay } from '../../../domain/practice/days';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { documentExporter } from '../../services/files/documentExporter';
 import { getCsvLabels } from '../../services/reports/csvLabels';
 import { useAction, type Action } from '../useAction';

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { z } from 'zod/v3';
 
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ErrorCode } from '../../services/errors';
 import type { Reminder } from '../../services/reminders/reminder';
 import { reminderScheduler } from '../../services/reminders/reminderScheduler';

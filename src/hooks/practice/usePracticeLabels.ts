@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { NextPractice } from '../../../domain/practice/nextPractice';
 import type { QuizRequest } from '../../../domain/practice/practiceQuiz';
 import type { Passage } from '../../../domain/quran/passage';
@@ -7,6 +5,7 @@ import { getSurahName } from '../../../domain/quran/surahs';
 import { expandTopicIds, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { formatList, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTopicName } from '../topics/useTopicSummary';
 
 const MAX_NAMED_TOPIC_COUNT = 2;

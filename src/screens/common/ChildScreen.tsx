@@ -1,12 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AdultOnlyScreen } from '../../components/account/AdultOnlyScreen';
 import { EmptyMessage, LoadingPlaceholder, QueryContent, Screen } from '../../components/ui';
 import { useChildren } from '../../hooks/useChildren';
 import { useAccount } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { ChildOverview } from './family/ChildOverview';
 

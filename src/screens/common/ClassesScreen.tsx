@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { isActiveTeacher } from '../../../domain/classroom/quizProgress';
@@ -22,6 +21,7 @@ import { useDueAssignments } from '../../hooks/classroom/useAssignments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMemberships } from '../../hooks/useMemberships';
 import { useAccount } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** An account with no class has no role yet, so an adult sees both roles' prompts. */
 function NoClasses({ isAdult }: { isAdult: boolean }): ReactElement {

@@ -2,7 +2,6 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { isDeletionConfirmed } from '../../../domain/account/deletionConfirmation';
@@ -15,6 +14,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useDeletionImpact } from '../../hooks/account/useDeletionImpact';
 import { useRecentLoginAction } from '../../hooks/account/useRecentLoginAction';
 import { useAccount, useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 
 function DeleteAccountForm(): ReactElement {
   const { t } = useTranslation();

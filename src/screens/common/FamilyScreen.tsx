@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { nameSchema } from '../../../domain/account/accountFields';
 import type { GuardianshipDocument } from '../../../domain/account/documents';
@@ -23,6 +22,7 @@ import { useChildren } from '../../hooks/useChildren';
 import { useFunctionMutation } from '../../hooks/useFunctionMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAccount } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ChildRow } from './family/ChildRow';
 
 function ChildList({ guardianships }: { guardianships: GuardianshipDocument[] }): ReactElement {

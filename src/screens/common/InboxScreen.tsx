@@ -1,13 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import ListX from 'lucide-react-native/icons/list-x';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NotificationRow } from '../../components/inbox/NotificationRow';
 import { Button, Card, EmptyMessage, ErrorNotice, QueryContent } from '../../components/ui';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { useInbox } from '../../hooks/inbox/useInbox';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function InboxScreen(): ReactElement {
   const { t } = useTranslation();

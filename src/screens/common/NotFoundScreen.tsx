@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Compass from 'lucide-react-native/icons/compass';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyMessage, Screen } from '../../components/ui';
+import { useTranslation } from '../../i18n/useTranslation';
 import { goHome } from '../../navigation/goBackOrHome';
 
 export function NotFoundScreen(): ReactElement {

@@ -3,7 +3,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountTile, type AccountTileStatus } from '../../components/account/AccountTile';
 import { FooterHint } from '../../components/account/FooterHint';
@@ -12,6 +11,7 @@ import { useChildAccounts } from '../../hooks/account/useChildAccounts';
 import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAccount, useAdultAccount, useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 import type { RouteProps } from '../../navigation/routes';
 import { AdultPasswordSheet } from './family/AdultPasswordSheet';

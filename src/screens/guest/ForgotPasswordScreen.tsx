@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { emailSchema } from '../../../domain/account/accountFields';
@@ -11,6 +10,7 @@ import { Notice } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 
 const resetSchema = z.object({ email: emailSchema });

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { emailSchema, passwordSchema } from '../../../domain/account/accountFields';
@@ -12,6 +11,7 @@ import { Button, Column } from '../../components/ui';
 import { useAction } from '../../hooks/useAction';
 import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import { hasRouteAfterSignIn } from '../../navigation/linking';
 import type { RouteProps } from '../../navigation/routes';
 import { toEmailParams } from './emailParams';

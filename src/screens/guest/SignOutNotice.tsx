@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/ui/core';
 import { useLastCloseReason } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Says why the app returned to Welcome, unless the user signed out. */
 export function SignOutNotice(): ReactElement | null {

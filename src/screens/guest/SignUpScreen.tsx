@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import {
@@ -19,6 +18,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useAction } from '../../hooks/useAction';
 import { usePreloadBackend } from '../../hooks/usePreloadBackend';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { toEmailParams } from './emailParams';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Row, Text } from '../../components/ui/core';
 import { Wordmark } from '../../components/Wordmark';
 import { useLanguagePreference } from '../../hooks/useLanguagePreference';
 import { LANGUAGE_NAMES } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function WelcomeHero(): ReactElement {
   const { t } = useTranslation();

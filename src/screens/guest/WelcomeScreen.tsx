@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HomeCard } from '../../components/home/HomeCard';
 import { Button, Row, Screen, Text } from '../../components/ui/core';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { RuleOfTheDayCard } from '../learner/home/RuleOfTheDayCard';
 import { UnfinishedQuizCard } from '../learner/practice/UnfinishedQuizCard';

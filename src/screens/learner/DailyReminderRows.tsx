@@ -1,12 +1,12 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, ErrorNotice, IconTile, ListRow, Notice, SwitchRow } from '../../components/ui';
 import { DateTimeField } from '../../components/ui/DateTimeField';
 import { useDailyReminder } from '../../hooks/practice/useDailyReminder';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 
 /** The picker needs a date. No time zone changes its clocks on this one. */

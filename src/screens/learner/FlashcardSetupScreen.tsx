@@ -1,10 +1,10 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { expandTopicIds, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
 import { Screen, StatusFooter } from '../../components/ui';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TopicPicker } from './practice/TopicPicker';
 
 export function FlashcardSetupScreen(): ReactElement {

@@ -1,12 +1,12 @@
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getCurrentCard } from '../../../domain/practice/flashcardDeck';
 import { PendingScreen } from '../../components/practice/PendingScreen';
 import { EmptyMessage, Screen } from '../../components/ui';
 import { FLASHCARD_DECK_STORE } from '../../hooks/practice/practiceStores';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { FlashcardPlayer } from './flashcards/FlashcardPlayer';
 import { FlashcardSummary } from './flashcards/FlashcardSummary';

@@ -1,6 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HomeCardId } from '../../../domain/practice/homeCards';
 import { CardOrderSheet } from '../../components/home/CardOrderSheet';
@@ -9,6 +8,7 @@ import { ReorderableCardList } from '../../components/home/ReorderableCardList';
 import { Button, Column, ErrorNotice, Screen } from '../../components/ui/core';
 import { useHomeCardOrder } from '../../hooks/practice/useHomeCardOrder';
 import { useCorrectionDownload } from '../../hooks/topics/useCorrectedTopics';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deferredScreensResource } from '../../navigation/deferScreen';
 import { SPACING } from '../../theme';
 import { useLazyResource } from '../../utils/lazyResource';

@@ -1,7 +1,6 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SELF_QUIZ_COUNTS } from '../../../domain/practice/practiceQuiz';
 import { PassageField } from '../../components/practice/PassageField';
@@ -9,6 +8,7 @@ import { QuestionCountCard } from '../../components/practice/QuestionCountCard';
 import { Button, Row, Screen } from '../../components/ui';
 import { useSelectedPassage } from '../../hooks/practice/useSelectedPassage';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 
 export function PassagePickerScreen({ navigation }: RouteProps<'PassagePicker'>): ReactElement {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SELF_QUIZ_COUNTS } from '../../../domain/practice/practiceQuiz';
 import { isPassage, listPassageRefs, type Passage } from '../../../domain/quran/passage';
@@ -13,6 +12,7 @@ import { Button, QueryContent } from '../../components/ui';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { usePracticeLabels } from '../../hooks/practice/usePracticeLabels';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { NotFoundScreen } from '../common/NotFoundScreen';
 import { WordRulesSheet } from './passage/WordRulesSheet';

@@ -1,10 +1,10 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyMessage, LoadingPlaceholder, QueryContent, RowGroup } from '../../components/ui';
 import { ListScreen } from '../../components/ui/ListScreen';
 import { useSelfAttempts } from '../../hooks/practice/useSelfAttempts';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AttemptRow } from './practice/AttemptRow';
 
 export function PastAttemptsScreen(): ReactElement {

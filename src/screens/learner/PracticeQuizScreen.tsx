@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PracticeQuiz } from '../../../domain/practice/practiceQuiz';
 import { PendingScreen } from '../../components/practice/PendingScreen';
 import { CURRENT_QUIZ_STORE } from '../../hooks/practice/practiceStores';
 import { useStoredValue } from '../../hooks/useStoredValue';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import type { ErrorCode } from '../../services/errors';
 import { NoQuizScreen } from './quiz/NoQuizScreen';

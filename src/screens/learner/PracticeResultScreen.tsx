@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { toLocalDay } from '../../../domain/practice/days';
 import { PendingScreen } from '../../components/practice/PendingScreen';
 import { useStreakDays } from '../../hooks/practice/useStreakDays';
 import { useSubmittedQuiz } from '../../hooks/practice/useSubmittedQuiz';
 import { useToday } from '../../hooks/useToday';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { NoQuizScreen } from './quiz/NoQuizScreen';
 import { PracticeQuizResult } from './quiz/PracticeQuizResult';

@@ -2,7 +2,6 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { countMastered } from '../../../domain/practice/mastery';
 import { TOPIC_IDS } from '../../../domain/tajweed/syllabus';
@@ -11,6 +10,7 @@ import { Column, ProgressBar, Screen, Text } from '../../components/ui';
 import { useCorrectionDownload } from '../../hooks/topics/useCorrectedTopics';
 import { useProfile } from '../../hooks/useProfile';
 import { useSession } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
 import { FlashcardsCard } from './home/FlashcardsCard';
 import { RecentAttempts } from './practice/RecentAttempts';

@@ -1,6 +1,5 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SELF_QUIZ_COUNTS } from '../../../domain/practice/practiceQuiz';
 import { expandTopicIds, isTopicOrFamilyId } from '../../../domain/tajweed/syllabus';
@@ -8,6 +7,7 @@ import { QuestionCountCard } from '../../components/practice/QuestionCountCard';
 import { Notice, Screen, StatusFooter } from '../../components/ui';
 import { useAvailableQuestionCount } from '../../hooks/practice/useAvailableQuestionCount';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { TopicPicker } from './practice/TopicPicker';
 

@@ -1,11 +1,11 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '../../components/classroom/FallbackScreen';
 import { EmptyMessage, Screen } from '../../components/ui';
 import { useOwnSubmission } from '../../hooks/classroom/useOwnSubmission';
 import { useQuiz } from '../../hooks/classroom/useQuiz';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { GradedResult } from './classQuiz/GradedResult';
 import { QueuedResult } from './classQuiz/QueuedResult';

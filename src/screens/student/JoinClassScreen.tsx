@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
@@ -12,6 +11,7 @@ import { ConfirmDialog, TextField } from '../../components/ui';
 import { useJoinClass } from '../../hooks/classroom/useJoinClass';
 import { useAccount } from '../../hooks/useSession';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 import type { RouteProps } from '../../navigation/routes';
 import { FONT_FAMILIES } from '../../theme';

@@ -1,6 +1,5 @@
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MemberRow } from '../../components/classroom/MemberRow';
 import { ReadOnlyNotice } from '../../components/classroom/ReadOnlyNotice';
@@ -9,6 +8,7 @@ import { ListScreen } from '../../components/ui/ListScreen';
 import { useClassMembers } from '../../hooks/classroom/useClassMembers';
 import { useOwnMembership } from '../../hooks/classroom/useOwnMembership';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 
 const LISTED_STATUSES = ['active', 'removed'] as const;

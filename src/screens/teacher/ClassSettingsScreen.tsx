@@ -1,12 +1,12 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '../../components/classroom/ReadOnlyNotice';
 import { IconTile, ListRow, QueryContent, RowGroup, Screen } from '../../components/ui';
 import { useClass } from '../../hooks/classroom/useClass';
 import { useOwnMembership } from '../../hooks/classroom/useOwnMembership';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { LeaveClassButton } from '../common/member/LeaveClassButton';
 import { ArchiveCard } from './classSettings/ArchiveCard';

@@ -2,7 +2,6 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
 import { ClassFormScreen } from '../../components/classroom/ClassFormScreen';
@@ -12,6 +11,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { useClassMutation } from '../../hooks/classroom/useClassMutation';
 import { useProfile } from '../../hooks/useProfile';
 import { useAccount } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 
 const classFormSchema = CLASS_ENDPOINTS.createClass.input.omit({ requestId: true });

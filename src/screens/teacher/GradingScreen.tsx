@@ -1,11 +1,11 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listStudentsByStatus, WORK_STATUSES } from '../../../domain/grading/roster';
 import { EmptyMessage, Screen, SegmentedControl } from '../../components/ui';
 import { useTaughtQuiz } from '../../hooks/grading/useTaughtQuiz';
 import { joinDetails } from '../../i18n/format';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { GradingByQuestion } from './grading/GradingByQuestion';
 import { GradingByStudent } from './grading/GradingByStudent';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useTaughtQuiz } from '../../hooks/grading/useTaughtQuiz';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { TeacherFallback } from './TeacherFallback';
 import { QuestionAnalysisList } from './quizAnalysis/QuestionAnalysisList';

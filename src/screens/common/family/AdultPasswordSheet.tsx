@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { passwordSchema } from '../../../../domain/account/accountFields';
@@ -11,6 +10,7 @@ import { Button, ErrorNotice, Notice, Text } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAdultAccount, useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const passwordFormSchema = z.object({ password: passwordSchema });
 

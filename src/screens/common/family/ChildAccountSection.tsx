@@ -2,7 +2,6 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { nameSchema } from '../../../../domain/account/accountFields';
 import type { GuardianshipDocument } from '../../../../domain/account/documents';
@@ -11,6 +10,7 @@ import { TextEditSheet } from '../../../components/account/TextEditSheet';
 import { RowGroup, Section } from '../../../components/ui';
 import { useAction } from '../../../hooks/useAction';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { DeleteChildDialog } from './DeleteChildDialog';
 import { HandOverSheet } from './HandOverSheet';
 

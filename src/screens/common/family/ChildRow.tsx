@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GuardianshipDocument } from '../../../../domain/account/documents';
 import { getCurrentStreak } from '../../../../domain/practice/streak';
@@ -8,6 +7,7 @@ import { Avatar, Badge, ListRow } from '../../../components/ui';
 import { useChildProgress } from '../../../hooks/account/useChildProgress';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ChildRow({
   child: { childId, name },

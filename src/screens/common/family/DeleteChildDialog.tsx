@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import type { GuardianshipDocument } from '../../../../domain/account/documents';
@@ -9,6 +8,7 @@ import { PasswordField } from '../../../components/auth/PasswordField';
 import { ConfirmDialog } from '../../../components/ui';
 import { useRecentLoginAction } from '../../../hooks/account/useRecentLoginAction';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface DeleteChildDialogProps {
   child: GuardianshipDocument;

@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import { emailSchema, newPasswordSchema } from '../../../../domain/account/accountFields';
@@ -12,6 +11,7 @@ import { PasswordField } from '../../../components/auth/PasswordField';
 import { Text } from '../../../components/ui';
 import { useRecentLoginAction } from '../../../hooks/account/useRecentLoginAction';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface HandOverValues {
   email: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateAverage } from '../../../../domain/classroom/scores';
 import { ScoreText } from '../../../components/classroom/ScoreText';
 import { ListRow, RowGroup, Section } from '../../../components/ui';
 import { useSharedMemberships } from '../../../hooks/classroom/useSharedMemberships';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ClassAverages({ userId }: { userId: string }): ReactElement | null {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { Button, ConfirmDialog } from '../../../components/ui';
 import { useClassMutation } from '../../../hooks/classroom/useClassMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function LeaveClassButton({ membership }: { membership: MembershipDocument }): ReactElement {
   const { t } = useTranslation();

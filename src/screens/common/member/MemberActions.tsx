@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import {
@@ -12,6 +11,7 @@ import { useClass } from '../../../hooks/classroom/useClass';
 import { useClassMutation } from '../../../hooks/classroom/useClassMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAccount } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface MemberChangeDialogProps {
   member: MembershipDocument;

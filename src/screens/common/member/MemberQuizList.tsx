@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WithId } from '../../../../domain/api/collections';
 import { listClosingTimes } from '../../../../domain/classroom/assignments';
@@ -14,6 +13,7 @@ import { Badge, ListRow } from '../../../components/ui';
 import { usePublishedQuizzes } from '../../../hooks/classroom/useClassQuizzes';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const TONES_BY_STATUS = {
   open: 'neutral',

@@ -2,7 +2,6 @@ import Award from 'lucide-react-native/icons/award';
 import Send from 'lucide-react-native/icons/send';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import {
@@ -13,6 +12,7 @@ import { IconTile, ListRow, QueryContent, RowGroup, Section } from '../../../com
 import { useRecentSubmissions } from '../../../hooks/classroom/useMember';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const ICONS_BY_KIND = { joined: UserRoundPlus, submitted: Send, graded: Award };
 

@@ -4,7 +4,6 @@ import School from 'lucide-react-native/icons/school';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { institutionNameSchema, nameSchema } from '../../../../domain/account/accountFields';
 import type { UserDocument } from '../../../../domain/account/documents';
@@ -18,6 +17,7 @@ import { useChangeProfile } from '../../../hooks/useProfile';
 import { useAccount } from '../../../hooks/useSession';
 import { formatList } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function FamilyRow(): ReactElement {
   const { t } = useTranslation();

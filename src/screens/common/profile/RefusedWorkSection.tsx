@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   Button,
@@ -13,6 +12,7 @@ import {
 } from '../../../components/ui';
 import type { ActionResult } from '../../../hooks/actionResult';
 import { useOutbox, useOutboxActions } from '../../../hooks/useOutbox';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ErrorCode } from '../../../services/errors';
 import type { Operation, OperationKind } from '../../../services/outbox/operations';
 import type { OutboxEntry } from '../../../services/outbox/outbox';

@@ -1,6 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { UserDocument } from '../../../../domain/account/documents';
 import type { ProfileChanges } from '../../../../domain/account/profileEdit';
@@ -17,6 +16,7 @@ import {
 import { useDueReminderPermission } from '../../../hooks/classroom/useDueReminders';
 import { useChangeProfile } from '../../../hooks/useProfile';
 import { useSystemLinks } from '../../../hooks/useSystemLinks';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ErrorCode } from '../../../services/errors';
 import { DailyReminderRows } from '../../learner/DailyReminderRows';
 

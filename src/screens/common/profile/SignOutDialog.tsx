@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice, type ButtonProps } from '../../../components/ui';
 import { useHasChildren } from '../../../hooks/account/useHasChildren';
 import { useHasWaitingWork } from '../../../hooks/account/useHasWaitingWork';
 import { useAction } from '../../../hooks/useAction';
 import { useAdultAccount, useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /**
  * A child may sign out without the adult's password: it exposes and loses nothing, and it is the

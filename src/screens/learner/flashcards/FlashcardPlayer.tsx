@@ -4,7 +4,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, type ScrollView } from 'react-native';
 
 import { countWithoutHelp, type FlashcardDeck } from '../../../../domain/practice/flashcardDeck';
@@ -25,6 +24,7 @@ import { useMarkFlashcard } from '../../../hooks/practice/useMarkFlashcard';
 import { useQuestionBank } from '../../../hooks/topics/useQuestionBank';
 import { useTopic } from '../../../hooks/topics/useTopic';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const HERO_OVERLAP = 200;
 

@@ -3,7 +3,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Check from 'lucide-react-native/icons/check';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateScore } from '../../../../domain/classroom/scores';
 import {
@@ -19,6 +18,7 @@ import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { useStreakDays } from '../../../hooks/practice/useStreakDays';
 import { useTopicName } from '../../../hooks/topics/useTopicSummary';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SPACING } from '../../../theme';
 
 export function FlashcardSummary({ deck }: { deck: FlashcardDeck }): ReactElement {

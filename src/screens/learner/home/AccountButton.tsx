@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Avatar, Icon, Touchable } from '../../../components/ui/core';
 import { useHasChildren } from '../../../hooks/account/useHasChildren';
 import { useAccount } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../../theme';
 
 /** The avatar in Home's hero. It opens the account switcher in a family, and otherwise Profile. */

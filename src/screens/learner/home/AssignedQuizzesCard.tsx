@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '../../../../domain/classroom/assignments';
 import { AssignmentBadge } from '../../../components/classroom/AssignmentBadge';
@@ -13,6 +12,7 @@ import { useQueuedSubmissions } from '../../../hooks/classroom/useQueuedSubmissi
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MovableCardProps } from '../../../components/home/HomeCard';
 import { useNextPractice } from '../../../hooks/practice/useNextPractice';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { StartPracticeCard } from '../practice/StartPracticeCard';
 
 export function ContinuePracticeCard({ onLongPress }: MovableCardProps): ReactElement {

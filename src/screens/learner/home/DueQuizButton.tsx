@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/ui/core';
 import { useDueAssignments } from '../../../hooks/classroom/useAssignments';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Opens the quiz that is due soonest. Renders nothing if none is due. */
 export function DueQuizButton(): ReactElement | null {

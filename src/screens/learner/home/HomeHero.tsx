@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { StreakPanel } from '../../../components/home/StreakPanel';
 import { Column, Row, Text } from '../../../components/ui/core';
@@ -7,6 +6,7 @@ import { useIsShortWindow } from '../../../components/ui/useIsShortWindow';
 import { useProfile } from '../../../hooks/useProfile';
 import { useAccount } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AccountButton } from './AccountButton';
 import { DueQuizButton } from './DueQuizButton';
 

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
 import { useMemberships } from '../../../hooks/useMemberships';
 import { formatList } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const MAX_NAMED_CLASS_COUNT = 3;
 

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
@@ -13,6 +12,7 @@ import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz'
 import { useMemberships } from '../../../hooks/useMemberships';
 import { useAccount } from '../../../hooks/useSession';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useColors } from '../../../theme';
 
 interface TaughtClassesProps extends MovableCardProps {

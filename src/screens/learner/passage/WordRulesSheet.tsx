@@ -1,6 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatAyahCaption } from '../../../../domain/quran/ayahRef';
 import { splitDisplayWords } from '../../../../domain/quran/words';
@@ -20,6 +19,7 @@ import {
   Text,
 } from '../../../components/ui';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useColors } from '../../../theme';
 
 interface WordRulesSheetProps {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateScore } from '../../../../domain/classroom/scores';
 import { MASTERED_PERCENT } from '../../../../domain/practice/mastery';
@@ -9,6 +8,7 @@ import type { SavedAttempt } from '../../../hooks/practice/useSelfAttempts';
 import { useOpenAttempt } from '../../../hooks/practice/useSubmittedQuiz';
 import { formatDate, formatPercent, joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function AttemptRow({ attempt }: { attempt: SavedAttempt }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow, QueryContent, RowGroup, Section } from '../../../components/ui';
 import { useRecentSelfAttempts } from '../../../hooks/practice/useSelfAttempts';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { AttemptRow } from './AttemptRow';
 
 export function RecentAttempts(): ReactElement {

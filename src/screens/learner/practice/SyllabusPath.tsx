@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FAMILIES, type Family } from '../../../../content/topics';
 import {
@@ -24,6 +23,7 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useTopicName } from '../../../hooks/topics/useTopicSummary';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useColors } from '../../../theme';
 import { TopicStep } from './TopicStep';
 

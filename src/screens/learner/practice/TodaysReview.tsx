@@ -1,12 +1,12 @@
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listDuePractice } from '../../../../domain/practice/nextPractice';
 import { IconTile, ListRow, RowGroup } from '../../../components/ui';
 import { useReviews } from '../../../hooks/practice/useReviews';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { StartPracticeCard } from './StartPracticeCard';
 
 export function TodaysReview(): ReactNode {

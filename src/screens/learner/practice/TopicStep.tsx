@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MASTERED_PERCENT } from '../../../../domain/practice/mastery';
@@ -10,6 +9,7 @@ import { Badge, Decoration, Icon, ListRow, Text } from '../../../components/ui';
 import { useTopic } from '../../../hooks/topics/useTopic';
 import { formatNumber, formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, useColors } from '../../../theme';
 
 const NODE_SIZE = 32;

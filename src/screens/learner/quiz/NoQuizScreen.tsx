@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyMessage, Screen } from '../../../components/ui';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Says why there is no quiz to show, and offers Self-Quiz Setup. */
 export function NoQuizScreen({ reason }: { reason: string }): ReactElement {

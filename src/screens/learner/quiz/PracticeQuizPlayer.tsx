@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { PracticeQuiz } from '../../../../domain/practice/practiceQuiz';
 import { PendingScreen } from '../../../components/practice/PendingScreen';
@@ -10,6 +9,7 @@ import { useQuizQuestions } from '../../../hooks/practice/useQuizQuestions';
 import { useSubmitPracticeQuiz } from '../../../hooks/practice/useSubmitPracticeQuiz';
 import { useSession } from '../../../hooks/useSession';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { NoQuizScreen } from './NoQuizScreen';
 
 interface PracticeQuizPlayerProps {

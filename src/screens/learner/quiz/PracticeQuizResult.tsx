@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateScore } from '../../../../domain/classroom/scores';
 import type { PracticeQuiz } from '../../../../domain/practice/practiceQuiz';
@@ -21,6 +20,7 @@ import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
 import { useQuizQuestions } from '../../../hooks/practice/useQuizQuestions';
 import { useStartPractice } from '../../../hooks/practice/useStartPractice';
 import { useSession } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { NoQuizScreen } from './NoQuizScreen';
 
 function toReviewedAnswer({ question, response, isCorrect }: ScoredAnswer): ReviewedAnswer {

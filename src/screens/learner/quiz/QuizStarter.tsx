@@ -1,6 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   hasResponses,
@@ -11,6 +10,7 @@ import { PendingScreen } from '../../../components/practice/PendingScreen';
 import { Button, EmptyMessage, Notice, Screen } from '../../../components/ui';
 import { useNewQuiz } from '../../../hooks/practice/useNewQuiz';
 import { usePracticeLabels } from '../../../hooks/practice/usePracticeLabels';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { NoQuizScreen } from './NoQuizScreen';
 
 interface QuizStarterProps {

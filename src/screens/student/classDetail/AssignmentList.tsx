@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isHandedIn, type Assignment } from '../../../../domain/classroom/assignments';
 import { AssignmentBadge } from '../../../components/classroom/AssignmentBadge';
@@ -10,6 +9,7 @@ import { ScoreText } from '../../../components/classroom/ScoreText';
 import { ListRow } from '../../../components/ui';
 import { useClassAssignments } from '../../../hooks/classroom/useClassAssignments';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 function AssignmentRow({ assignment }: { assignment: Assignment }): ReactElement {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/ui';
 import { useDueReminderPermission } from '../../../hooks/classroom/useDueReminders';
 import { useProfile } from '../../../hooks/useProfile';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Explains the notification permission before the system asks for it. */
 export function ReminderOffer(): ReactElement | null {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { ReadOnlyNotice } from '../../../components/classroom/ReadOnlyNotice';
@@ -9,6 +8,7 @@ import { Avatar, ListRow, RowGroup, Screen, Section } from '../../../components/
 import { useRefreshClass } from '../../../hooks/classroom/useRefreshClass';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { LeaveClassButton } from '../../common/member/LeaveClassButton';
 import { AssignmentList } from './AssignmentList';
 import { ReminderOffer } from './ReminderOffer';

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Assignment } from '../../../../domain/classroom/assignments';
 import { isAnswered } from '../../../../domain/questions/questionTypes';
@@ -12,6 +11,7 @@ import { useClassAttempt } from '../../../hooks/classroom/useClassAttempt';
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
 import { useMarkNotificationsRead } from '../../../hooks/inbox/useMarkNotificationsRead';
 import { useAccount } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ErrorCode } from '../../../services/errors';
 import { DeadlineNotice } from './DeadlineNotice';
 

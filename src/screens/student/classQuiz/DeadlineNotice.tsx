@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MINUTE_MS } from '../../../../domain/api/time';
 import type { Assignment } from '../../../../domain/classroom/assignments';
@@ -8,6 +7,7 @@ import { Notice } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const WARNING_LEAD_TIME_MS = 15 * MINUTE_MS;
 

@@ -1,6 +1,5 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSubmissionId } from '../../../../domain/api/collections';
 import type {
@@ -16,6 +15,7 @@ import { Card, Column, Decoration, IconTile, Row, Text } from '../../../componen
 import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
 import { useMarkNotificationsRead } from '../../../hooks/inbox/useMarkNotificationsRead';
 import { useAccount } from '../../../hooks/useSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RetryFooter } from './RetryFooter';
 
 function reviewAnswer(

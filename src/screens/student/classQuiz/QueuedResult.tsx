@@ -1,6 +1,5 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, ErrorNotice, Notice } from '../../../components/ui';
 import type { ActionResult } from '../../../hooks/actionResult';
@@ -8,6 +7,7 @@ import type { QueuedSubmission } from '../../../hooks/classroom/useQueuedSubmiss
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { ErrorCode } from '../../../services/errors';
 import { ResultFooter } from '../../../components/quiz/ResultFooter';
 import { SubmissionReceipt } from './SubmissionReceipt';

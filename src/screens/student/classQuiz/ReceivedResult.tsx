@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDocument } from '../../../../domain/classroom/documents';
 import { Notice } from '../../../components/ui';
 import { formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RetryFooter } from './RetryFooter';
 import { SubmissionReceipt } from './SubmissionReceipt';
 

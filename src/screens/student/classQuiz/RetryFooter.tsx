@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SubmissionDocument } from '../../../../domain/classroom/documents';
 import { ResultFooter } from '../../../components/quiz/ResultFooter';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/ui';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** A `ResultFooter` that offers a granted retry until its deadline. */
 export function RetryFooter({ submission }: { submission: SubmissionDocument }): ReactElement {

@@ -2,7 +2,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DeliveryStatus } from '../../../../domain/classroom/assignments';
 import { ResponseList } from '../../../components/classroom/ResponseList';
@@ -21,6 +20,7 @@ import { useQuizPaper } from '../../../hooks/classroom/useQuizPaper';
 import { useAccount } from '../../../hooks/useSession';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Tone } from '../../../theme';
 
 const APPEARANCE_BY_STATUS: Record<DeliveryStatus, { icon: IconSource; tone: Tone }> = {

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getRemainingCapacity } from '../../../../domain/classroom/draftEdits';
 import { AI_LIMITS } from '../../../../domain/classroom/limits';
@@ -15,6 +14,7 @@ import { useDraftingAutoStart } from '../../../hooks/authoring/useDraftingAutoSt
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useLocale } from '../../../i18n/locale';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import type { ErrorCode } from '../../../services/errors';
 import { DraftLoader, type DraftProps } from './DraftLoader';

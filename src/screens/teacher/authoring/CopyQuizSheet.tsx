@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isActiveTeacher } from '../../../../domain/classroom/quizProgress';
 import {
@@ -17,6 +16,7 @@ import {
 import { useCopyQuiz } from '../../../hooks/authoring/useCopyQuiz';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useMemberships } from '../../../hooks/useMemberships';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { toggleItem } from '../../../utils/toggleItem';
 
 interface CopyQuizSheetProps {

@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyMessage, QueryContent, Screen } from '../../../components/ui';
 import { useDraft, type OpenDraft } from '../../../hooks/authoring/useDraft';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { SaveFailureNotice } from './SaveFailureNotice';
 
 export interface DraftProps {

@@ -2,10 +2,10 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog, Row, Section, Text } from '../../../components/ui';
 import { useDeleteDraft } from '../../../hooks/authoring/useDeleteDraft';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CopyQuizSheet } from './CopyQuizSheet';
 import type { DraftProps } from './DraftLoader';
 

@@ -3,7 +3,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { OrderedQuestion } from '../../../../domain/classroom/draftChanges';
 import type { ReviewSection } from '../../../../domain/classroom/reviewSections';
@@ -18,6 +17,7 @@ import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEdito
 import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
 import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 import { PublishFooter } from './PublishFooter';

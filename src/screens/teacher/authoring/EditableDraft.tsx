@@ -3,7 +3,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 
 import { needsReview } from '../../../../domain/classroom/draft';
@@ -21,6 +20,7 @@ import { useQuestionList } from '../../../hooks/authoring/useQuestionList';
 import { useQuizSettings } from '../../../hooks/authoring/useQuizSettings';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { DraftProps } from './DraftLoader';
 import { DraftOptionsSection } from './DraftOptionsSection';
 import { PublishFooter } from './PublishFooter';

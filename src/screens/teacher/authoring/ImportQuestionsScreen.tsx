@@ -1,11 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, ErrorNotice, Notice, Screen, Text, TextField } from '../../../components/ui';
 import { useQuestionImport } from '../../../hooks/authoring/useQuestionImport';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 import { ImportSelection } from './ImportSelection';

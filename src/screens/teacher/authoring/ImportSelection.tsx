@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildDraftQuestion } from '../../../../domain/classroom/draft';
 import { getRemainingCapacity } from '../../../../domain/classroom/draftEdits';
@@ -12,6 +11,7 @@ import { Button, Notice } from '../../../components/ui';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useAppendQuestions } from '../../../hooks/authoring/useAppendQuestions';
 import type { ImportResult } from '../../../hooks/authoring/useQuestionImport';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { toggleItem } from '../../../utils/toggleItem';
 import type { DraftProps } from './DraftLoader';
 

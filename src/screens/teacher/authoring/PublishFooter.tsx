@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { COLLECTIONS } from '../../../../domain/api/collections';
 import { listUnrejectedQuestions } from '../../../../domain/classroom/draftEdits';
@@ -12,6 +11,7 @@ import { Button, ErrorNotice, Notice, Sheet, StatusFooter, Text } from '../../..
 import type { QuizSettingsInput } from '../../../hooks/authoring/useQuizSettings';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { DraftProps } from './DraftLoader';
 import { SaveFailureNotice } from './SaveFailureNotice';
 import { usePublishStatus } from '../../../hooks/authoring/usePublishStatus';

@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { calculateScore } from '../../../../domain/classroom/scores';
 import type { QuestionResponse } from '../../../../domain/questions/question';
@@ -13,6 +12,7 @@ import { QuizResult } from '../../../components/quiz/QuizResult';
 import { Button, EmptyMessage, Notice, Screen, type ButtonProps } from '../../../components/ui';
 import { useKeyedQuestions } from '../../../hooks/grading/useKeyedQuestions';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { DraftLoader, type DraftProps } from './DraftLoader';
 

@@ -3,7 +3,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listUnrejectedQuestions } from '../../../../domain/classroom/draftEdits';
 import { QuestionDetails } from '../../../components/authoring/QuestionDetails';
@@ -11,6 +10,7 @@ import { QuizSummary } from '../../../components/authoring/QuizSummary';
 import { ReviewStateBadge } from '../../../components/authoring/ReviewStateBadge';
 import { Button, Card, Notice, Row, Section, Text } from '../../../components/ui';
 import { ListScreen } from '../../../components/ui/ListScreen';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CopyQuizSheet } from './CopyQuizSheet';
 import { READ_ONLY_MESSAGE_KEYS, type DraftProps } from './DraftLoader';
 import { SaveFailureNotice } from './SaveFailureNotice';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, ConfirmDialog, ErrorNotice, Notice } from '../../../components/ui';
 import type { DraftWriter } from '../../../hooks/authoring/useDraftChanges';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Renders nothing unless the device failed to store a change or the server refused one. */
 export function SaveFailureNotice({ writer }: { writer: DraftWriter }): ReactElement {

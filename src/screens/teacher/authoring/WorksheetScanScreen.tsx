@@ -4,7 +4,6 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScanGuide } from '../../../components/authoring/ScanGuide';
 import { ScanProgress } from '../../../components/authoring/ScanProgress';
@@ -14,6 +13,7 @@ import { useOpenQuestionEditor } from '../../../hooks/authoring/useQuestionEdito
 import { useWorksheetScan } from '../../../hooks/authoring/useWorksheetScan';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSystemLinks } from '../../../hooks/useSystemLinks';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import type { PhotoSource } from '../../../services/worksheets/scanFlow';
 import { DraftLoader, type DraftProps } from './DraftLoader';

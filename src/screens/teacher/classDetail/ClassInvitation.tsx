@@ -2,7 +2,6 @@ import { useFocusEffect } from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share from 'lucide-react-native/icons/share';
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
@@ -13,6 +12,7 @@ import { useClassMutation } from '../../../hooks/classroom/useClassMutation';
 import { useShareMessage } from '../../../hooks/classroom/useShareMessage';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDependencies } from '../../../hooks/useServices';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { createJoinLink } from '../../../navigation/routePaths';
 
 function RegenerateDialog({

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isActiveStudent, isActiveTeacher } from '../../../../domain/classroom/quizProgress';
 import { MemberRow } from '../../../components/classroom/MemberRow';
@@ -13,6 +12,7 @@ import {
   Section,
   type QueryState,
 } from '../../../components/ui';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { FirstMemberPage } from '../../../services/backend';
 
 interface MembersSectionProps {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { getEffectiveQuizState } from '../../../../domain/classroom/quizState';
@@ -10,6 +9,7 @@ import { ErrorNotice, Section } from '../../../components/ui';
 import { useClassQuizzes } from '../../../hooks/classroom/useClassQuizzes';
 import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TeacherQuizRow } from './TeacherQuizRow';
 
 interface QuizzesSectionProps {

@@ -3,7 +3,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WithId } from '../../../../domain/api/collections';
 import type {
@@ -17,6 +16,7 @@ import { Badge, ListRow, type IconSource } from '../../../components/ui';
 import { usePendingQuestionCount } from '../../../hooks/classroom/useClassQuizzes';
 import { formatPercent, joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { Tone } from '../../../theme';
 
 const APPEARANCE_BY_STATE: Record<QuizState, { tone: Tone; icon: IconSource }> = {

@@ -1,13 +1,13 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WithId } from '../../../../domain/api/collections';
 import type { ClassDocument } from '../../../../domain/classroom/documents';
 import { Button, Card, ConfirmDialog, ErrorNotice, Text } from '../../../components/ui';
 import { useClassMutation } from '../../../hooks/classroom/useClassMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Archives the class after a confirmation, or restores it. */
 export function ArchiveCard({ classroom }: { classroom: WithId<ClassDocument> }): ReactElement {

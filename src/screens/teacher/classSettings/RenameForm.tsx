@@ -1,7 +1,6 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 
 import type { WithId } from '../../../../domain/api/collections';
@@ -11,6 +10,7 @@ import { UnsavedChangesGuard } from '../../../components/UnsavedChangesGuard';
 import { Button, Card, ErrorNotice, Notice } from '../../../components/ui';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { useClassMutation } from '../../../hooks/classroom/useClassMutation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 const renameSchema = z.object({ name: classNameSchema });
 

@@ -1,11 +1,11 @@
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { StudentWork } from '../../../../domain/grading/studentWork';
 import { Button, Card, Chip, ErrorNotice, Row, Section, Text } from '../../../components/ui';
 import { useRecentComments } from '../../../hooks/grading/useRecentComments';
 import { useSaveComment } from '../../../hooks/grading/useSaveComment';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface CommentCardProps {
   quizId: string;

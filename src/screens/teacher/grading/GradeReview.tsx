@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GradingResult } from '../../../../domain/api/gradingEndpoints';
 import { groupByReleaseStatus, type StudentWork } from '../../../../domain/grading/studentWork';
@@ -12,6 +11,7 @@ import type { QuizWork } from '../../../hooks/grading/useQuizWork';
 import { useRelease } from '../../../hooks/grading/useRelease';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { GradingViewProps } from './gradingViewProps';
 import { QuizNotices } from './QuizNotices';
 import { ReleaseDialog } from './ReleaseDialog';

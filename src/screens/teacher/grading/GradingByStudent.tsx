@@ -1,11 +1,11 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findNextStudentToGrade } from '../../../../domain/grading/roster';
 import type { StudentWork } from '../../../../domain/grading/studentWork';
 import { EmptyMessage, Notice, Screen } from '../../../components/ui';
 import { useQuizWork } from '../../../hooks/grading/useQuizWork';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { GradingViewProps } from './gradingViewProps';
 import { TeacherFallback } from '../TeacherFallback';
 import { StudentMarking } from './StudentMarking';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { HeldReason } from '../../../../domain/classroom/documents';
 import { ErrorNotice, Notice, StatusFooter } from '../../../components/ui';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface HeldWorkFooterProps {
   quizId: string;

@@ -2,7 +2,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../../domain/classroom/grading';
 import { groupAnswers } from '../../../../domain/grading/answerGroups';
@@ -19,6 +18,7 @@ import { Button, Card, ErrorNotice, StatusFooter } from '../../../components/ui'
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useQueuedMarks, useSaveMarks } from '../../../hooks/grading/useQueuedMarks';
 import type { QuizWork } from '../../../hooks/grading/useQuizWork';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { GradingViewProps } from './gradingViewProps';
 import { QuizNotices } from './QuizNotices';
 import { UnsavedMarksNotice } from './UnsavedMarksNotice';

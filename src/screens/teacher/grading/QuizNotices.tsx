@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReadOnlyNotice } from '../../../components/classroom/ReadOnlyNotice';
 import { ErrorNotice, Notice } from '../../../components/ui';
 import type { QuizWork } from '../../../hooks/grading/useQuizWork';
 import { useScoringMutation } from '../../../hooks/grading/useScoringMutation';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface QuizNoticesProps {
   taughtQuiz: TaughtQuiz;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, Notice, type ButtonProps } from '../../../components/ui';
 import type { Release } from '../../../hooks/grading/useRelease';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface ReleaseDialogProps {
   release: Release;

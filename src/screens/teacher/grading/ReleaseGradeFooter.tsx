@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GradingResult } from '../../../../domain/api/gradingEndpoints';
 import type { KeyedQuestion } from '../../../../domain/classroom/grading';
@@ -15,6 +14,7 @@ import type { Release } from '../../../hooks/grading/useRelease';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ReleaseDialog } from './ReleaseDialog';
 
 interface ReleaseGradeFooterProps {

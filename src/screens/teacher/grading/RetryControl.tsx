@@ -1,6 +1,5 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { suggestDeadline } from '../../../../domain/grading/deadlines';
 import type { StudentWork } from '../../../../domain/grading/studentWork';
@@ -11,6 +10,7 @@ import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface RetryControlProps {
   quiz: TaughtQuiz['quiz'];

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listStudentsByStatus, WORK_STATUSES } from '../../../../domain/grading/roster';
 import type { StudentWork } from '../../../../domain/grading/studentWork';
@@ -7,6 +6,7 @@ import { PagerBar } from '../../../components/grading/PagerBar';
 import { Column, Text } from '../../../components/ui';
 import { formatDate, joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { GradingViewProps } from './gradingViewProps';
 import { RetryControl } from './RetryControl';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyedQuestion } from '../../../../domain/classroom/grading';
 import { createMarkChange, type StudentWork } from '../../../../domain/grading/studentWork';
@@ -11,6 +10,7 @@ import { useSaveMarks } from '../../../hooks/grading/useQueuedMarks';
 import type { QuizWork } from '../../../hooks/grading/useQuizWork';
 import { useRelease } from '../../../hooks/grading/useRelease';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { CommentCard } from './CommentCard';
 import { CommentEditor } from './CommentEditor';
 import type { GradingViewProps } from './gradingViewProps';

@@ -1,12 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, Column, ConfirmDialog, Notice } from '../../../components/ui';
 import { useQueuedMarks } from '../../../hooks/grading/useQueuedMarks';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOutboxActions } from '../../../hooks/useOutbox';
 import { useErrorMessage } from '../../../i18n/useErrorMessage';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Says why the quiz's marks have not reached the server. Renders nothing while saving works. */
 export function UnsavedMarksNotice({ quizId }: { quizId: string }): ReactElement | null {

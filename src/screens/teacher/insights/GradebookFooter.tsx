@@ -1,13 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReportLanguageField } from '../../../components/insights/ReportLanguageField';
 import { Button, ErrorNotice, Row, Sheet, Text } from '../../../components/ui';
 import { useCsvExport } from '../../../hooks/insights/useCsvExport';
 import type { ClassGradebook } from '../../../hooks/insights/useGradebook';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ReportButtons } from './ReportButtons';
 
 interface GradebookFooterProps extends ClassGradebook {

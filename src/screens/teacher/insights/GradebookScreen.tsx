@@ -1,6 +1,5 @@
 import Table from 'lucide-react-native/icons/table';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CLASSROOM_LIMITS } from '../../../../domain/classroom/limits';
@@ -12,6 +11,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { useGradebook } from '../../../hooks/insights/useGradebook';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { SPACING } from '../../../theme';
 import { GradebookFooter } from './GradebookFooter';

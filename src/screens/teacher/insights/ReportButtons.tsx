@@ -1,10 +1,10 @@
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorNotice, Row } from '../../../components/ui';
 import { useReportActions, type ReportRequest } from '../../../hooks/insights/useReports';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function ReportButtons(request: ReportRequest): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WeakestTopic } from '../../../../domain/insights/classInsights';
 import { ErrorNotice, StatusFooter } from '../../../components/ui';
@@ -10,6 +9,7 @@ import { useCreateDraftQuiz } from '../../../hooks/authoring/useCreateDraftQuiz'
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatPercent } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 export function RevisitFooter({
   classId,

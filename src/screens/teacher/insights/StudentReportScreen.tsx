@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { GradebookRow } from '../../../../domain/insights/gradebook';
 import { FallbackScreen } from '../../../components/classroom/FallbackScreen';
@@ -9,6 +8,7 @@ import { Screen } from '../../../components/ui';
 import { useGradebookRow } from '../../../hooks/insights/useGradebook';
 import { useReportContent } from '../../../hooks/insights/useReports';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { TeacherFallback } from '../TeacherFallback';
 import { ReportButtons } from './ReportButtons';

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   listFamilyColumns,
@@ -23,6 +22,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { useClassTopicStats } from '../../../hooks/insights/useClassTopicStats';
 import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { TeacherFallback } from '../TeacherFallback';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { KeyEntry } from '../../../../domain/classroom/documents';
 import type { KeyedQuestion } from '../../../../domain/classroom/grading';
@@ -10,6 +9,7 @@ import { ListScreen } from '../../../components/ui/ListScreen';
 import { useQuizWork } from '../../../hooks/grading/useQuizWork';
 import { useScoringMutation } from '../../../hooks/grading/useScoringMutation';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { TeacherFallback } from '../TeacherFallback';
 import { QuizNotices } from '../grading/QuizNotices';
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { getPersonalDeadline } from '../../../../domain/classroom/quizState';
@@ -7,6 +6,7 @@ import { suggestExtension } from '../../../../domain/grading/deadlines';
 import { DeadlineSheet } from '../../../components/grading/DeadlineSheet';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface ExtensionSheetProps {
   quiz: TaughtQuiz['quiz'];

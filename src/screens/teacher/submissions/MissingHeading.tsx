@@ -1,6 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getEffectiveQuizState, wasRemindedRecently } from '../../../../domain/classroom/quizState';
 import { ErrorNotice, Notice, Section, type ButtonProps } from '../../../components/ui';
@@ -8,6 +7,7 @@ import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
 import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 interface MissingHeadingProps {
   title: string;

@@ -3,11 +3,11 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Copy from 'lucide-react-native/icons/copy';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Icon, Row, Text } from '../../../components/ui';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { RADIUS, SPACING, useColors, useFontScale } from '../../../theme';
 import { CopyQuizSheet } from '../authoring/CopyQuizSheet';
 

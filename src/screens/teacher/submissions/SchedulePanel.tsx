@@ -2,7 +2,6 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { COLLECTIONS } from '../../../../domain/api/collections';
 import type { FunctionInput } from '../../../../domain/api/contract';
@@ -16,6 +15,7 @@ import { useFunctionMutation } from '../../../hooks/useFunctionMutation';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { formatDate } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 type ScheduleDialog = 'dueDate' | 'close';
 

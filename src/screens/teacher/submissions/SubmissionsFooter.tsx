@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { listStudentsByStatus } from '../../../../domain/grading/roster';
 import { Button } from '../../../components/ui';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Opens the pending work, or the first held submission once nothing else waits. */
 export function SubmissionsFooter({ quiz, roster }: TaughtQuiz): ReactElement {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { getQuizProgress } from '../../../../domain/classroom/quizProgress';
@@ -15,6 +14,7 @@ import { useLateSubmissions } from '../../../hooks/grading/useLateSubmissions';
 import type { TaughtQuiz } from '../../../hooks/grading/useTaughtQuiz';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { UnsavedMarksNotice } from '../grading/UnsavedMarksNotice';
 import { ExtensionSheet } from './ExtensionSheet';
 import { MissingHeading } from './MissingHeading';
