@@ -1,17 +1,19 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { NavigationState } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import House from 'lucide-react-native/icons/house';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Text, Touchable, type IconSource } from '../components/ui/core';
+import { memoizeControl } from '../components/ui/memoizeControl';
 import { MAX_BADGE_COUNT, useUnreadNotifications } from '../hooks/inbox/useUnreadNotifications';
 import { formatNumber } from '../i18n/format';
 import { useLocale } from '../i18n/locale';
+import { useTranslation } from '../i18n/useTranslation';
 import { COLUMN_STYLE, createStyles, RADIUS, SPACING, useColors } from '../theme';
 import type { TabParams } from './routes';
 
@@ -35,7 +37,12 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): ReactElement {
+const TabButton = memoizeControl(function TabButton({
+  name,
+  isSelected,
+  unreadCount,
+  onPress,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useLocale();
   const colors = useColors();
@@ -74,9 +81,15 @@ function TabButton({ name, isSelected, unreadCount, onPress }: TabButtonProps): 
       {isSelected && !isDisc && <View style={styles.dot} />}
     </Touchable>
   );
+});
+
+export interface TabBarProps {
+  state: NavigationState;
+  navigation: { navigate: (routeName: string) => void };
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: TabBarProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const unreadCount = useUnreadNotifications().length;
   const styles = useStyles();
   return (

@@ -1,4 +1,4 @@
-import { AnimatedFlashList } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import { useForm } from 'react-hook-form';
 
 import { buildPracticeQuestions } from '../../domain/practice/buildPracticeQuestions';
@@ -10,7 +10,7 @@ const FIRST_USE_TASKS = [
   () => createQuestionBank(),
   () => buildPracticeQuestions(createQuestionBank(), { kind: 'sample' }, 'en', Math.random),
   () => formatDate(Date.now(), 'day', 'en'),
-  () => AnimatedFlashList,
+  () => FlashList,
   () => useForm,
 ];
 

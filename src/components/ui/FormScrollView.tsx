@@ -1,8 +1,9 @@
 import { createContext, useRef, type ReactElement, type RefObject } from 'react';
-import { Animated, type ScrollView, type ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 import { revealInput } from './revealInput';
+import { TrackedScrollView } from './scrollEffects';
 
 /** Lets an input report focus and blur to the nearest `FormScrollView`. */
 export const InputFocusContext = createContext<(isFocused: boolean) => void>(() => undefined);
@@ -29,7 +30,7 @@ export function FormScrollView({ scrollRef, ...props }: FormScrollViewProps): Re
 
   return (
     <InputFocusContext value={handleFocusChange}>
-      <Animated.ScrollView
+      <TrackedScrollView
         ref={activeScrollRef}
         keyboardShouldPersistTaps="handled"
         {...SCROLL_REGION_PROPS}

@@ -1,26 +1,18 @@
-import { AnimatedFlashList, type FlashList, type FlashListRef } from '@shopify/flash-list';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AnimatedFlashList, FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
-import { FocusBoundary } from './FocusBoundary';
 import { SCROLL_REGION_PROPS } from './keyboardProps';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { useHasPainted } from './useHasPainted';
 
-// The library's type for AnimatedFlashList omits the ref that it forwards.
-const AnimatedList = AnimatedFlashList as typeof FlashList;
+// The list for `useScrollPosition`. The type of AnimatedFlashList omits the ref that it forwards.
+const TrackedList = Platform.OS === 'web' ? FlashList : (AnimatedFlashList as typeof FlashList);
 
-const INITIAL_ROW_COUNT = 2;
+const INITIAL_ROW_COUNT = 1;
 /** Points. It is FlashList's default on phones; on the web the default renders twice as far. */
 const DRAW_DISTANCE = 250;
-const FIRST_FRAME_DELAY_MS = 50;
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   items: readonly Item[];
@@ -55,15 +47,10 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   // FlashList measures its first screenful in several blocking passes, which would delay the tap.
-  const [hasAllRows, setHasAllRows] = useState(
-    items.length <= INITIAL_ROW_COUNT || scrollTargetKey !== undefined,
-  );
   // Not useDeferredValue: FlashList stores `data` while rendering, so after an interrupted render
   // it would call `renderItem` with indexes that the committed `data` lacks.
-  useEffect(() => {
-    const timer = setTimeout(() => setHasAllRows(true), FIRST_FRAME_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const hasAllRows =
+    useHasPainted() || items.length <= INITIAL_ROW_COUNT || scrollTargetKey !== undefined;
   // Not state, which would render every row again.
   const isLoaded = useRef(false);
 
@@ -84,38 +71,34 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frameProps}>
       {({ scrollProps, scrollingHeader, bottomPadding }) => (
-        <FocusBoundary>
-          <AnimatedList
-            {...scrollProps}
-            {...SCROLL_REGION_PROPS}
-            ref={listRef}
-            onLoad={handleLoad}
-            data={hasAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
-            drawDistance={DRAW_DISTANCE}
-            keyExtractor={getItemKey}
-            getItemType={getItemType}
-            renderItem={({ item, index }) => (
-              <View style={[styles.column, !isDense && styles.item]}>
-                {renderItem(item, index)}
-              </View>
-            )}
-            onEndReached={hasAllRows ? onEndReached : undefined}
-            keyboardShouldPersistTaps="handled"
-            // A row inserted at the top must come into view, not scroll the others to stay put.
-            maintainVisibleContentPosition={{ disabled: true }}
-            ListHeaderComponent={
-              <>
-                {scrollingHeader}
-                <View style={[styles.column, !isDense && styles.header]}>{children}</View>
-              </>
-            }
-            ListFooterComponent={
-              <View style={[styles.column, { paddingBottom: bottomPadding }]}>
-                {hasAllRows && listFooter}
-              </View>
-            }
-          />
-        </FocusBoundary>
+        <TrackedList
+          {...scrollProps}
+          {...SCROLL_REGION_PROPS}
+          ref={listRef}
+          onLoad={handleLoad}
+          data={hasAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
+          drawDistance={DRAW_DISTANCE}
+          keyExtractor={getItemKey}
+          getItemType={getItemType}
+          renderItem={({ item, index }) => (
+            <View style={[styles.column, !isDense && styles.item]}>{renderItem(item, index)}</View>
+          )}
+          onEndReached={hasAllRows ? onEndReached : undefined}
+          keyboardShouldPersistTaps="handled"
+          // A row inserted at the top must come into view, not scroll the others to stay put.
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <>
+              {scrollingHeader}
+              <View style={[styles.column, !isDense && styles.header]}>{children}</View>
+            </>
+          }
+          ListFooterComponent={
+            <View style={[styles.column, { paddingBottom: bottomPadding }]}>
+              {hasAllRows && listFooter}
+            </View>
+          }
+        />
       )}
     </ScreenFrame>
   );

@@ -1,26 +1,19 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useReducedMotion } from '../../hooks/useReducedMotion';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { Card } from './Card';
+import { Pulse } from './Pulse';
 import { Column, Row } from './Stack';
-import { usePulseStyle } from './usePulseStyle';
 
 /** Skeleton cards shown while content loads. */
 export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pulseStyle = usePulseStyle(!useReducedMotion());
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.list, pulseStyle]}
-    >
+    <Pulse accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {Array.from({ length: rowCount }, (_, index) => (
         <Card key={index}>
           <Row gap="sm">
@@ -32,7 +25,7 @@ export function LoadingPlaceholder({ rowCount = 3 }: { rowCount?: number }): Rea
           </Row>
         </Card>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { setStatusBarStyle } from 'expo-status-bar';
 import {
@@ -6,30 +5,26 @@ import {
   useCallback,
   useContext,
   useEffect,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Platform,
-  RefreshControl,
-  type ScrollViewProps,
-} from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLUMN_STYLE, createStyles, SPACING, useColors, useIsLargeText } from '../../theme';
-import { USE_NATIVE_DRIVER } from './animation';
 import { Bar } from './Bar';
 import { Hero } from './Hero';
 import { HeroOverscroll } from './HeroOverscroll';
 import { recoverLostFocus } from './keyboardFocus';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollScrim, useScrollPosition } from './scrollEffects';
 
 /** The height of the offline strip above the screen, which keyboard avoidance must add. */
 export const ScreenTopOffsetContext = createContext(0);
+
+/** Whether a tab bar under the screen takes the bottom safe-area inset. */
+export const TabBarContext = createContext(false);
 
 export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
   /** Shown under the header of a screen without a hero. It scrolls only with large text. */
@@ -89,18 +84,11 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const topOffset = useContext(ScreenTopOffsetContext);
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useContext(TabBarContext);
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const hasHero = Boolean(hero);
   const refreshControl = useRefreshControl(onRefresh, hasHero);
-  const [scrollOffset] = useState(() => new Animated.Value(0));
-  const onScroll = useMemo(
-    () =>
-      Animated.event([{ nativeEvent: { contentOffset: { y: scrollOffset } } }], {
-        useNativeDriver: USE_NATIVE_DRIVER,
-      }),
-    [scrollOffset],
-  );
+  const scrollPosition = useScrollPosition();
   const statusBarStyle = hasHero || topOffset > 0 ? 'light' : 'auto';
   useFocusEffect(useCallback(() => setStatusBarStyle(statusBarStyle), [statusBarStyle]));
   useFocusEffect(recoverLostFocus);
@@ -113,7 +101,7 @@ export function ScreenFrame({
     <ScreenHeader {...headerProps} title={title} isOnHero={hasHero} />
   );
   const header = hasHero ? (
-    <Hero overlap={heroOverlap} scrollOffset={scrollOffset}>
+    <Hero overlap={heroOverlap} scrollPosition={scrollPosition}>
       {titleRow && <Bar>{titleRow}</Bar>}
       {hero}
     </Hero>
@@ -123,11 +111,6 @@ export function ScreenFrame({
       {toolbar}
     </Bar>
   );
-  const statusBarOpacity = scrollOffset.interpolate({
-    inputRange: [0, SPACING.md],
-    outputRange: [0, 1],
-    extrapolate: 'clamp',
-  });
 
   return (
     <KeyboardAvoidingView
@@ -135,10 +118,10 @@ export function ScreenFrame({
       keyboardVerticalOffset={topOffset}
       style={[styles.screen, !hasHero && { paddingTop: insets.top }]}
     >
-      {hasHero && Platform.OS === 'ios' && <HeroOverscroll scrollOffset={scrollOffset} />}
+      {hasHero && <HeroOverscroll scrollOffset={scrollPosition.offset} />}
       {isHeaderFixed && header}
       {renderScroller({
-        scrollProps: { onScroll, scrollEventThrottle: 16, refreshControl },
+        scrollProps: { ...scrollPosition.scrollProps, refreshControl },
         scrollingHeader: !isHeaderFixed && header,
         bottomPadding: SPACING.md + (footer ? 0 : bottomInset),
       })}
@@ -148,8 +131,9 @@ export function ScreenFrame({
         </Bar>
       ) : null}
       {hasHero && insets.top > 0 && (
-        <Animated.View
-          style={[styles.statusBarScrim, { height: insets.top, opacity: statusBarOpacity }]}
+        <ScrollScrim
+          position={scrollPosition}
+          style={[styles.statusBarScrim, { height: insets.top }]}
         />
       )}
     </KeyboardAvoidingView>

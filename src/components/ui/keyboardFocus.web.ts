@@ -4,7 +4,7 @@ document.addEventListener('keydown', () => (isKeyboardInUse = true), { capture: 
 document.addEventListener('pointerdown', () => (isKeyboardInUse = false), { capture: true });
 
 function isDisplayed(element: Element): boolean {
-  return element.getClientRects().length > 0 && !element.closest('[aria-hidden="true"]');
+  return !element.closest('[inert], [aria-hidden="true"]') && element.getClientRects().length > 0;
 }
 
 /** Makes the next Tab press continue from `heading`. */

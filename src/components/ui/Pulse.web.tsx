@@ -1,10 +1,12 @@
-import { StyleSheet, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { PULSE } from './animation';
 
 /** A CSS animation, because `Animated` would render on every frame while the content loads. */
-export function usePulseStyle(isEnabled: boolean): ViewStyle | undefined {
-  return isEnabled ? styles.pulse : undefined;
+export function Pulse({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} style={[style, !useReducedMotion() && styles.pulse]} />;
 }
 
 const styles = StyleSheet.create({
