@@ -1,39 +1,16 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  Keyboard,
-  StyleSheet,
-  type ScrollView,
-  type Text as NativeText,
-} from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, type ScrollView } from 'react-native';
 
-import type { QuestionPrompt, QuestionResponse } from '../../../domain/questions/question';
+import type { QuestionResponse } from '../../../domain/questions/question';
 import { isAnswered } from '../../../domain/questions/questionTypes';
 import { joinDetails } from '../../i18n/format';
-import { SPACING } from '../../theme';
-import { QuotedAyah } from '../quran/QuotedAyah';
-import {
-  Button,
-  Card,
-  ConfirmDialog,
-  DoubleTapGuard,
-  Notice,
-  ProgressBar,
-  Row,
-  Screen,
-  Text,
-} from '../ui';
-import { focusHeading } from '../ui/keyboardFocus';
-import { useIsNarrowWindow } from '../ui/useIsNarrowWindow';
-import { useIsShortWindow } from '../ui/useIsShortWindow';
-import { ResponseInput } from './ResponseInput';
-
-/** Characters. A longer prompt is set smaller, so that its options stay near the top. */
-const LONG_PROMPT_LENGTH = 80;
+import { useTranslation } from '../../i18n/useTranslation';
+import { Button, ConfirmDialog, DoubleTapGuard, Notice, ProgressBar, Row, Screen } from '../ui';
+import { QuestionPager } from './QuestionPager';
+import type { PlayedQuestion } from './QuestionView';
 
 export interface QuizPlayerProps {
   /** The quiz's title, or its kind, such as "Self-quiz". */
@@ -41,7 +18,7 @@ export interface QuizPlayerProps {
   /** Whose work this is. Omitted for a guest. */
   learnerName?: string;
   /** At least one. */
-  questions: readonly (QuestionPrompt & { id: string })[];
+  questions: readonly PlayedQuestion[];
   questionIndex: number;
   onQuestionIndexChange: (questionIndex: number) => void;
   /** Keyed by question id. */
@@ -70,11 +47,7 @@ export function QuizPlayer({
   notice,
 }: QuizPlayerProps): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
-  const isCompact = useIsShortWindow();
   const scrollRef = useRef<ScrollView>(null);
-  const promptRef = useRef<NativeText>(null);
-  useEffect(() => focusHeading(promptRef.current), [questionIndex]);
   const [isConfirming, setIsConfirming] = useState(false);
   const question = questions[questionIndex];
   if (!question) {
@@ -86,8 +59,6 @@ export function QuizPlayer({
     isAnswered(responses[id]) ? [] : [index],
   );
   const [firstUnansweredIndex] = unansweredIndexes;
-  const regularPromptVariant = question.prompt.length > LONG_PROMPT_LENGTH ? 'heading' : 'title';
-  const regularAyahSize = isNarrow ? 'medium' : 'large';
 
   function showQuestion(index: number): void {
     setIsConfirming(false);
@@ -109,7 +80,6 @@ export function QuizPlayer({
       subtitle={joinDetails(quizLabel, learnerName)}
       toolbar={<ProgressBar label={title} value={questionIndex + 1} total={questions.length} />}
       scrollRef={scrollRef}
-      gap={isCompact ? 'xs' : 'md'}
       footer={
         <DoubleTapGuard stepKey={question.id}>
           <Row wrap gap="sm">
@@ -131,25 +101,12 @@ export function QuizPlayer({
       }
     >
       {notice}
-      <Text
-        ref={promptRef}
-        autoDirection
-        role="heading"
-        variant={isCompact ? 'subtitle' : regularPromptVariant}
-      >
-        {question.prompt}
-      </Text>
-      {question.ayah && (
-        <Card style={isCompact && styles.compactCard}>
-          <QuotedAyah quote={question.ayah} size={isCompact ? 'small' : regularAyahSize} />
-        </Card>
-      )}
-      <ResponseInput
-        question={question}
-        response={responses[question.id]}
-        onChange={(response) => onResponseChange(question.id, response)}
+      <QuestionPager
+        questions={questions}
+        questionIndex={questionIndex}
+        responses={responses}
+        onResponseChange={onResponseChange}
         onSubmitEditing={advanceQuiz}
-        isCompact={isCompact}
       />
       {isConfirming && (
         <ConfirmDialog
@@ -177,5 +134,3 @@ export function QuizPlayer({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ compactCard: { padding: SPACING.xs } });

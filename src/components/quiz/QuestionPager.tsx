@@ -1,0 +1,73 @@
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type Text, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+
+import type { QuestionResponse } from '../../../domain/questions/question';
+import { focusHeading } from '../ui/keyboardFocus';
+import { QuestionView, type PlayedQuestion, type QuestionViewProps } from './QuestionView';
+
+function QuestionPage({
+  isVisible,
+  ...viewProps
+}: QuestionViewProps & { isVisible: boolean }): ReactElement {
+  const promptRef = useRef<Text>(null);
+  useEffect(() => {
+    if (isVisible) focusHeading(promptRef.current);
+  }, [isVisible]);
+  return (
+    <View style={!isVisible && styles.hidden}>
+      <QuestionView {...viewProps} promptRef={promptRef} />
+    </View>
+  );
+}
+
+interface QuestionPagerProps extends Omit<QuestionViewProps, 'question' | 'response'> {
+  questions: readonly PlayedQuestion[];
+  questionIndex: number;
+  /** Keyed by question id. */
+  responses: Readonly<Record<string, QuestionResponse>>;
+}
+
+/** Shows one question, and renders its neighbors hidden in the background, so that they open at once. */
+export function QuestionPager({
+  questions,
+  questionIndex,
+  responses,
+  onResponseChange,
+  onSubmitEditing,
+}: QuestionPagerProps): ReactElement {
+  const deferredIndex = useDeferredValue<number | null>(questionIndex, null);
+  const handleResponseChange = useLatestCallback(onResponseChange);
+  const handleSubmitEditing = useLatestCallback(onSubmitEditing);
+
+  function isMounted(index: number): boolean {
+    const isPrerendered = deferredIndex !== null && Math.abs(index - deferredIndex) <= 1;
+    return isPrerendered || index === questionIndex;
+  }
+
+  return (
+    <View>
+      {questions.map(
+        (question, index) =>
+          isMounted(index) && (
+            <QuestionPage
+              key={question.id}
+              isVisible={index === questionIndex}
+              question={question}
+              response={responses[question.id]}
+              onResponseChange={handleResponseChange}
+              onSubmitEditing={handleSubmitEditing}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: Platform.select({
+    // Unlike `display: none`, this lets the browser lay the text out ahead of time.
+    web: { height: 0, overflow: 'hidden', visibility: 'hidden' } as ViewStyle,
+    default: { display: 'none' },
+  }),
+});
