@@ -7,6 +7,7 @@ import { addInstallationTags } from './indexHtml';
 import { copyLatinFonts } from './latinFonts';
 import { ICON_DIRECTORY_NAME, MANIFEST_FILE_NAME, WEB_MANIFEST } from './manifest';
 import { generateServiceWorker, INDEX_FILE_NAME } from './serviceWorker';
+import { splitEntryScript } from './splitEntryScript';
 
 /** Adds the manifest, its icons and the service worker to the Expo export in `outputDirectory`. */
 export async function makeExportInstallable(outputDirectory: string): Promise<void> {
@@ -31,5 +32,6 @@ export async function exportWebApp(
     ['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory],
     options,
   );
+  splitEntryScript(outputDirectory);
   await makeExportInstallable(outputDirectory);
 }
