@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import type { ErrorCode } from '../services/errors';
 import { GUEST_ID } from '../services/storage/keys';
 import type { Store, StoreDefinition } from '../services/storage/store';
@@ -26,6 +26,11 @@ export interface StoredValue<Value> extends StoreActions<Value> {
 export function useStore<Value>(definition: StoreDefinition<Value>): Store<Value> {
   const ownerId = useAccountRuntime()?.userId ?? GUEST_ID;
   return useServices().storage.getStore(definition, ownerId);
+}
+
+/** The default until the row is read. A read that finds no row causes no render. */
+export function useStoreValue<Value>(store: Store<Value>): Value {
+  return useSyncExternalStore(store.subscribe, () => store.getState().value);
 }
 
 /** A value stored for the active account. A guest's values are discarded at sign-in. */

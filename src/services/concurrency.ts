@@ -49,3 +49,8 @@ export function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promis
 export function getBackoffDelay(failureCount: number, initialMs: number, maxMs: number): number {
   return Math.min(initialMs * 2 ** (failureCount - 1), maxMs);
 }
+
+/** Resolves in a later task, so that a pending frame is drawn first. */
+export function yieldToRenderer(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}

@@ -11,21 +11,21 @@ import {
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { HOUR_MS } from '../../../domain/api/time';
 import type { StoreDefinition } from '../../services/storage/store';
-import { useObservable } from '../useObservable';
 import { usePublicQuery } from '../useServerQuery';
-import { useStore } from '../useStoredValue';
+import { useStore, useStoreValue } from '../useStoredValue';
 
 const CORRECTED_TOPICS_STORE: StoreDefinition<PublishedTopic[]> = {
   name: 'correctedTopics',
   scope: 'device',
   version: 1,
-  schema: z.array(publishedTopicSchema),
+  // Lazy, because most launches find no row to parse.
+  schema: z.lazy(() => z.array(publishedTopicSchema)),
   defaultValue: [],
 };
 
 /** The stored topics that are newer than the bundle's. It makes no request. */
 export function useCorrectedTopics(): PublishedTopic[] {
-  const storedTopics = useObservable(useStore(CORRECTED_TOPICS_STORE)).value;
+  const storedTopics = useStoreValue(useStore(CORRECTED_TOPICS_STORE));
   return useMemo(() => selectNewerTopics(storedTopics), [storedTopics]);
 }
 

@@ -3,9 +3,10 @@ import type { StoreDefinition } from '../storage/store';
 import { getReplacementKey, operationSchema, type Operation } from './operations';
 import type { OutboxEntry } from './outbox';
 
-const deliverySchema = z.object({ operation: operationSchema, deliveredAt: z.number() });
-
-export type Delivery = z.infer<typeof deliverySchema>;
+export interface Delivery {
+  operation: Operation;
+  deliveredAt: number;
+}
 
 const MAX_DELIVERIES_PER_KIND = 50;
 
@@ -14,7 +15,8 @@ export const DELIVERIES_STORE: StoreDefinition<Delivery[]> = {
   name: 'deliveries',
   scope: 'cache',
   version: 1,
-  schema: z.array(deliverySchema),
+  // Lazy, because a guest's launch finds no row to parse.
+  schema: z.lazy(() => z.array(z.object({ operation: operationSchema, deliveredAt: z.number() }))),
   defaultValue: [],
 };
 

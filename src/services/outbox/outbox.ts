@@ -1,5 +1,6 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../../domain/api/time';
-import { getBackoffDelay } from '../concurrency';
+import { getBackoffDelay, yieldToRenderer } from '../concurrency';
 import { isRefusal, logError, toErrorCode, type ErrorCode } from '../errors';
 import { createObservable, type Observable } from '../observable';
 import { createEntryStore, type EntryStoreOptions, type StoredEntry } from './entryStore';
@@ -66,7 +67,9 @@ export function createOutbox<Operation>(options: OutboxOptions<Operation>): Outb
   function publishEntries(): void {
     const storedEntries = store.getState() ?? [];
     for (const { id } of storedEntries) unstoredEntries.delete(id);
-    setState([...storedEntries.map(describeEntry), ...unstoredEntries.values()]);
+    const entries = [...storedEntries.map(describeEntry), ...unstoredEntries.values()];
+    // Storing or rereading an entry must not render its screen again.
+    setState(replaceEqualDeep(getState(), entries));
   }
 
   function getWaitingEntries(): StoredEntry<Operation>[] {
@@ -140,7 +143,7 @@ export function createOutbox<Operation>(options: OutboxOptions<Operation>): Outb
     } finally {
       if (unstoredEntries.delete(entry.id)) publishEntries();
     }
-    void flush();
+    void yieldToRenderer().then(flush);
   }
 
   store.subscribe(publishEntries);

@@ -1,5 +1,6 @@
 import { skipToken, type QueryKey, type SkipToken } from '@tanstack/react-query';
 import type { AccountConnection, Connection } from '../backend';
+import { yieldToRenderer } from '../concurrency';
 import type { Backend } from '../loadBackend';
 import type { BackendTask, DataSource } from './dataSource';
 import type { Fetched, Page, PageCursor, Unsubscribe, ValueListener } from './fetched';
@@ -52,6 +53,8 @@ export async function fetchValue<Value, Target extends Connection>(
   source: DataSource<Target>,
   task: BackendTask<Value, Target>,
 ): Promise<Fetched<Value>> {
+  // A request's synchronous start would delay the first frame of the screen that makes it.
+  await yieldToRenderer();
   const fetchedAt = Date.now();
   return { value: await source.runRequest(task), fetchedAt };
 }

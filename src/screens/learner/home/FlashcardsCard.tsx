@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HomeCard, type MovableCardProps } from '../../../components/home/HomeCard';
 import { FLASHCARD_DECK_STORE } from '../../../hooks/practice/practiceStores';
-import { useFocusedStoreState } from '../../../hooks/practice/useFocusedStoreState';
+import { useFocusedStoreValue } from '../../../hooks/practice/useFocusedStoreValue';
 import { useLastFlashcardSession } from '../../../hooks/practice/useLastFlashcardSession';
+import { useTranslation } from '../../../i18n/useTranslation';
 
 /** Resumes an unfinished deck, or opens the choice of topics. */
 export function FlashcardsCard({ onLongPress }: MovableCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deck = useFocusedStoreState(FLASHCARD_DECK_STORE).value;
+  const deck = useFocusedStoreValue(FLASHCARD_DECK_STORE);
   const lastSession = useLastFlashcardSession();
   const isUnfinished = deck !== null && deck.marks.length > 0 && deck.endedAt === null;
 

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { StoreDefinition, StoreState } from '../../services/storage/store';
+import type { StoreDefinition } from '../../services/storage/store';
 import { useStore } from '../useStoredValue';
 
-/** A store's state. A change causes no render while the screen is covered by another. */
-export function useFocusedStoreState<Value>(definition: StoreDefinition<Value>): StoreState<Value> {
+/** Like `useStoreValue`. A change causes no render while the screen is covered by another. */
+export function useFocusedStoreValue<Value>(definition: StoreDefinition<Value>): Value {
   const store = useStore(definition);
   const navigation = useNavigation();
   const subscribe = useCallback(
@@ -21,5 +21,5 @@ export function useFocusedStoreState<Value>(definition: StoreDefinition<Value>):
     },
     [store, navigation],
   );
-  return useSyncExternalStore(subscribe, store.getState);
+  return useSyncExternalStore(subscribe, () => store.getState().value);
 }
