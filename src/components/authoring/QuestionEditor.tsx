@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { DraftQuestion } from '../../../domain/classroom/documents';
 import { QUESTION_TYPES, type QuestionContent } from '../../../domain/questions/question';
@@ -12,8 +11,20 @@ import {
   type QuestionForm,
 } from '../../../domain/questions/questionForm';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { TopicSelectField } from '../topics/TopicSelectField';
-import { Button, Chip, Column, ErrorNotice, Notice, Row, Sheet, Text, TextField } from '../ui';
+import {
+  Button,
+  Chip,
+  Column,
+  ErrorNotice,
+  Notice,
+  Progressive,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '../ui';
 import { AnswerFields } from './AnswerFields';
 import { AyahField } from './AyahField';
 import { UncertainWordsNotice } from './UncertainWordsNotice';
@@ -92,51 +103,53 @@ export function QuestionEditor({
       onClose={requestClose}
       footer={isConfirmingDiscard ? discardFooter : saveFooter}
     >
-      <UncertainWordsNotice words={savedQuestion?.uncertainWords ?? []} />
-      <Row wrap gap="xs" role="radiogroup" aria-label={t('authoring.editor.type')}>
-        {QUESTION_TYPES.map((type) => (
-          <Chip
-            key={type}
-            role="radio"
-            label={t(`quiz.types.${type}`)}
-            isSelected={form.type === type}
-            onPress={() => onChange(changeQuestionType(form, type))}
-          />
-        ))}
-      </Row>
-      <TextField
-        multiline
-        label={t('authoring.editor.prompt')}
-        value={form.prompt}
-        error={getError('prompt')}
-        onChangeText={(prompt) => onChange({ ...form, prompt })}
-      />
-      <AyahField value={form.ayah} onChange={(ayah) => onChange({ ...form, ayah })} />
-      <AnswerFields form={form} onChange={onChange} getError={getError} />
-      <TextField
-        multiline
-        label={t('authoring.editor.explanation')}
-        hint={t('authoring.editor.explanationHint')}
-        value={form.explanation}
-        error={getError('explanation')}
-        onChangeText={(explanation) => onChange({ ...form, explanation })}
-      />
-      <Column>
-        <TopicSelectField
-          value={form.topicId}
-          placeholder={t('authoring.editor.quizTopic')}
-          onChange={(topicId) => onChange({ ...form, topicId })}
-        />
-        {form.topicId && (
-          <Row>
-            <Button
-              variant="link"
-              label={t('authoring.editor.useQuizTopic')}
-              onPress={() => onChange({ ...form, topicId: null })}
+      <Progressive initialCount={3}>
+        <UncertainWordsNotice words={savedQuestion?.uncertainWords ?? []} />
+        <Row wrap gap="xs" role="radiogroup" aria-label={t('authoring.editor.type')}>
+          {QUESTION_TYPES.map((type) => (
+            <Chip
+              key={type}
+              role="radio"
+              label={t(`quiz.types.${type}`)}
+              isSelected={form.type === type}
+              onPress={() => onChange(changeQuestionType(form, type))}
             />
-          </Row>
-        )}
-      </Column>
+          ))}
+        </Row>
+        <TextField
+          multiline
+          label={t('authoring.editor.prompt')}
+          value={form.prompt}
+          error={getError('prompt')}
+          onChangeText={(prompt) => onChange({ ...form, prompt })}
+        />
+        <AyahField value={form.ayah} onChange={(ayah) => onChange({ ...form, ayah })} />
+        <AnswerFields form={form} onChange={onChange} getError={getError} />
+        <TextField
+          multiline
+          label={t('authoring.editor.explanation')}
+          hint={t('authoring.editor.explanationHint')}
+          value={form.explanation}
+          error={getError('explanation')}
+          onChangeText={(explanation) => onChange({ ...form, explanation })}
+        />
+        <Column>
+          <TopicSelectField
+            value={form.topicId}
+            placeholder={t('authoring.editor.quizTopic')}
+            onChange={(topicId) => onChange({ ...form, topicId })}
+          />
+          {form.topicId && (
+            <Row>
+              <Button
+                variant="link"
+                label={t('authoring.editor.useQuizTopic')}
+                onPress={() => onChange({ ...form, topicId: null })}
+              />
+            </Row>
+          )}
+        </Column>
+      </Progressive>
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MembershipDocument } from '../../../domain/classroom/documents';
 import { getFamilyId, type FamilyId } from '../../../domain/tajweed/syllabus';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPACING } from '../../theme';
-import { Button, Card, Column, Divider, Row, Text } from '../ui';
+import { Button, Card, Column, Divider, Progressive, Row, Text } from '../ui';
 import { BandLegend } from './BandLegend';
 import { GridHeader } from './GridHeader';
 import { HeatMapClassRow, HeatMapStudentRow, type LabeledColumn } from './HeatMapRows';
@@ -53,16 +53,18 @@ export function HeatMapCard({
           </Text>
         </Row>
         <GridHeader headings={headings} page={page} />
-        {students.slice(0, MAX_ROW_COUNT).map((student) => (
-          <HeatMapStudentRow
-            key={student.userId}
-            student={student}
-            columns={visibleColumns}
-            columnWidth={page.columnWidth}
-            onPress={() => onOpenStudent(student.userId)}
-          />
-        ))}
-        <HeatMapClassRow columns={visibleColumns} columnWidth={page.columnWidth} />
+        <Progressive initialCount={2}>
+          {students.slice(0, MAX_ROW_COUNT).map((student) => (
+            <HeatMapStudentRow
+              key={student.userId}
+              student={student}
+              columns={visibleColumns}
+              columnWidth={page.columnWidth}
+              onPress={() => onOpenStudent(student.userId)}
+            />
+          ))}
+          <HeatMapClassRow columns={visibleColumns} columnWidth={page.columnWidth} />
+        </Progressive>
         <Divider />
       </Column>
       <Column>

@@ -5,7 +5,7 @@ import type { Language } from '../../../domain/language';
 import { LocaleView } from '../../i18n/LocaleView';
 import type { ReportContent, ReportQuiz, ReportTopic } from '../../services/reports/reportContent';
 import { createStyles, RADIUS, SPACING, useColors } from '../../theme';
-import { Badge, Card, Column, ProgressBar, Row, Text, useWrappingStyle } from '../ui';
+import { Badge, Card, Column, ProgressBar, Progressive, Row, Text, useWrappingStyle } from '../ui';
 
 /** Points. A larger name would break mid-word inside the card. */
 const MAX_NAME_FONT_SIZE = 34;
@@ -60,50 +60,52 @@ export function ReportPreview({
   return (
     <LocaleView language={language}>
       <Card>
-        <Column style={styles.header}>
-          <Text variant="label" color="primary">
-            {report.heading}
-          </Text>
-          <Text role="heading" variant="title" maxFontSize={MAX_NAME_FONT_SIZE}>
-            {report.studentName}
-          </Text>
-          {report.details.map((detail, index) => (
-            <Text key={index} variant="caption" color="textBody">
-              {detail}
+        <Progressive initialCount={4}>
+          <Column style={styles.header}>
+            <Text variant="label" color="primary">
+              {report.heading}
             </Text>
-          ))}
-        </Column>
-        <Row wrap gap="xs" align="stretch">
-          {report.stats.map(({ label, value }) => (
-            <Column key={label} accessible style={styles.stat}>
-              <Text variant="heading" color="primary" align="center">
-                {value}
+            <Text role="heading" variant="title" maxFontSize={MAX_NAME_FONT_SIZE}>
+              {report.studentName}
+            </Text>
+            {report.details.map((detail, index) => (
+              <Text key={index} variant="caption" color="textBody">
+                {detail}
               </Text>
-              <Text variant="caption" color="textBody" align="center">
-                {label}
-              </Text>
-            </Column>
+            ))}
+          </Column>
+          <Row wrap gap="xs" align="stretch">
+            {report.stats.map(({ label, value }) => (
+              <Column key={label} accessible style={styles.stat}>
+                <Text variant="heading" color="primary" align="center">
+                  {value}
+                </Text>
+                <Text variant="caption" color="textBody" align="center">
+                  {label}
+                </Text>
+              </Column>
+            ))}
+          </Row>
+          {report.topics.length > 0 && (
+            <Text role="heading" variant="subtitle">
+              {report.topicsHeading}
+            </Text>
+          )}
+          {report.topics.map((topic) => (
+            <TopicRow key={topic.name} topic={topic} />
           ))}
-        </Row>
-        {report.topics.length > 0 && (
-          <Text role="heading" variant="subtitle">
-            {report.topicsHeading}
+          <Column style={styles.quizzes}>
+            <Text role="heading" variant="subtitle">
+              {report.quizzesHeading}
+            </Text>
+            {report.quizzes.map((quiz) => (
+              <QuizRow key={quiz.id} quiz={quiz} />
+            ))}
+          </Column>
+          <Text variant="caption" color="textMuted">
+            {report.note}
           </Text>
-        )}
-        {report.topics.map((topic) => (
-          <TopicRow key={topic.name} topic={topic} />
-        ))}
-        <Column style={styles.quizzes}>
-          <Text role="heading" variant="subtitle">
-            {report.quizzesHeading}
-          </Text>
-          {report.quizzes.map((quiz) => (
-            <QuizRow key={quiz.id} quiz={quiz} />
-          ))}
-        </Column>
-        <Text variant="caption" color="textMuted">
-          {report.note}
-        </Text>
+        </Progressive>
       </Card>
     </LocaleView>
   );

@@ -1,15 +1,15 @@
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Topic } from '../../../content/topics';
 import { getFamilyId } from '../../../domain/tajweed/syllabus';
 import { useLocale } from '../../i18n/locale';
 import { LocaleView } from '../../i18n/LocaleView';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, SPACING, useColors } from '../../theme';
 import { QuotedAyah } from '../quran/QuotedAyah';
-import { Badge, Card, Divider, Notice, Row, Section, Text } from '../ui';
+import { Badge, Card, Divider, Notice, Progressive, Row, Section, Text } from '../ui';
 import { formatLength } from './formatLength';
 
 /** A topic's rule, letters, examples and common mistake. It starts with a card. */
@@ -18,7 +18,7 @@ export function LessonContent({ topic }: { topic: Topic }): ReactElement {
   const { language } = useLocale();
   const familyColors = useColors().families[getFamilyId(topic.id)];
   return (
-    <>
+    <Progressive initialCount={1}>
       <Card style={styles.ruleCard}>
         <Text role="heading" variant="subtitle">
           {t('practice.lesson.rule')}
@@ -64,7 +64,7 @@ export function LessonContent({ topic }: { topic: Topic }): ReactElement {
       <Section title={t('practice.lesson.commonMistake')}>
         <Notice tone="warning" message={topic.commonMistake[language]} />
       </Section>
-    </>
+    </Progressive>
   );
 }
 

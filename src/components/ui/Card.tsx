@@ -5,7 +5,7 @@ import { createStyles, RADIUS, SHADOW, SPACING } from '../../theme';
 import { Touchable } from './Touchable';
 import { useProgressiveChildren } from './useProgressiveChildren';
 
-const INITIAL_ROW_COUNT = 4;
+const INITIAL_ROW_COUNT = 3;
 
 interface CardProps extends ViewProps {
   /** Makes the whole card a button. It must then contain no other control. */

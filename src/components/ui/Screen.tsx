@@ -3,26 +3,23 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 
 import { COLUMN_STYLE, SPACING, type SpacingName } from '../../theme';
 import { FormScrollView } from './FormScrollView';
+import { Progressive } from './Progressive';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
-import { useProgressiveChildren } from './useProgressiveChildren';
-
-const INITIAL_CHILD_COUNT = 4;
 
 export interface ScreenProps extends ScreenFrameProps {
   /** The space between children. */
   gap?: SpacingName;
+  /** Later children mount after the first frame. */
+  initialChildCount?: number;
   scrollRef?: RefObject<ScrollView | null>;
   isScrollEnabled?: boolean;
   children?: ReactNode;
 }
 
-function ScreenContent({ children }: { children: ReactNode }): ReactNode {
-  return useProgressiveChildren(children, INITIAL_CHILD_COUNT);
-}
-
 /** A scrolling screen whose children sit in one centered column. */
 export function Screen({
   gap = 'sm',
+  initialChildCount = 4,
   scrollRef,
   isScrollEnabled,
   children,
@@ -39,7 +36,7 @@ export function Screen({
         >
           {scrollingHeader}
           <View style={[styles.column, { gap: SPACING[gap], paddingBottom: bottomPadding }]}>
-            <ScreenContent>{children}</ScreenContent>
+            <Progressive initialCount={initialChildCount}>{children}</Progressive>
           </View>
         </FormScrollView>
       )}

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useTranslation } from '../../i18n/useTranslation';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { IconButton, type IconButtonProps } from './IconButton';
@@ -22,7 +22,7 @@ export interface ScreenHeaderProps {
   actions?: readonly IconButtonProps[];
 }
 
-export function ScreenHeader({
+export const ScreenHeader = memo(function ScreenHeader({
   title,
   subtitle,
   leading = 'back',
@@ -68,7 +68,7 @@ export function ScreenHeader({
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   actions: { minHeight: MIN_TOUCH_SIZE },

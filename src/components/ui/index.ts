@@ -7,6 +7,7 @@ export { DoubleTapGuard } from './DoubleTapGuard';
 export { Field, SelectField } from './Field';
 export { LoadingPlaceholder } from './LoadingPlaceholder';
 export { ProgressBar } from './ProgressBar';
+export { Progressive } from './Progressive';
 export { Section } from './Section';
 export { StatusFooter } from './StatusFooter';
 export { Stepper } from './Stepper';

@@ -22,7 +22,7 @@ export function useProgressiveChildren(children: ReactNode, initialCount: number
   }
 
   const [limit, setLimit] = useState(toLimit(initialCount));
-  const nextLimit = toLimit(limit * GROWTH_FACTOR);
+  const nextLimit = toLimit(Math.max(limit, 1) * GROWTH_FACTOR);
   useEffect(() => {
     if (nextLimit !== limit) startTransition(() => setLimit(nextLimit));
   }, [limit, nextLimit]);

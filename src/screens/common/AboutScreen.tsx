@@ -3,7 +3,6 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Heart from 'lucide-react-native/icons/heart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TANZIL_NOTICE } from '../../../domain/quran/tanzilNotice';
 import { AboutCard } from '../../components/account/AboutCard';
@@ -12,6 +11,7 @@ import { Column, Screen, Text } from '../../components/ui';
 import { Wordmark } from '../../components/Wordmark';
 import { APP_VERSION } from '../../config/appVersion';
 import { LocaleView } from '../../i18n/LocaleView';
+import { useTranslation } from '../../i18n/useTranslation';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 
 export function AboutScreen(): ReactElement {
@@ -20,6 +20,7 @@ export function AboutScreen(): ReactElement {
   return (
     <Screen
       title={t('account.about.title')}
+      initialChildCount={1}
       hero={
         <Column align="center" gap="xxs">
           <Wordmark />

@@ -1,6 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isActiveStudent } from '../../../domain/classroom/quizProgress';
 import { FallbackScreen } from '../../components/classroom/FallbackScreen';
@@ -11,6 +10,7 @@ import { useMember } from '../../hooks/classroom/useMember';
 import { useOwnMembership } from '../../hooks/classroom/useOwnMembership';
 import { useRefreshClass } from '../../hooks/classroom/useRefreshClass';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { AssignmentList } from '../student/classDetail/AssignmentList';
 import { ClassAverages } from './member/ClassAverages';
@@ -33,6 +33,7 @@ export function MemberScreen({ navigation, route }: RouteProps<'Member'>): React
   return (
     <Screen
       title={member.className}
+      initialChildCount={3}
       hero={<MemberIdentity member={member} />}
       onRefresh={refreshClass}
     >

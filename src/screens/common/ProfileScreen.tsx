@@ -3,13 +3,13 @@ import Info from 'lucide-react-native/icons/info';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountIdentity } from '../../components/account/AccountIdentity';
 import { SettingRow } from '../../components/account/SettingRow';
-import { QueryContent, RowGroup, Screen } from '../../components/ui';
+import { Progressive, QueryContent, RowGroup, Screen } from '../../components/ui';
 import { useProfile } from '../../hooks/useProfile';
 import { useAccount } from '../../hooks/useSession';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AccountSection } from './profile/AccountSection';
 import { RefusedWorkSection } from './profile/RefusedWorkSection';
 import { SettingsSection } from './profile/SettingsSection';
@@ -25,16 +25,17 @@ export function ProfileScreen(): ReactElement {
     <Screen
       leading="none"
       title={t('common.tabs.Profile')}
+      initialChildCount={2}
       hero={<AccountIdentity name={name} detail={email ?? t('account.childAccount')} />}
       onRefresh={profileQuery.refetch}
     >
       <RefusedWorkSection />
       <QueryContent query={profileQuery}>
         {(profile) => (
-          <>
+          <Progressive initialCount={1}>
             <AccountSection profile={profile} />
             <SettingsSection profile={profile} />
-          </>
+          </Progressive>
         )}
       </QueryContent>
       <RowGroup>

@@ -2,7 +2,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getMasteryPercent } from '../../../domain/practice/mastery';
 import { createTopicRequest } from '../../../domain/practice/practiceQuiz';
@@ -17,6 +16,7 @@ import { useTopicName } from '../../hooks/topics/useTopicSummary';
 import { useProfile } from '../../hooks/useProfile';
 import { formatPercent, joinDetails } from '../../i18n/format';
 import { useLocale } from '../../i18n/locale';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { RouteProps } from '../../navigation/routes';
 import { SPACING } from '../../theme';
 import { NotFoundScreen } from '../common/NotFoundScreen';
@@ -57,6 +57,7 @@ function Lesson({ topicId, onOpenLesson }: LessonProps): ReactElement {
         </Column>
       }
       heroOverlap={SPACING.xxl}
+      initialChildCount={1}
       footer={
         <Row wrap gap="sm">
           <Button

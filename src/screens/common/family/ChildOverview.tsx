@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AccountIdentity } from '../../../components/account/AccountIdentity';
 import { ChildProgressSections } from '../../../components/account/ChildProgressSections';
@@ -10,6 +9,7 @@ import { useChildProgress } from '../../../hooks/account/useChildProgress';
 import { useAction } from '../../../hooks/useAction';
 import { useSession } from '../../../hooks/useSession';
 import { useToday } from '../../../hooks/useToday';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ChildAccountSection, type ChildAccountProps } from './ChildAccountSection';
 
 export function ChildOverview(props: ChildAccountProps): ReactElement {
@@ -22,6 +22,7 @@ export function ChildOverview(props: ChildAccountProps): ReactElement {
     <Screen
       title={t('account.family.title')}
       onRefresh={progressQuery.refetch}
+      initialChildCount={1}
       hero={
         <>
           <AccountIdentity name={name} detail={t('account.childAccount')} />

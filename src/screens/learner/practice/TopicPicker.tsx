@@ -1,5 +1,4 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { FAMILIES } from '../../../../content/topics';
 import { getSelectionState, toggleSelection } from '../../../../domain/practice/topicSelection';
@@ -14,12 +13,14 @@ import {
   Chip,
   ChoiceTile,
   Column,
+  Progressive,
   Row,
   Section,
   SegmentedControl,
   Text,
 } from '../../../components/ui';
 import { useTopicName } from '../../../hooks/topics/useTopicSummary';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { useColors } from '../../../theme';
 
 const VIEWS = ['families', 'singleTopics'] as const;
@@ -35,18 +36,20 @@ function FamilyTiles({ selection, onChange }: TopicPickerProps): ReactElement {
   const getTopicName = useTopicName();
   return (
     <Row wrap gap="xs" align="stretch">
-      {FAMILIES.map(({ id, topicIds }) => (
-        <ChoiceTile
-          key={id}
-          role="checkbox"
-          icon={FAMILY_ICONS[id]}
-          tone={colors.families[id]}
-          title={getTopicName(id)}
-          subtitle={t('practice.topicCount', { count: topicIds.length })}
-          isSelected={getSelectionState(selection, id)}
-          onPress={() => onChange(toggleSelection(selection, id))}
-        />
-      ))}
+      <Progressive initialCount={2}>
+        {FAMILIES.map(({ id, topicIds }) => (
+          <ChoiceTile
+            key={id}
+            role="checkbox"
+            icon={FAMILY_ICONS[id]}
+            tone={colors.families[id]}
+            title={getTopicName(id)}
+            subtitle={t('practice.topicCount', { count: topicIds.length })}
+            isSelected={getSelectionState(selection, id)}
+            onPress={() => onChange(toggleSelection(selection, id))}
+          />
+        ))}
+      </Progressive>
     </Row>
   );
 }
@@ -57,28 +60,30 @@ function TopicChips({ selection, onChange }: TopicPickerProps): ReactElement {
   const selectedIds = expandTopicIds(selection);
   return (
     <Column gap="md">
-      {FAMILIES.map((family) => (
-        <Column key={family.id} gap="xs">
-          <Text
-            role="heading"
-            variant="label"
-            style={{ color: colors.families[family.id].foreground }}
-          >
-            {getTopicName(family.id)}
-          </Text>
-          <Row wrap gap="xs">
-            {family.topicIds.map((topicId) => (
-              <Chip
-                key={topicId}
-                role="checkbox"
-                label={getTopicName(topicId)}
-                isSelected={selectedIds.includes(topicId)}
-                onPress={() => onChange(toggleSelection(selection, topicId))}
-              />
-            ))}
-          </Row>
-        </Column>
-      ))}
+      <Progressive initialCount={2}>
+        {FAMILIES.map((family) => (
+          <Column key={family.id} gap="xs">
+            <Text
+              role="heading"
+              variant="label"
+              style={{ color: colors.families[family.id].foreground }}
+            >
+              {getTopicName(family.id)}
+            </Text>
+            <Row wrap gap="xs">
+              {family.topicIds.map((topicId) => (
+                <Chip
+                  key={topicId}
+                  role="checkbox"
+                  label={getTopicName(topicId)}
+                  isSelected={selectedIds.includes(topicId)}
+                  onPress={() => onChange(toggleSelection(selection, topicId))}
+                />
+              ))}
+            </Row>
+          </Column>
+        ))}
+      </Progressive>
     </Column>
   );
 }

@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildDraftQuestion } from '../../../../domain/classroom/draft';
 import { getRemainingCapacity } from '../../../../domain/classroom/draftEdits';
@@ -13,11 +12,13 @@ import { SelectableQuestion } from '../../../components/authoring/SelectableQues
 import { SelectionFooter } from '../../../components/authoring/SelectionFooter';
 import { TopicSelectField } from '../../../components/topics/TopicSelectField';
 import { Card, EmptyMessage, Section } from '../../../components/ui';
+import { useHasPainted } from '../../../components/ui/useHasPainted';
 import { ListScreen } from '../../../components/ui/ListScreen';
 import { useAppendQuestions } from '../../../hooks/authoring/useAppendQuestions';
 import { useBankQuestions, type BankFilter } from '../../../hooks/authoring/useBankQuestions';
 import { useQuestionBank } from '../../../hooks/topics/useQuestionBank';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { toggleItem } from '../../../utils/toggleItem';
 import { DraftLoader, type DraftProps } from './DraftLoader';
@@ -36,7 +37,10 @@ function BankPicker({ draft }: DraftProps): ReactElement {
   }));
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const addedIds = draft.questions.map(({ bankId }) => bankId);
-  const questions = useBankQuestions(bank, filter).filter(({ id }) => !addedIds.includes(id));
+  // Drawing the sample would delay the first frame.
+  const hasPainted = useHasPainted();
+  const sample = useBankQuestions(bank, hasPainted ? filter : { ...filter, topicId: null });
+  const questions = sample.filter(({ id }) => !addedIds.includes(id));
   const difficultyOptions = [
     { value: 'any' as const, label: t('authoring.bank.anyDifficulty') },
     ...DIFFICULTIES.map((value) => ({ value, label: t(`quiz.difficulties.${value}`) })),
@@ -90,7 +94,7 @@ function BankPicker({ draft }: DraftProps): ReactElement {
           onChange={(language) => setFilter({ ...filter, language })}
         />
       </Card>
-      {filter.topicId ? (
+      {filter.topicId && hasPainted && (
         <Section
           title={t('quiz.questionCount', { count: questions.length })}
           action={{
@@ -107,7 +111,8 @@ function BankPicker({ draft }: DraftProps): ReactElement {
             />
           )}
         </Section>
-      ) : (
+      )}
+      {!filter.topicId && (
         <EmptyMessage icon={LibraryBig} title={t('authoring.bank.chooseTopic')} />
       )}
     </ListScreen>

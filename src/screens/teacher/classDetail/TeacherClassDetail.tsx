@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { isActiveStudent } from '../../../../domain/classroom/quizProgress';
@@ -13,6 +12,7 @@ import { useLiveRoster } from '../../../hooks/classroom/useLiveRoster';
 import { useRefreshClass } from '../../../hooks/classroom/useRefreshClass';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { joinDetails } from '../../../i18n/format';
+import { useTranslation } from '../../../i18n/useTranslation';
 import { ClassInvitation } from './ClassInvitation';
 import { MembersSection } from './MembersSection';
 import { QuizzesSection } from './QuizzesSection';
@@ -56,6 +56,7 @@ export function TeacherClassDetail({
       ]}
       hero={<ClassInvitation membership={membership} />}
       gap="xs"
+      initialChildCount={2}
       onRefresh={refreshClass}
     >
       <ReadOnlyNotice isOnline={isOnline} isArchived={classArchived} />

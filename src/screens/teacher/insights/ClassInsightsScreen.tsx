@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Table from 'lucide-react-native/icons/table';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { buildClassInsights, RECENT_QUIZ_COUNT } from '../../../../domain/insights/classInsights';
 import { FallingBehindSection } from '../../../components/insights/FallingBehindSection';
@@ -15,6 +14,7 @@ import { useGradebook, type ClassGradebook } from '../../../hooks/insights/useGr
 import { useShortTopicName } from '../../../hooks/insights/useShortTopicName';
 import { formatPercent, joinDetails } from '../../../i18n/format';
 import { useLocale } from '../../../i18n/locale';
+import { useTranslation } from '../../../i18n/useTranslation';
 import type { RouteProps } from '../../../navigation/routes';
 import { TeacherFallback } from '../TeacherFallback';
 import { RevisitFooter } from './RevisitFooter';
@@ -70,6 +70,7 @@ const ClassInsights = memo(function ClassInsights({
           ]}
         />
       }
+      initialChildCount={1}
       heroOverlap={HERO_OVERLAP}
       footer={
         weakestTopic && !classArchived && <RevisitFooter classId={classId} topic={weakestTopic} />
