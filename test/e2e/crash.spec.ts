@@ -40,7 +40,7 @@ test('answers are intact after a crash in the player', async ({ device, page, dr
   await device.signIn(school.student);
   await getRow(page, QUIZ_TITLE).click();
   await chooseOption(page, 'Ikhfa');
-  await injectRenderFault(page, truefalse.prompt);
+  await injectRenderFault(page, 'Question 2 of 2');
   await getButton(page, 'Next').click();
   await expect(getVisibleText(page, 'Something went wrong')).toBeVisible();
   await page.evaluate(() => sessionStorage.removeItem('fault'));

@@ -46,7 +46,7 @@ const LAYOUT_CHECKS: Record<string, LayoutCheck> = {
   'unreachable control': findUnreachableControls,
 };
 
-/** Resolves once the fonts have loaded and the DOM has not changed for two frames. */
+/** Resolves once the fonts have loaded, the page is idle and the DOM has not changed for two frames. */
 async function waitForStableLayout(page: Page): Promise<void> {
   await page.evaluate(async () => {
     let stableFrameCount = 0;
@@ -54,6 +54,7 @@ async function waitForStableLayout(page: Page): Promise<void> {
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (stableFrameCount < 2) {
       await document.fonts.ready;
+      await new Promise((resolve) => requestIdleCallback(resolve));
       await new Promise(requestAnimationFrame);
       stableFrameCount += 1;
     }

@@ -23,9 +23,9 @@ export function readLayout(): Layout {
 
   const root = Array.from(document.querySelectorAll('[role="dialog"]')).at(-1) ?? document;
   const elements = Array.from(root.querySelectorAll<HTMLElement>(':not(svg, svg *)')).filter(
-    (element) => element.checkVisibility(),
+    (element) => element.checkVisibility({ visibilityProperty: true }),
   );
-  const textSelector = ':is(div, h1):not(:empty, :has(:not(span)), [aria-hidden=true] *)';
+  const textSelector = ':is(div, h1, h2):not(:empty, :has(:not(span)), [aria-hidden=true] *)';
   const controlSelector =
     ':is(button, input, textarea, [role=button], [role=link], [role=tab], [aria-checked]):not([aria-hidden=true] *)';
   return {
