@@ -8,7 +8,7 @@ import { isDeletionConfirmed } from '../../../domain/account/deletionConfirmatio
 import { AdultOnlyScreen } from '../../components/account/AdultOnlyScreen';
 import { DeletionImpactSections } from '../../components/account/DeletionImpactSections';
 import { FooterHint } from '../../components/account/FooterHint';
-import { PasswordField } from '../../components/auth/PasswordField';
+import { CurrentPasswordField } from '../../components/auth/CurrentPasswordField';
 import { Button, Card, ErrorNotice, QueryContent, Screen, Text } from '../../components/ui';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { useDeletionImpact } from '../../hooks/account/useDeletionImpact';
@@ -82,13 +82,7 @@ function DeleteAccountForm(): ReactElement {
         )}
       </QueryContent>
       {deletion.isPasswordRequired && (
-        <PasswordField
-          autoFocus
-          control={control}
-          name="currentPassword"
-          label={t('account.form.currentPassword')}
-          onSubmitEditing={submitForm}
-        />
+        <CurrentPasswordField control={control} onSubmit={submitForm} />
       )}
     </Screen>
   );

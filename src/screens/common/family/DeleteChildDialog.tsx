@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
 import type { GuardianshipDocument } from '../../../../domain/account/documents';
-import { PasswordField } from '../../../components/auth/PasswordField';
+import { CurrentPasswordField } from '../../../components/auth/CurrentPasswordField';
 import { ConfirmDialog } from '../../../components/ui';
 import { useRecentLoginAction } from '../../../hooks/account/useRecentLoginAction';
 import { useSession } from '../../../hooks/useSession';
@@ -49,13 +49,7 @@ export function DeleteChildDialog({
       onCancel={onClose}
     >
       {deletion.isPasswordRequired && (
-        <PasswordField
-          autoFocus
-          control={control}
-          name="currentPassword"
-          label={t('account.form.currentPassword')}
-          onSubmitEditing={submitForm}
-        />
+        <CurrentPasswordField control={control} onSubmit={submitForm} />
       )}
     </ConfirmDialog>
   );

@@ -6,6 +6,7 @@ import { z } from 'zod/v3';
 import { emailSchema, newPasswordSchema } from '../../../../domain/account/accountFields';
 import type { GuardianshipDocument } from '../../../../domain/account/documents';
 import { FormSheet } from '../../../components/account/FormSheet';
+import { CurrentPasswordField } from '../../../components/auth/CurrentPasswordField';
 import { EmailField } from '../../../components/auth/EmailField';
 import { PasswordField } from '../../../components/auth/PasswordField';
 import { Text } from '../../../components/ui';
@@ -78,13 +79,7 @@ export function HandOverSheet({
         enterKeyHint="done"
       />
       {handover.isPasswordRequired && (
-        <PasswordField
-          autoFocus
-          control={control}
-          name="currentPassword"
-          label={t('account.form.currentPassword')}
-          onSubmitEditing={submitForm}
-        />
+        <CurrentPasswordField control={control} onSubmit={submitForm} />
       )}
     </FormSheet>
   );
