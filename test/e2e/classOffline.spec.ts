@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Driver } from '../../dev/driver/driver';
 import { SAMPLE_QUESTIONS } from '../../dev/driver/sampleQuestions';
 import { HOUR_MS, MINUTE_MS } from '../../domain/api/time';
 import {
@@ -14,7 +15,9 @@ import {
   readSubmission,
   submitAnswers,
 } from './support/classroom';
+import type { Device } from './support/device';
 import { expect, test } from './support/fixtures';
+import type { School } from './support/school';
 
 function waitForStoredText(page: Page, text: string) {
   return page.waitForFunction(
@@ -28,6 +31,18 @@ async function signOut(page: Page) {
   await getRow(page, 'Sign out').click();
   await confirmDialog(page, 'Sign out');
   await getButton(page, 'Sign in').waitFor();
+}
+
+/** Queues the response Ikhfa offline, and reconnects after the student's removal. */
+async function submitAsRemovedStudent(device: Device, driver: Driver, school: School) {
+  const { teacher, student, classId } = school;
+  await device.signIn(student);
+  await getRow(device.page, QUIZ_TITLE).click();
+  await chooseOption(device.page, 'Ikhfa');
+  await device.goOffline();
+  await submitAnswers(device.page);
+  await driver.call(teacher, 'setMember', { classId, userId: student.id, status: 'removed' });
+  await device.goOnline();
 }
 
 test('offline: a quiz seen on Home can be taken from a cold start', async ({
@@ -153,13 +168,7 @@ test('offline: a refused submission keeps its answers and succeeds on Retry', as
 }) => {
   const member = { classId: school.classId, userId: school.student.id };
   await publishClassQuiz(driver, school);
-  await device.signIn(school.student);
-  await getRow(page, QUIZ_TITLE).click();
-  await chooseOption(page, 'Ikhfa');
-  await device.goOffline();
-  await submitAnswers(page);
-  await driver.call(school.teacher, 'setMember', { ...member, status: 'removed' });
-  await device.goOnline();
+  await submitAsRemovedStudent(device, driver, school);
   await expect(page.getByRole('alert')).toContainText('Only a student of this class');
 
   await driver.call(school.teacher, 'setMember', { ...member, status: 'active' });
@@ -167,4 +176,20 @@ test('offline: a refused submission keeps its answers and succeeds on Retry', as
 
   await expect(getHeading(page, 'Received')).toBeVisible();
   await expect(getVisibleText(page, /^Ikhfa$/)).toBeVisible();
+});
+
+test('offline: a refused submission offers Delete after its answers', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  await publishClassQuiz(driver, school);
+
+  await submitAsRemovedStudent(device, driver, school);
+
+  await expect(getVisibleText(page, /^(Ikhfa|Delete these answers)$/)).toHaveText([
+    'Ikhfa',
+    'Delete these answers',
+  ]);
 });

@@ -44,19 +44,21 @@ export function QueuedResult({ submission }: { submission: QueuedSubmission }): 
           }}
         />
       }
+      discardButton={
+        isRefused && (
+          <Button
+            variant="danger"
+            size="compact"
+            label={t('classroom.result.discard')}
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
+        )
+      }
     >
       {reason && (
         <Notice tone={isRefused ? 'danger' : 'warning'} message={getErrorMessage(reason)} />
       )}
       <ErrorNotice error={actionError} />
-      {isRefused && (
-        <Button
-          variant="danger"
-          size="compact"
-          label={t('classroom.result.discard')}
-          onPress={() => setIsConfirmingDiscard(true)}
-        />
-      )}
       {isConfirmingDiscard && (
         <ConfirmDialog
           title={t('classroom.result.discardTitle')}

@@ -33,6 +33,8 @@ interface SubmissionReceiptProps {
   status: DeliveryStatus;
   submission: Pick<LocalSubmission, 'quizId' | 'quizTitle' | 'submittedAt' | 'responses'>;
   footer: ReactNode;
+  /** Shown below the responses. */
+  discardButton?: ReactNode;
   /** Notices shown above the responses. */
   children?: ReactNode;
 }
@@ -42,6 +44,7 @@ export function SubmissionReceipt({
   status,
   submission,
   footer,
+  discardButton,
   children,
 }: SubmissionReceiptProps): ReactElement {
   const { t } = useTranslation();
@@ -77,6 +80,7 @@ export function SubmissionReceipt({
       <Section title={t('classroom.result.answers')}>
         <ResponseList questions={paper?.questions} responses={submission.responses} />
       </Section>
+      {discardButton}
     </Screen>
   );
 }
