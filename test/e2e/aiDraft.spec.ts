@@ -103,3 +103,23 @@ test('a rejected question can be restored, edited and approved', async ({
     .poll(() => readQuestions(driver, quizId))
     .toMatchObject([{ answerKeys: ['Ikhfa haqiqi'], reviewState: 'approved' }]);
 });
+
+test('a question has the same number in Draft Review and the Quiz Builder', async ({
+  openDraft,
+  page,
+}) => {
+  const { mcq, short, truefalse, multi } = SAMPLE_QUESTIONS;
+  await openDraft('edit', {
+    questions: [
+      short,
+      truefalse,
+      { ...multi, source: 'import', reviewState: 'rejected' },
+      { ...mcq, source: 'import' },
+    ],
+  });
+  await expect(getButton(page, `Edit question 3: ${mcq.prompt}`)).toBeVisible();
+
+  await getButton(page, 'Review').click();
+
+  await expect(getVisibleText(page, /^Question 3 · /)).toBeVisible();
+});

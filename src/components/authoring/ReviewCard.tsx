@@ -19,7 +19,8 @@ const DOUBLE_TAP_INTERVAL_MS = 300;
 
 interface ReviewCardProps {
   question: DraftQuestion;
-  number: number;
+  /** `null` for a rejected question. */
+  number: number | null;
   onReviewStateChange: (reviewState: ReviewState) => void;
   onKeysChange: (answerKeys: string[]) => void;
   onEdit: () => void;
@@ -91,7 +92,7 @@ export function ReviewCard({
       <Row wrap gap="xs" justify="space-between">
         <Text variant="caption" color="textMuted" style={styles.caption}>
           {joinDetails(
-            t('authoring.questionNumber', { number }),
+            number !== null && t('authoring.questionNumber', { number }),
             t(`authoring.sources.${question.source}`),
           )}
         </Text>

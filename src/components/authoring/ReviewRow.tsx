@@ -11,7 +11,8 @@ import { ReviewStateBadge } from './ReviewStateBadge';
 
 interface ReviewRowProps {
   question: DraftQuestion;
-  number: number;
+  /** `null` for a rejected question. */
+  number: number | null;
   onPress: () => void;
 }
 
@@ -27,7 +28,7 @@ export const ReviewRow = memoizeControl(function ReviewRow({
   return (
     <Touchable role="button" onPress={onPress} style={styles.row}>
       <Text variant="caption" color="textMuted" style={styles.number}>
-        {formatNumber(number, language)}
+        {number === null ? '' : formatNumber(number, language)}
       </Text>
       <Row fill wrap gap="xs">
         <Text

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { needsReview } from '../../../domain/classroom/draft';
 import type { OrderedQuestion } from '../../../domain/classroom/draftChanges';
-import { buildUpdateChanges } from '../../../domain/classroom/draftEdits';
+import { buildUpdateChanges, listUnrejectedQuestions } from '../../../domain/classroom/draftEdits';
 import {
   buildReviewSections,
   findNextPending,
@@ -17,6 +17,8 @@ interface DraftReview {
   /** The question that the teacher opened, or else the next pending one. */
   expandedId: string | undefined;
   lastDecided: OrderedQuestion | undefined;
+  /** The one-based number in the Quiz Builder, or `null` for a rejected question. */
+  getNumber: (question: OrderedQuestion) => number | null;
   expandQuestion: (questionId: string) => void;
   setReviewState: (question: OrderedQuestion, reviewState: ReviewState) => void;
   setAnswerKeys: (question: OrderedQuestion, answerKeys: string[]) => void;
@@ -26,6 +28,7 @@ export function useDraftReview(draft: OpenDraft): DraftReview {
   const [selectedId, setSelectedId] = useState<string>();
   const [lastDecidedId, setLastDecidedId] = useState<string>();
   const questions = draft.questions.filter(({ source }) => needsReview(source));
+  const numberedQuestions = listUnrejectedQuestions(draft.questions);
   const expandedId = selectedId ?? findNextPending(questions, lastDecidedId)?.id;
 
   function updateQuestion(question: OrderedQuestion): void {
@@ -39,6 +42,10 @@ export function useDraftReview(draft: OpenDraft): DraftReview {
     lastDecided: questions.find(
       ({ id, reviewState }) => id === lastDecidedId && reviewState !== 'pending',
     ),
+    getNumber(question) {
+      const index = numberedQuestions.findIndex(({ id }) => id === question.id);
+      return index === -1 ? null : index + 1;
+    },
     expandQuestion: setSelectedId,
     setReviewState(question, reviewState) {
       updateQuestion({ ...question, reviewState });

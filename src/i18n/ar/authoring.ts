@@ -247,7 +247,7 @@ export const authoring: ArabicCatalog<typeof english> = {
     approve: 'اعتماد',
     reject: 'رفض',
     approved: 'اعتُمد السؤال {{number}}.',
-    rejected: 'رُفض السؤال {{number}}.',
+    rejected: 'رُفض السؤال.',
     reopen: 'إعادة المراجعة',
     pickKey: 'لم تُذكر الإجابة. اضغط الإجابة الصحيحة ثم اعتمد السؤال.',
     pickKeys: 'لم تُذكر الإجابة. اضغط كل إجابة صحيحة ثم اعتمد السؤال.',

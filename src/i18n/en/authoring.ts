@@ -238,7 +238,7 @@ export const authoring = {
     approve: 'Approve',
     reject: 'Reject',
     approved: 'Question {{number}} approved.',
-    rejected: 'Question {{number}} rejected.',
+    rejected: 'Question rejected.',
     reopen: 'Review again',
     pickKey: 'No key was given. Tap the correct answer, then approve.',
     pickKeys: 'No key was given. Tap every correct answer, then approve.',

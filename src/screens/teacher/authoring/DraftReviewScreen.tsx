@@ -4,7 +4,6 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { OrderedQuestion } from '../../../../domain/classroom/draftChanges';
 import type { ReviewSection } from '../../../../domain/classroom/reviewSections';
 import { ReviewCard } from '../../../components/authoring/ReviewCard';
 import { ReviewRow } from '../../../components/authoring/ReviewRow';
@@ -47,7 +46,7 @@ function ReviewList({ draft }: DraftProps): ReactElement {
   const settingsInput = useQuizSettings(draft);
   const openEditor = useOpenQuestionEditor(quizId);
   const review = useDraftReview(draft);
-  const { questions, lastDecided } = review;
+  const { questions, lastDecided, getNumber } = review;
   const total = questions.length;
   const reviewedCount = questions.filter(({ reviewState }) => reviewState !== 'pending').length;
   const progress = t('authoring.review.progress', { reviewedCount, total });
@@ -56,10 +55,6 @@ function ReviewList({ draft }: DraftProps): ReactElement {
     label: t('authoring.review.openBuilder'),
     onPress: () => navigation.dispatch(StackActions.popTo('QuizBuilder', { quizId })),
   };
-
-  function getNumber(question: OrderedQuestion): number {
-    return questions.findIndex(({ id }) => id === question.id) + 1;
-  }
 
   function renderSection(section: ReviewSection): ReactNode {
     if (section.isExpanded) {
@@ -110,12 +105,11 @@ function ReviewList({ draft }: DraftProps): ReactElement {
           <>
             {lastDecided && (
               <UndoBar
-                message={t(
+                message={
                   lastDecided.reviewState === 'approved'
-                    ? 'authoring.review.approved'
-                    : 'authoring.review.rejected',
-                  { number: getNumber(lastDecided) },
-                )}
+                    ? t('authoring.review.approved', { number: getNumber(lastDecided) })
+                    : t('authoring.review.rejected')
+                }
                 onUndo={() => review.setReviewState(lastDecided, 'pending')}
               />
             )}
