@@ -6,6 +6,7 @@ import {
   getQuestionHeading,
   openSelfQuizSetup,
   startSelfQuiz,
+  studyThreeFlashcards,
   submitPracticeQuiz,
 } from './support/practice';
 
@@ -83,6 +84,50 @@ test('review: a miss returns on a later day, on a second device too, until it is
   await submitPracticeQuiz(tablet.page);
   await tablet.page.getByRole('button', { name: 'Done' }).click();
   await expect(getCard(tablet.page, 'Continue practice')).toContainText('Next topic');
+});
+
+test.describe('review: with a missed rule and flashcards due', () => {
+  const REVIEW_TITLE = 'Today’s review';
+
+  test.beforeEach(async ({ device, page, driver }) => {
+    await device.signIn(await driver.createUser('Yusra'));
+    await openSelfQuizSetup(page);
+    await startSelfQuiz(page, ['Iqlab'], 5);
+    await submitPracticeQuiz(page);
+    await page.getByRole('button', { name: 'Done' }).click();
+    await getCard(page, 'Flashcards').click();
+    await studyThreeFlashcards(page);
+    await page.clock.setSystemTime(Date.now() + 30 * DAY_MS);
+    await device.restartApp();
+    await page.getByRole('tab', { name: 'Practice' }).click();
+  });
+
+  test('one card lists both', async ({ page }) => {
+    await expect(page.getByRole('button', { name: REVIEW_TITLE })).toHaveText([
+      /1 rule to review\s3 flashcards to review/,
+    ]);
+  });
+
+  test('one card resumes the unfinished review', async ({ page }) => {
+    await getCard(page, REVIEW_TITLE).click();
+    await getQuestionHeading(page, 1, 2).waitFor();
+    await answerCorrectly(page);
+
+    await page.getByRole('button', { name: 'Close' }).click();
+
+    await expect(page.getByRole('button', { name: REVIEW_TITLE })).toHaveText([/Question 2 of 2/]);
+  });
+
+  test('the card opens the flashcards once the rule is reviewed', async ({ page }) => {
+    await getCard(page, REVIEW_TITLE).click();
+    await getQuestionHeading(page, 1, 2).waitFor();
+    await submitPracticeQuiz(page);
+    await page.getByRole('button', { name: 'Done' }).click();
+
+    await getCard(page, REVIEW_TITLE).click();
+
+    await expect(page.getByRole('heading', { name: 'Card 1 of 3' })).toBeVisible();
+  });
 });
 
 test('Practise my mistakes asks one question for each mistake', async ({ page }) => {

@@ -1,5 +1,5 @@
 import type { NextPractice } from '../../../domain/practice/nextPractice';
-import type { QuizRequest } from '../../../domain/practice/practiceQuiz';
+import type { PracticeQuiz, QuizRequest } from '../../../domain/practice/practiceQuiz';
 import type { Passage } from '../../../domain/quran/passage';
 import { getSurahName } from '../../../domain/quran/surahs';
 import { expandTopicIds, type TopicOrFamilyId } from '../../../domain/tajweed/syllabus';
@@ -14,6 +14,7 @@ export interface PracticeLabels {
   formatTopics: (topicIds: readonly TopicOrFamilyId[]) => string;
   formatPassage: (passage: Passage) => string;
   formatQuiz: (request: QuizRequest) => string;
+  formatQuizPosition: (quiz: PracticeQuiz) => string;
   formatPractice: (practice: NextPractice) => string;
 }
 
@@ -40,13 +41,14 @@ export function usePracticeLabels(): PracticeLabels {
     return t(`practice.quizKinds.${request.kind}`);
   }
 
+  function formatQuizPosition({ questionIndex, questionIds }: PracticeQuiz): string {
+    return t('quiz.questionPosition', { number: questionIndex + 1, total: questionIds.length });
+  }
+
   function formatPractice(practice: NextPractice): string {
     switch (practice.kind) {
-      case 'unfinishedQuiz': {
-        const { request, questionIndex, questionIds } = practice.quiz;
-        const position = { number: questionIndex + 1, total: questionIds.length };
-        return joinDetails(formatQuiz(request), t('quiz.questionPosition', position));
-      }
+      case 'unfinishedQuiz':
+        return joinDetails(formatQuiz(practice.quiz.request), formatQuizPosition(practice.quiz));
       case 'dueMistakes':
         return t('practice.review.ruleCount', { count: practice.mistakes.length });
       case 'dueCards':
@@ -56,5 +58,5 @@ export function usePracticeLabels(): PracticeLabels {
     }
   }
 
-  return { formatTopics, formatPassage, formatQuiz, formatPractice };
+  return { formatTopics, formatPassage, formatQuiz, formatQuizPosition, formatPractice };
 }

@@ -13,12 +13,15 @@ import { createStyles, RADIUS, SPACING, useColors } from '../../../theme';
 interface StartPracticeCardProps extends MovableCardProps {
   title: string;
   practice: NextPractice;
+  /** Defaults to a description of `practice`. */
+  subtitle?: string;
   icon?: IconSource;
 }
 
 /** Opens the first question or card of `practice` in one tap. */
 export function StartPracticeCard({
   practice,
+  subtitle,
   icon = Target,
   ...cardProps
 }: StartPracticeCardProps): ReactElement {
@@ -30,7 +33,7 @@ export function StartPracticeCard({
     <HomeCard
       {...cardProps}
       icon={icon}
-      subtitle={formatPractice(practice)}
+      subtitle={subtitle ?? formatPractice(practice)}
       endIcon={
         <View style={styles.arrow}>
           <Icon source={ArrowRight} color={colors.onFill} />

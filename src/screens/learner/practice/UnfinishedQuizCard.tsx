@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { hasResponses } from '../../../../domain/practice/practiceQuiz';
-import { CURRENT_QUIZ_STORE } from '../../../hooks/practice/practiceStores';
-import { useFocusedStoreValue } from '../../../hooks/practice/useFocusedStoreValue';
+import { useUnfinishedQuiz } from '../../../hooks/practice/useUnfinishedQuiz';
 import { useTranslation } from '../../../i18n/useTranslation';
 import { StartPracticeCard } from './StartPracticeCard';
 
-/** Renders nothing unless a quiz with responses is stored. */
+/** Resumes the unfinished quiz, unless it is a review, which `TodaysReview` resumes. */
 export function UnfinishedQuizCard(): ReactElement | null {
   const { t } = useTranslation();
-  const quiz = useFocusedStoreValue(CURRENT_QUIZ_STORE);
-  if (!quiz || !hasResponses(quiz)) return null;
+  const quiz = useUnfinishedQuiz();
+  if (!quiz || quiz.request.kind === 'review') return null;
   return (
     <StartPracticeCard
       title={t('home.cards.continuePractice')}
