@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { toArabicIndicDigits } from '../../domain/text/digits';
 import {
+  chooseOption,
   confirmDialog,
   getButton,
   getHeading,
@@ -19,6 +20,15 @@ async function enterJoinCode(page: Page, code: string) {
   await getButton(page, 'Join class').click();
   await page.getByRole('textbox', { name: 'Join code' }).fill(code);
   await getButton(page, 'Join class').click();
+}
+
+async function signUpFromJoinLink(page: Page, code: string, name: string) {
+  await page.goto(`/join/${code}`);
+  await getButton(page, 'New here? Create an account').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+  await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@shaddah.test`);
+  await page.getByRole('textbox', { name: 'Password' }).fill(randomUUID());
+  await getButton(page, 'Sign up').click();
 }
 
 test('acceptance 3: a student who enters the code of a new class appears on its member list', async ({
@@ -72,17 +82,39 @@ test('a code is accepted in lower case, with a dash and Arabic digits', async ({
 });
 
 test('a join link that a guest opens survives sign-up', async ({ page, school }) => {
-  await page.goto(`/join/${school.joinCode}`);
-  await getButton(page, 'New here? Create an account').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Bilal Hasan');
-  await page.getByRole('textbox', { name: 'Email' }).fill(`${randomUUID()}@shaddah.test`);
-  await page.getByRole('textbox', { name: 'Password' }).fill(randomUUID());
-  await getButton(page, 'Sign up').click();
+  await signUpFromJoinLink(page, school.joinCode, 'Bilal Hasan');
 
   await expect(page.getByRole('textbox', { name: 'Join code' })).toHaveValue(school.joinCode);
+  await chooseOption(page, 'Me (Bilal Hasan)');
   await getButton(page, 'Join class').click();
 
   await expect(getHeading(page, school.className)).toBeVisible();
+});
+
+test('a join link asks an adult with no children who is joining', async ({ page, school }) => {
+  await signUpFromJoinLink(page, school.joinCode, 'Amina Rahman');
+
+  await getButton(page, 'Join class').click();
+
+  await expect(page.getByRole('alert')).toHaveText('Choose who is joining.');
+});
+
+test('a parent who signs up from a join link adds a child, and only the child joins', async ({
+  page,
+  driver,
+  school,
+}) => {
+  await signUpFromJoinLink(page, school.joinCode, 'Amina Rahman');
+
+  await getButton(page, 'Add a child').click();
+  await page.getByRole('textbox', { name: 'Child’s name' }).fill('Maryam');
+  await confirmDialog(page, 'Add');
+  await getButton(page, 'Join class').click();
+
+  await expect(getHeading(page, `Maryam is now in ${school.className}`)).toBeVisible();
+  const { docs } = await driver.db.memberships.where('classId', '==', school.classId).get();
+  const memberNames = docs.map((membership) => membership.data().name).sort();
+  expect(memberNames).toEqual(['Maryam', school.teacher.name, school.student.name]);
 });
 
 test('Share copies the link of the regenerated code', async ({ device, page, school }) => {

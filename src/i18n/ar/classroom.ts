@@ -22,6 +22,7 @@ export const classroom: ArabicCatalog<typeof english> = {
     message: 'ستنضم باسم {{name}}، وسيرى معلّمك اسمك وأعمالك في الصف.',
     hint: 'اكتب حروف الرمز وأرقامه الستة، أو الصق رابط معلّمك.',
     member: 'من سينضم؟',
+    self: 'أنا ({{name}})',
     memberRequired: 'اختر من سينضم.',
     familyMessage: 'سيرى المعلّم اسم الطالب وأعماله في الصف.',
     joinedTitle: '{{name}} الآن في {{className}}',

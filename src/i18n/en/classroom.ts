@@ -20,6 +20,7 @@ export const classroom = {
     message: 'You’ll join as {{name}}. Your teacher will see your name and your class work.',
     hint: 'Type the 6 characters, or paste your teacher’s link.',
     member: 'Who is joining?',
+    self: 'Me ({{name}})',
     memberRequired: 'Choose who is joining.',
     familyMessage: 'The teacher will see the student’s name and class work.',
     joinedTitle: '{{name}} is now in {{className}}',

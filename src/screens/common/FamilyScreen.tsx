@@ -2,13 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 
-import { nameSchema } from '../../../domain/account/accountFields';
 import type { GuardianshipDocument } from '../../../domain/account/documents';
 import { ACCOUNT_LIMITS } from '../../../domain/account/limits';
-import { COLLECTIONS } from '../../../domain/api/collections';
 import { AdultOnlyScreen } from '../../components/account/AdultOnlyScreen';
 import { FooterHint } from '../../components/account/FooterHint';
-import { TextEditSheet } from '../../components/account/TextEditSheet';
 import {
   Button,
   Card,
@@ -19,10 +16,10 @@ import {
   Screen,
 } from '../../components/ui';
 import { useChildren } from '../../hooks/useChildren';
-import { useFunctionMutation } from '../../hooks/useFunctionMutation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAccount } from '../../hooks/useSession';
 import { useTranslation } from '../../i18n/useTranslation';
+import { AddChildSheet } from './family/AddChildSheet';
 import { ChildRow } from './family/ChildRow';
 
 function ChildList({ guardianships }: { guardianships: GuardianshipDocument[] }): ReactElement {
@@ -54,7 +51,6 @@ function FamilyOverview(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const childrenQuery = useChildren();
-  const addChild = useFunctionMutation('addChild', { invalidates: [[COLLECTIONS.guardianships]] });
   const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const isFull = (childrenQuery.data?.length ?? 0) >= ACCOUNT_LIMITS.childCount;
   return (
@@ -77,17 +73,7 @@ function FamilyOverview(): ReactElement {
       <QueryContent query={childrenQuery}>
         {(guardianships) => <ChildList guardianships={guardianships} />}
       </QueryContent>
-      {isAddSheetOpen && (
-        <TextEditSheet
-          title={t('account.family.add')}
-          label={t('account.family.childName')}
-          hint={t('account.family.childNameHint')}
-          submitLabel={t('account.family.addAction')}
-          schema={nameSchema}
-          onSave={(name) => addChild.run({ name })}
-          onClose={() => setIsAddSheetOpen(false)}
-        />
-      )}
+      <AddChildSheet isOpen={isAddSheetOpen} onClose={() => setIsAddSheetOpen(false)} />
     </Screen>
   );
 }

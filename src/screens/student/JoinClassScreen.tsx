@@ -7,7 +7,7 @@ import { CLASS_ENDPOINTS } from '../../../domain/api/classEndpoints';
 import { normalizeJoinCode } from '../../../domain/classroom/joinCode';
 import { ClassFormScreen } from '../../components/classroom/ClassFormScreen';
 import { JoiningMemberField } from '../../components/classroom/JoiningMemberField';
-import { ConfirmDialog, TextField } from '../../components/ui';
+import { ConfirmDialog, Notice, TextField } from '../../components/ui';
 import { useJoinClass } from '../../hooks/classroom/useJoinClass';
 import { useAccount } from '../../hooks/useSession';
 import { useFieldErrorMessage } from '../../i18n/useErrorMessage';
@@ -15,12 +15,16 @@ import { useTranslation } from '../../i18n/useTranslation';
 import { goBackOrHome } from '../../navigation/goBackOrHome';
 import type { RouteProps } from '../../navigation/routes';
 import { FONT_FAMILIES } from '../../theme';
+import { AddChildSheet } from '../common/family/AddChildSheet';
 
 export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const getFieldErrorMessage = useFieldErrorMessage();
-  const { members, isLoadingMembers, selectedMember, selectMember, joinClass } = useJoinClass();
+  const isFromLink = Boolean(route.params?.code);
+  const { members, isLoadingMembers, canAddChild, selectedMember, selectMember, joinClass } =
+    useJoinClass({ isFromLink });
+  const [isAddingChild, setIsAddingChild] = useState(false);
   const [joinedChild, setJoinedChild] = useState<{ name: string; className: string } | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: standardSchemaResolver(CLASS_ENDPOINTS.joinClass.input),
@@ -32,6 +36,7 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
   } = useController({ control, name: 'code' });
   const isCodeUnknown = joinClass.error === 'code_not_found';
   const isActiveAccountSelected = selectedMember?.userId === account.userId;
+  const hasMemberField = canAddChild || members.length > 1;
   const isMemberMissing = formState.isSubmitted && !selectedMember;
 
   const submitForm = handleSubmit(async ({ code }) => {
@@ -54,7 +59,7 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
       title={t('classroom.join.title')}
       heading={t('classroom.join.heading')}
       message={
-        members.length > 1
+        hasMemberField
           ? t('classroom.join.familyMessage')
           : t('classroom.join.message', { name: account.name })
       }
@@ -62,11 +67,13 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
       isSubmitting={joinClass.isPending || isLoadingMembers}
       onSubmit={submitForm}
     >
-      {members.length > 1 && (
+      {hasMemberField && (
         <JoiningMemberField
           members={members}
+          activeUserId={account.userId}
           selectedUserId={selectedMember?.userId}
           onSelect={selectMember}
+          onAddChild={canAddChild ? () => setIsAddingChild(true) : undefined}
           error={isMemberMissing ? t('classroom.join.memberRequired') : undefined}
         />
       )}
@@ -82,13 +89,18 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
         onChangeText={changeCode}
         onSubmitEditing={submitForm}
         direction="ltr"
-        autoFocus={!route.params?.code}
+        autoFocus={!isFromLink}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="go"
         fontSize={28}
         style={styles.code}
+      />
+      <AddChildSheet
+        isOpen={isAddingChild}
+        onAdded={selectMember}
+        onClose={() => setIsAddingChild(false)}
       />
       {joinedChild && (
         <ConfirmDialog
@@ -97,7 +109,9 @@ export function JoinClassScreen({ navigation, route }: RouteProps<'JoinClass'>):
           actions={[{ label: t('common.done'), onPress: () => goBackOrHome(navigation) }]}
           cancelLabel={t('classroom.join.joinAnother')}
           onCancel={() => setJoinedChild(null)}
-        />
+        >
+          <Notice message={t('account.family.switchHint')} />
+        </ConfirmDialog>
       )}
     </ClassFormScreen>
   );
