@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { COLLECTIONS } from '../../../domain/api/collections';
 import { AppError } from '../../services/errors';
 import { useAction, type Action } from '../useAction';
 import { useFunctionMutation } from '../useFunctionMutation';
@@ -11,7 +12,7 @@ interface QuizCopier {
 }
 
 export function useCopyQuiz(quizId: string): QuizCopier {
-  const copyQuiz = useFunctionMutation('copyQuiz');
+  const copyQuiz = useFunctionMutation('copyQuiz', { invalidates: [[COLLECTIONS.quizzes]] });
   const [copyIdsByClass, setCopyIdsByClass] = useState<QuizCopier['copyIdsByClass']>({});
 
   const copyToClasses = useAction(async (classIds: string[]) => {

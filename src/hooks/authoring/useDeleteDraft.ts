@@ -3,12 +3,27 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { COLLECTIONS } from '../../../domain/api/collections';
 import { isDraftEmpty } from '../../../domain/classroom/draftEdits';
 import { getQuestionEditorStore } from '../../services/drafts/unfinishedInput';
-import { useFunctionMutation, type FunctionMutation } from '../useFunctionMutation';
+import { runMutation } from '../../services/queries/runMutation';
+import { getQuizQueryKey } from '../classroom/useQuiz';
+import { useAction, type Action } from '../useAction';
+import { useQueryCache } from '../useQueryCache';
+import { requireRuntime, useAccountRuntime } from '../useServices';
 import { useStore } from '../useStoredValue';
 import type { OpenDraft } from './useDraft';
 
-export function useDeleteDraft(): FunctionMutation<'updateQuiz'> {
-  return useFunctionMutation('updateQuiz', { invalidates: [[COLLECTIONS.quizzes]] });
+export function useDeleteDraft(quizId: string): Action<void, void> {
+  const runtime = requireRuntime(useAccountRuntime());
+  const { setValue } = useQueryCache();
+  return useAction(async () => {
+    await runMutation(
+      runtime,
+      (backend, connection) =>
+        backend.callFunction(connection, 'updateQuiz', { action: 'deleteDraft', quizId }),
+      { invalidates: [[COLLECTIONS.quizzes]] },
+    );
+    // The listener of a deleted quiz fails and leaves its last value, which the list would merge.
+    setValue(getQuizQueryKey(quizId), null);
+  });
 }
 
 /**
@@ -17,7 +32,7 @@ export function useDeleteDraft(): FunctionMutation<'updateQuiz'> {
  */
 export function useDeleteEmptyDraftOnExit(draft: OpenDraft): void {
   const navigation = useNavigation();
-  const deleteDraft = useDeleteDraft();
+  const deleteDraft = useDeleteDraft(draft.quiz.id);
   const editorStore = useStore(getQuestionEditorStore(draft.quiz.id));
   const wasEdited = useRef(false);
   useEffect(() => {
@@ -27,7 +42,7 @@ export function useDeleteEmptyDraftOnExit(draft: OpenDraft): void {
   const deleteIfEmpty = useEffectEvent(() => {
     const isEmpty = isDraftEmpty(draft) && editorStore.getState().value === null;
     if (!wasEdited.current || draft.saveStatus !== 'saved' || !isEmpty) return;
-    void deleteDraft.run({ action: 'deleteDraft', quizId: draft.quiz.id });
+    void deleteDraft.run();
   });
   useEffect(() => navigation.addListener('beforeRemove', () => deleteIfEmpty()), [navigation]);
 }

@@ -1,14 +1,12 @@
-import { useEffect, useRef } from 'react';
 import type { Assignment } from '../../../domain/classroom/assignments';
+import { useInvalidateOnChange } from '../useInvalidateOnChange';
 import { useLiveQuery } from '../useLiveQuery';
 import type { PagedQueryResult } from '../usePagedQuery';
-import { useQueryCache } from '../useQueryCache';
 import { createOpenQuizzesQuery, useAssignments } from './useAssignments';
 import { getPublishedQuizzesKey, usePublishedQuizzes } from './useClassQuizzes';
 
 /** A student's assignments in one class, newest first. A change to an open quiz refetches them. */
 export function useClassAssignments(classId: string): PagedQueryResult<Assignment> {
-  const { invalidate } = useQueryCache();
   const quizzesQuery = usePublishedQuizzes(classId);
   const openQuizzes = useLiveQuery(createOpenQuizzesQuery(classId)).data;
   const listedQuizzes = quizzesQuery.data ?? [];
@@ -17,13 +15,7 @@ export function useClassAssignments(classId: string): PagedQueryResult<Assignmen
     (openQuiz) => !listedQuizzes.some(({ id }) => id === openQuiz.id),
   );
   const assignments = useAssignments([...unlistedQuizzes, ...listedQuizzes]);
-  const previousOpenQuizzes = useRef(openQuizzes);
-
-  useEffect(() => {
-    const hasChanged = previousOpenQuizzes.current && previousOpenQuizzes.current !== openQuizzes;
-    previousOpenQuizzes.current = openQuizzes;
-    if (hasChanged) void invalidate([getPublishedQuizzesKey(classId)]);
-  }, [openQuizzes, classId, invalidate]);
+  useInvalidateOnChange(openQuizzes, getPublishedQuizzesKey(classId));
 
   if (!quizzesQuery.data && assignments.length === 0) return { ...quizzesQuery, data: undefined };
   return { ...quizzesQuery, data: assignments, error: null, isLoading: false };

@@ -13,13 +13,13 @@ import type { DraftProps } from './DraftLoader';
 export function DraftOptionsSection({ draft }: DraftProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const deleteDraft = useDeleteDraft();
+  const deleteDraft = useDeleteDraft(draft.quiz.id);
   const [openDialog, setOpenDialog] = useState<'copy' | 'delete' | null>(null);
   const { id: quizId, classId } = draft.quiz;
   const buttonState = { disabled: draft.hasSaveFailed, isBusy: draft.saveStatus === 'saving' };
 
   async function confirmDeletion(): Promise<void> {
-    const result = await deleteDraft.run({ action: 'deleteDraft', quizId });
+    const result = await deleteDraft.run();
     if (result.ok && navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo('ClassDetail', { classId }));
     }
