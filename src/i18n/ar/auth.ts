@@ -15,17 +15,17 @@ export const auth: ArabicCatalog<typeof english> = {
 
   signInTitle: 'أهلًا بعودتك',
   signInMessage: 'تدريبك وصفوفك في انتظارك.',
-  signInForLink: 'سجّل الدخول أو أنشئ حسابًا لفتح الرابط.',
+  signInForLink: 'يلزم تسجيل الدخول أو إنشاء حساب لفتح الرابط.',
   forgotPassword: 'نسيت كلمة المرور؟',
-  needAccount: 'ليس لديك حساب؟ أنشئ واحدًا',
+  needAccount: 'ليس لديك حساب؟ إنشاء حساب',
 
-  signUpTitle: 'أنشئ حسابك',
+  signUpTitle: 'إنشاء حسابك',
   signUpMessage: 'حساب واحد للتعلّم والتعليم.',
   haveAccount: 'لديّ حساب',
 
   resetTitle: 'استعادة كلمة المرور',
   resetMessage: 'سنرسل إلى بريدك رابطًا لاختيار كلمة مرور جديدة.',
   sendResetLink: 'إرسال الرابط',
-  resetSent: 'إن كان للبريد {{email}} حساب فسيصله الرابط. تفقّد الرسائل غير المرغوب فيها أيضًا.',
+  resetSent: 'إن كان للبريد {{email}} حساب فسيصله الرابط. قد يكون في الرسائل غير المرغوب فيها.',
   backToSignIn: 'العودة إلى تسجيل الدخول',
 };

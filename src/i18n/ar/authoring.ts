@@ -22,9 +22,9 @@ export const authoring: ArabicCatalog<typeof english> = {
 
   access: {
     published: 'هذا الاختبار منشور',
-    publishedHint: 'لا يمكن تغيير أسئلته الآن. انسخه لتصنع نسخة جديدة.',
+    publishedHint: 'لا يمكن تغيير أسئلته الآن. يمكنك نسخه لإعداد نسخة جديدة.',
     openQuiz: 'فتح الاختبار',
-    notAuthor: 'يكتب هذه المسودة معلّم آخر، ولا يعدّلها غيره. انسخها لتكون لك نسختك.',
+    notAuthor: 'هذه المسودة من إعداد غيرك، فلا يمكنك تعديلها. يمكنك نسخها لتكون لك نسختك.',
     openDraft: 'فتح المسودة',
   },
 
@@ -95,7 +95,7 @@ export const authoring: ArabicCatalog<typeof english> = {
     confirmMessage_many: 'يصل {{count}} سؤالًا إلى الطلاب فورًا، ولا يمكن تعديلها بعد ذلك.',
     confirmMessage_other: 'يصل {{count}} سؤال إلى الطلاب فورًا، ولا يمكن تعديلها بعد ذلك.',
     noDueDate: 'بلا موعد تسليم',
-    confirm: 'انشر الآن',
+    confirm: 'النشر الآن',
   },
 
   editor: {
@@ -144,7 +144,7 @@ export const authoring: ArabicCatalog<typeof english> = {
 
   aiDraft: {
     title: 'صياغة آلية',
-    intro: 'أنت تعتمد كل سؤال قبل أن يراه أي طالب.',
+    intro: 'لا يرى الطلاب أي سؤال قبل اعتمادك له.',
     count: 'عدد الأسئلة',
     surah: 'السورة (اختياري)',
     anySurah: 'أي سورة',
@@ -181,7 +181,7 @@ export const authoring: ArabicCatalog<typeof english> = {
     denied:
       'إذن الكاميرا متوقف، ولا نحتاج إليه إلا لتصوير الورقة. اسمح به من الإعدادات، أو اختر صورة، أو اكتب الأسئلة بنفسك.',
     openSettings: 'فتح الإعدادات',
-    writeManually: 'اكتبها بنفسك',
+    writeManually: 'كتابتها يدويًا',
     noQuestions: 'لم يُعثر على أسئلة — أعد التصوير أو اكتبها بنفسك.',
     progress: 'تقدّم المسح',
     stages: { resizing: 'جارٍ تجهيز الصورة…', extracting: 'تجري قراءة الأسئلة…' },
@@ -259,7 +259,7 @@ export const authoring: ArabicCatalog<typeof english> = {
   },
 
   preview: {
-    title: 'معاينة كما يراه الطالب',
+    title: 'معاينة كما يراه الطلاب',
     label: 'معاينة',
     hint: 'لا يُحفظ شيء من إجاباتك.',
     empty: 'لا شيء للمعاينة بعد',
@@ -271,7 +271,7 @@ export const authoring: ArabicCatalog<typeof english> = {
     title: 'نسخ إلى صفوف',
     intro: 'يحصل كل صف على مسودة خاصة به بلا موعد تسليم، ولا يُنشر شيء الآن.',
     sameClass: 'صف هذا الاختبار',
-    noClasses: 'ليس لديك صف مفتوح تنسخ إليه.',
+    noClasses: 'ليس لديك صف مفتوح للنسخ إليه.',
     chooseClass: 'اختر صفًا',
     action: 'نسخ',
     copied: 'نُسخ مسودةً إلى {{className}}.',

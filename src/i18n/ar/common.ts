@@ -36,6 +36,6 @@ export const common: ArabicCatalog<typeof english> = {
   crash: {
     title: 'حدث خطأ',
     message: 'توقفت هذه الصفحة عن العمل. إجاباتك وعملك المحفوظ في أمان.',
-    retry: 'حاول مرة أخرى',
+    retry: 'المحاولة مجددًا',
   },
 };

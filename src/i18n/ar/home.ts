@@ -3,12 +3,12 @@ import type { home as english } from '../en/home';
 
 export const home: ArabicCatalog<typeof english> = {
   welcome: {
-    headline: 'تعلّم التجويد،',
+    headline: 'لنتعلّم التجويد،',
     headlineAccent: 'حكمًا كل يوم.',
     message: 'اختبارات قصيرة وبطاقات مراجعة، وحدك أو مع صفك.',
-    trySample: 'جرّب اختبارًا قصيرًا',
+    trySample: 'تجربة اختبار قصير',
     browseLessons: 'الدروس والبطاقات',
-    browseHint: 'تدرّب دون حساب',
+    browseHint: 'التدرّب دون حساب',
     about: 'عن التطبيق',
     footnote: 'التجربة لا تحتاج إلى حساب. بلا إعلانات.',
   },
@@ -25,7 +25,7 @@ export const home: ArabicCatalog<typeof english> = {
   ruleLanguage: 'لغة هذه البطاقة',
   lastFlashcards: 'آخر مرة: {{withoutHelp}} من {{total}} دون مساعدة',
   streak: {
-    start: 'ابدأ المواظبة',
+    start: 'لنبدأ المواظبة',
     startHint: 'يكفي اختبار واحد',
     keepGoing: 'بقي تدريب اليوم',
     doneToday: 'أتممت تدريب اليوم',

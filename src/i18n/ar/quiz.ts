@@ -51,7 +51,7 @@ export const quiz: ArabicCatalog<typeof english> = {
   unansweredCount_few: 'بقيت {{count}} أسئلة بلا إجابة.',
   unansweredCount_many: 'بقي {{count}} سؤالًا بلا إجابة.',
   unansweredCount_other: 'بقي {{count}} سؤال بلا إجابة.',
-  showUnanswered: 'أرِني',
+  showUnanswered: 'عرض',
 
   resultTitle: 'نتيجتك',
   praise: { high: 'أحسنت', medium: 'محاولة جيدة', low: 'بالتدريب يأتي الإتقان' },
@@ -67,5 +67,5 @@ export const quiz: ArabicCatalog<typeof english> = {
   youAnswered: 'إجابتك: {{answer}}',
   correctAnswer: 'الإجابة الصحيحة: {{answer}}',
   noAnswer: 'بلا إجابة',
-  voidedHint: 'استبعد المعلّم هذا السؤال من الدرجة.',
+  voidedHint: 'استُبعد هذا السؤال من الدرجة.',
 };
