@@ -72,6 +72,7 @@ export const insights: ArabicCatalog<typeof english> = {
     reports: 'التقارير',
     emptyMessage: 'تظهر درجات الطلاب هنا بعد نشر اختبار.',
     fileName: 'سجل درجات {{className}} {{day}}',
+    studentHeading: 'الاسم',
     averageHeading: 'المعدل (٪)',
     scoreHeading: 'درجة {{quizTitle}} ({{day}})',
     statusHeading: 'حالة {{quizTitle}} ({{day}})',

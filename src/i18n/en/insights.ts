@@ -61,6 +61,7 @@ export const insights = {
     reports: 'Reports',
     emptyMessage: 'Publish a quiz, and each student’s score appears here.',
     fileName: '{{className}} gradebook {{day}}',
+    studentHeading: 'Student',
     averageHeading: 'Average (%)',
     scoreHeading: '{{quizTitle}} ({{day}}) score',
     statusHeading: '{{quizTitle}} ({{day}}) status',

@@ -8,7 +8,7 @@ import { I18N } from '../../i18n/i18n';
 export function getCsvLabels(language: Language): CsvLabels {
   const { t } = I18N[language];
   return {
-    student: t('classroom.roles.student'),
+    student: t('insights.gradebook.studentHeading'),
     average: t('insights.gradebook.averageHeading'),
     handedIn: t('classroom.stats.handedIn'),
     statuses: t('insights.statuses', { returnObjects: true }),
