@@ -18,7 +18,7 @@ export function AboutCard({ icon, title, paragraphs, children }: AboutCardProps)
           <IconTile icon={icon} size={SETTING_ICON_SIZE} />
         </Decoration>
         <Column fill>
-          <Text role="heading" variant="heading">
+          <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
         </Column>

@@ -10,7 +10,7 @@ export function AccountIdentity({ name, detail }: { name: string; detail: string
         <Avatar isOnHero name={name} size={60} />
       </Decoration>
       <Column fill>
-        <Text role="heading" variant="title" color="onHero">
+        <Text role="heading" aria-level={2} variant="title" color="onHero">
           {name}
         </Text>
         <Text color="onHeroAccent">{detail}</Text>

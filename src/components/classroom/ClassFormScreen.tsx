@@ -35,7 +35,7 @@ export function ClassFormScreen({
       }
     >
       <Column gap="xxs">
-        <Text role="heading" variant="title">
+        <Text role="heading" aria-level={2} variant="title">
           {heading}
         </Text>
         <Text color="textBody">{message}</Text>

@@ -49,6 +49,7 @@ export function RuleCard({
           <Icon source={Sun} color={colors.primary} size={16} />
           <Text
             role="heading"
+            aria-level={2}
             variant="caption"
             weight="semibold"
             color="primary"

@@ -45,7 +45,7 @@ export function HeatMapCard({
     <Card style={styles.card}>
       <Column>
         <Row wrap gap="xs" justify="space-between">
-          <Text role="heading" variant="subtitle">
+          <Text role="heading" aria-level={2} variant="subtitle">
             {t('insights.topics.title')}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -65,7 +65,7 @@ export function ReportPreview({
             <Text variant="label" color="primary">
               {report.heading}
             </Text>
-            <Text role="heading" variant="title" maxFontSize={MAX_NAME_FONT_SIZE}>
+            <Text role="heading" aria-level={2} variant="title" maxFontSize={MAX_NAME_FONT_SIZE}>
               {report.studentName}
             </Text>
             {report.details.map((detail, index) => (
@@ -87,7 +87,7 @@ export function ReportPreview({
             ))}
           </Row>
           {report.topics.length > 0 && (
-            <Text role="heading" variant="subtitle">
+            <Text role="heading" aria-level={2} variant="subtitle">
               {report.topicsHeading}
             </Text>
           )}
@@ -95,7 +95,7 @@ export function ReportPreview({
             <TopicRow key={topic.name} topic={topic} />
           ))}
           <Column style={styles.quizzes}>
-            <Text role="heading" variant="subtitle">
+            <Text role="heading" aria-level={2} variant="subtitle">
               {report.quizzesHeading}
             </Text>
             {report.quizzes.map((quiz) => (

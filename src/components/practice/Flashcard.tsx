@@ -70,7 +70,7 @@ export const Flashcard = memo(function Flashcard({
           </Text>
         </Row>
         <Column gap="xs">
-          <Text role="heading" variant="title" align="center">
+          <Text role="heading" aria-level={2} variant="title" align="center">
             {topic.clue[language]}
           </Text>
           {topic.counts.length > 0 && (

@@ -20,7 +20,7 @@ export function LessonContent({ topic }: { topic: Topic }): ReactElement {
   return (
     <Progressive initialCount={1}>
       <Card style={styles.ruleCard}>
-        <Text role="heading" variant="subtitle">
+        <Text role="heading" aria-level={2} variant="subtitle">
           {t('practice.lesson.rule')}
         </Text>
         <Text color="textBody">{language === 'ar' ? topic.ruleTextAr : topic.ruleTextEn}</Text>

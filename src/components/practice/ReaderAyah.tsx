@@ -23,7 +23,7 @@ export interface WordLocation {
 function SurahOpening({ surahNumber }: { surahNumber: number }): ReactElement {
   return (
     <Column>
-      <Text role="heading" variant="heading" color="primary" align="center">
+      <Text role="heading" aria-level={2} variant="heading" color="primary" align="center">
         {I18N.ar.t('practice.passage.surahName', { name: getSurahName(surahNumber, 'ar') })}
       </Text>
       {!SURAHS_WITHOUT_UNNUMBERED_BASMALA.includes(surahNumber) && (

@@ -40,6 +40,7 @@ export const QuestionView = memo(function QuestionView({
         ref={promptRef}
         autoDirection
         role="heading"
+        aria-level={2}
         variant={isCompact ? 'subtitle' : regularPromptVariant}
       >
         {question.prompt}

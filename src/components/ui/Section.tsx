@@ -20,7 +20,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
   return (
     <Column>
       <Row wrap justify="space-between" style={styles.header}>
-        <Text role="heading" variant="subtitle" style={styles.title}>
+        <Text role="heading" aria-level={2} variant="subtitle" style={styles.title}>
           {title}
         </Text>
         {action && <Button variant="link" {...action} />}

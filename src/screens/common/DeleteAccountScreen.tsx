@@ -56,7 +56,7 @@ function DeleteAccountForm(): ReactElement {
       }
     >
       <Card>
-        <Text role="heading" variant="heading" color="danger">
+        <Text role="heading" aria-level={2} variant="heading" color="danger">
           {t('account.deletion.heading')}
         </Text>
         <Text color="textBody">{t('account.deletion.message')}</Text>

@@ -56,7 +56,7 @@ export function SwitchAccountScreen({ navigation }: RouteProps<'SwitchAccount'>)
       leading="close"
       title={t('account.family.title')}
       hero={
-        <Text role="heading" variant="display" color="onHero" align="center">
+        <Text role="heading" aria-level={2} variant="display" color="onHero" align="center">
           {t('account.switcher.title')}
         </Text>
       }

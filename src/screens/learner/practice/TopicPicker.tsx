@@ -65,6 +65,7 @@ function TopicChips({ selection, onChange }: TopicPickerProps): ReactElement {
           <Column key={family.id} gap="xs">
             <Text
               role="heading"
+              aria-level={3}
               variant="label"
               style={{ color: colors.families[family.id].foreground }}
             >

@@ -64,7 +64,7 @@ export function SubmissionReceipt({
               <IconTile {...APPEARANCE_BY_STATUS[status]} size={56} />
             </Decoration>
             <Column fill>
-              <Text role="heading" variant="title" color="onHero">
+              <Text role="heading" aria-level={2} variant="title" color="onHero">
                 {t(`classroom.result.${status}Title`)}
               </Text>
               <Text variant="caption" color="onHeroAccent">

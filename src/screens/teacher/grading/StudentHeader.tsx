@@ -34,7 +34,7 @@ export function StudentHeader({
         nextLabel={t('grading.byStudent.next')}
         onSelect={({ userId }) => onOpenStudent(userId)}
       >
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" aria-level={2} variant="heading" align="center">
           {work.name}
         </Text>
         <Text variant="caption" color="textMuted" align="center">

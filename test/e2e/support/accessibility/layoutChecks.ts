@@ -25,7 +25,7 @@ export function readLayout(): Layout {
   const elements = Array.from(root.querySelectorAll<HTMLElement>(':not(svg, svg *)')).filter(
     (element) => element.checkVisibility({ visibilityProperty: true }),
   );
-  const textSelector = ':is(div, h1, h2):not(:empty, :has(:not(span)), [aria-hidden=true] *)';
+  const textSelector = ':is(div, h1, h2, h3):not(:empty, :has(:not(span)), [aria-hidden=true] *)';
   const controlSelector =
     ':is(button, input, textarea, [role=button], [role=link], [role=tab], [aria-checked]):not([aria-hidden=true] *)';
   return {
