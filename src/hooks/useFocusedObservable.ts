@@ -3,12 +3,12 @@ import { useCallback, useSyncExternalStore } from 'react';
 import type { Observable } from '../services/observable';
 
 /** Like `useObservable`, but a change causes no render while the screen is covered by another. */
-export function useFocusedObservable<State>(observable: Observable<State>): State {
+export function useFocusedObservable<State>({ subscribe, getState }: Observable<State>): State {
   const navigation = useNavigation();
-  const subscribe = useCallback(
+  const subscribeWhileFocused = useCallback(
     (listener: () => void) => {
       const unsubscribeFromFocus = navigation.addListener('focus', listener);
-      const unsubscribeFromState = observable.subscribe(() => {
+      const unsubscribeFromState = subscribe(() => {
         if (navigation.isFocused()) listener();
       });
       return () => {
@@ -16,7 +16,7 @@ export function useFocusedObservable<State>(observable: Observable<State>): Stat
         unsubscribeFromState();
       };
     },
-    [observable, navigation],
+    [subscribe, navigation],
   );
-  return useSyncExternalStore(subscribe, observable.getState);
+  return useSyncExternalStore(subscribeWhileFocused, getState);
 }

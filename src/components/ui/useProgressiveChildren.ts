@@ -1,16 +1,11 @@
-import {
-  Children,
-  startTransition,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Children, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+
+import { runAfterPaint } from './runAfterPaint';
 
 const GROWTH_FACTOR = 3;
 
 /**
- * The first `initialCount` children on mount, then the rest in interruptible steps, so that content
+ * The first `initialCount` children on mount, then more after each frame, so that content
  * below the fold does not delay a screen's first frame.
  */
 export function useProgressiveChildren(children: ReactNode, initialCount: number): ReactElement[] {
@@ -22,9 +17,11 @@ export function useProgressiveChildren(children: ReactNode, initialCount: number
   }
 
   const [limit, setLimit] = useState(toLimit(initialCount));
-  const nextLimit = toLimit(Math.max(limit, 1) * GROWTH_FACTOR);
+  const nextLimit = toLimit(limit * GROWTH_FACTOR);
   useEffect(() => {
-    if (nextLimit !== limit) startTransition(() => setLimit(nextLimit));
+    if (nextLimit === limit) return undefined;
+    // Not a transition, which would restart whenever one of the screen's queries changes state.
+    return runAfterPaint(() => setLimit(nextLimit));
   }, [limit, nextLimit]);
   return elements.slice(0, limit);
 }
