@@ -220,6 +220,10 @@ service cloud.firestore {
       allow read: if isTeacher(resource.data.classId);
     }
 
+    match /deletedDrafts/{quizId} {
+      allow get: if isTeacher(resource.data.classId);
+    }
+
     match /quizzes/{quizId} {
       function hasValidSettings(quiz) {
         return isText(quiz.title, 120)
@@ -245,8 +249,12 @@ service cloud.firestore {
       allow create: if isId(quizId)
         && isNewDraft(request.resource.data)
         && hasValidSettings(request.resource.data)
-        && canEditDraft(request.resource.data);
-      allow update: if changesOnly(['title', 'topicId', 'difficulty', 'dueAt', 'editTimes'])
+        && canEditDraft(request.resource.data)
+        && !exists(getPath('deletedDrafts', quizId));
+      // The revision check denies a batch that was built before another device's edit.
+      allow update: if changesOnly(['title', 'topicId', 'difficulty', 'dueAt', 'editTimes',
+          'revision'])
+        && request.resource.data.revision == resource.data.get('revision', 0) + 1
         && hasValidSettings(request.resource.data)
         && canEditDraft(resource.data);
 

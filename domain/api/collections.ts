@@ -22,6 +22,7 @@ export const COLLECTIONS = {
   questions: 'questions',
   /** Under `quizzes/{quizId}`: holds `PAPER_DOCUMENT_ID` and `KEY_DOCUMENT_ID`. */
   content: 'content',
+  deletedDrafts: 'deletedDrafts',
   submissions: 'submissions',
   marks: 'marks',
   selfAttempts: 'selfAttempts',

@@ -48,6 +48,8 @@ export const GRADING_ENDPOINTS = {
       attemptId: idSchema,
       /** Made before any retry was granted, so it never replaces work from another device. */
       isFirstAttempt: withDefault(z.boolean(), false),
+      /** A retry's number, from `retryAttempts`, so that it never uses up a later retry. */
+      attempt: z.number().int().min(1).nullish(),
       submittedAt: timeSchema,
       /** By question id. A missing entry is unanswered. */
       responses: z.record(idSchema, responseSchema),

@@ -15,6 +15,8 @@ export interface Assignment {
   status: AssignmentStatus;
   /** An active retry's deadline, otherwise the quiz's. */
   dueAt: number | null;
+  /** The attempt number of the last retry that was granted. */
+  retryAttempt?: number;
   /** The last released score. */
   score: number | null;
 }
@@ -31,6 +33,7 @@ export function buildAssignment(
     className: membership.className,
     status: localStatus ?? getStudentQuizStatus(quiz, membership, now),
     dueAt: getStudentDeadline(quiz, membership, now),
+    retryAttempt: membership.retryAttempts?.[quiz.id],
     score: membership.scores[quiz.id] ?? null,
   };
 }

@@ -64,6 +64,8 @@ export interface MembershipDocument<Time = number> extends VersionedDocument {
   scores: Record<string, number>;
   /** Deadlines of retries and extensions that are granted and not yet used, by quiz id. */
   retryDeadlines: Record<string, Time>;
+  /** The attempt number of the last retry that was granted, by quiz id. */
+  retryAttempts?: Record<string, number>;
   topicStats: TopicStats;
 }
 
@@ -94,8 +96,15 @@ export interface QuizDocument<Time = number> extends VersionedDocument, QuizSett
   /** When a student first received the keys. */
   firstReleasedAt: Time | null;
   remindedAt: Time | null;
-  /** Of a draft's settings and, by id, its questions, deleted ones included. */
+  /** Of a draft, by the keys of `DraftChanges`. A deleted question keeps its entry. */
   editTimes?: EditTimes;
+  /** How often the author has updated the draft. Absent means 0. */
+  revision?: number;
+}
+
+/** `deletedDrafts/{quizId}`: a tombstone, which stops a resent creation from restoring the draft. */
+export interface DeletedDraftDocument extends VersionedDocument {
+  classId: string;
 }
 
 /** A question as it is edited, before it has a position in a quiz. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { SAMPLE_QUESTIONS } from '../../dev/driver/sampleQuestions';
 import { buildDraftQuestion } from './draft';
@@ -10,7 +10,13 @@ import {
   mergeDraftChanges,
   stampDraftChanges,
 } from './draftChanges';
-import { buildDeleteChanges, buildInsertChanges } from './draftEdits';
+import {
+  buildDeleteChanges,
+  buildInsertChanges,
+  buildMoveChanges,
+  buildReviewChanges,
+  buildUpdateChanges,
+} from './draftEdits';
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 200 };
 const CREATION = { classId: 'class', authorId: 'teacher', createdAt: 1 };
@@ -79,4 +85,91 @@ test('stamped changes give the same draft when they arrive in reverse order', ()
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+describe('changes that two devices make to the same questions', () => {
+  const QUESTIONS = ['a', 'b', 'c'].map((id, order) => ({
+    ...buildDraftQuestion(SAMPLE_QUESTIONS.mcq, 'ai_topic'),
+    id,
+    order,
+  }));
+  const INSERTION = stampDraftChanges(buildInsertChanges(QUESTIONS), {}, 1);
+  const DRAFT = applyDraftChanges(EMPTY_DRAFT, INSERTION);
+  const EDIT = buildUpdateChanges([{ ...QUESTIONS[0], prompt: 'Edited' }]);
+  const MOVE = buildMoveChanges(QUESTIONS, 'a', 'b');
+  const APPROVAL = buildReviewChanges('a', 'approved');
+
+  const concurrentChanges = fc
+    .array(
+      fc.oneof(
+        fc
+          .tuple(fc.constantFrom(...QUESTIONS), fc.string())
+          .map(([question, prompt]) => buildUpdateChanges([{ ...question, prompt }])),
+        fc.tuple(questionIds, questionIds).map((ids) => buildMoveChanges(QUESTIONS, ...ids)),
+        fc
+          .tuple(questionIds, fc.constantFrom('approved', 'rejected', 'pending'))
+          .map(([id, reviewState]) => buildReviewChanges(id, reviewState)),
+      ),
+    )
+    .map(stampInOrder);
+
+  function stampInOrder(changeList) {
+    return changeList.map((changes, index) => stampDraftChanges(changes, {}, index + 2));
+  }
+
+  function getQuestionAfter(changeList) {
+    return changeList.reduce(applyDraftChanges, DRAFT).questions.find(({ id }) => id === 'a');
+  }
+
+  test('give the same draft in reverse order', () => {
+    fc.assert(
+      fc.property(concurrentChanges, (changeList) => {
+        expect(changeList.reduceRight(applyDraftChanges, DRAFT)).toEqual(
+          changeList.reduce(applyDraftChanges, DRAFT),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('give the same draft when merged', () => {
+    fc.assert(
+      fc.property(concurrentChanges, (changeList) => {
+        expect(applyDraftChanges(DRAFT, changeList.reduce(mergeDraftChanges, {}))).toEqual(
+          changeList.reduce(applyDraftChanges, DRAFT),
+        );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('survive a resent insertion', () => {
+    fc.assert(
+      fc.property(concurrentChanges, (changeList) => {
+        const draft = changeList.reduce(applyDraftChanges, DRAFT);
+        expect(applyDraftChanges(draft, INSERTION)).toEqual(draft);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  test('keep a move and an approval under a later edit', () => {
+    expect(getQuestionAfter(stampInOrder([MOVE, APPROVAL, EDIT]))).toMatchObject({
+      order: 1,
+      reviewState: 'approved',
+      prompt: 'Edited',
+    });
+  });
+
+  test('leave an approved question pending if its key was removed', () => {
+    const keyRemoval = buildUpdateChanges([{ ...QUESTIONS[0], answerKeys: [] }]);
+    expect(getQuestionAfter(stampInOrder([keyRemoval, APPROVAL])).reviewState).toBe('pending');
+  });
+
+  test('apply a move and an approval that were stored as a whole question', () => {
+    const question = { ...QUESTIONS[0], order: 5, reviewState: 'approved' };
+    expect(getQuestionAfter([{ questions: { a: question }, editTimes: { a: 2 } }])).toEqual(
+      question,
+    );
+  });
 });

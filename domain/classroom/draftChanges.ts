@@ -16,7 +16,7 @@ import {
   REVIEW_STATES,
 } from '../questions/question';
 import type { DraftQuestion, QuizDocument } from './documents';
-import { buildDraftQuiz } from './draft';
+import { buildDraftQuiz, needsReview } from './draft';
 
 export interface OrderedQuestion extends WithId<DraftQuestion> {
   order: number;
@@ -57,16 +57,34 @@ export const draftChangesSchema = z
         dueAt: timeSchema.nullable(),
       })
       .partial(),
-    /** By question id. `null` deletes the question. */
+    /** New and edited questions, by id. `null` deletes the question. */
     questions: z.record(orderedQuestionSchema.nullable()),
+    /** By `getFieldKey`. Separate from `questions`, so that a move and an edit do not conflict. */
+    orders: z.record(z.number().int()),
+    /** By `getFieldKey`, like `orders`. */
+    reviewStates: z.record(z.enum(REVIEW_STATES)),
     /** The ids in `questions` whose documents may not exist on the server yet. */
     createdQuestionIds: z.array(idSchema),
-    /** By the keys of `settings` and `questions`. */
+    /** By the keys of `settings`, `questions`, `orders` and `reviewStates`. */
     editTimes: editTimesSchema,
   })
   .partial();
 
 export type DraftChanges = z.infer<typeof draftChangesSchema>;
+
+/** Never equals a question id, which cannot contain an underscore. */
+export function getFieldKey(questionId: string, field: 'order' | 'reviewState'): string {
+  return `${questionId}_${field}`;
+}
+
+export function listChangedQuestionIds({
+  questions,
+  orders,
+  reviewStates,
+}: DraftChanges): string[] {
+  const keys = Object.keys({ ...questions, ...orders, ...reviewStates });
+  return [...new Set(keys.map((key) => key.replace(/_.*/, '')))];
+}
 
 /** Returns changes that are equivalent to applying `earlier` and then `later`. */
 export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): DraftChanges {
@@ -75,6 +93,8 @@ export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): D
     creation: earlier.creation ?? later.creation,
     settings: { ...earlier.settings, ...later.settings },
     questions: { ...earlier.questions, ...later.questions },
+    orders: { ...earlier.orders, ...later.orders },
+    reviewStates: { ...earlier.reviewStates, ...later.reviewStates },
     createdQuestionIds: [...new Set(createdIds)],
     editTimes: mergeEditTimes(earlier.editTimes, later.editTimes),
   };
@@ -86,19 +106,19 @@ export function stampDraftChanges(
   knownTimes: EditTimes | undefined,
   now: number,
 ): DraftChanges {
-  const editTimes = stampFields({ ...changes.settings, ...changes.questions }, knownTimes, now);
-  return { ...changes, editTimes };
+  const { settings, questions, orders, reviewStates } = changes;
+  const fields = { ...settings, ...questions, ...orders, ...reviewStates };
+  return { ...changes, editTimes: stampFields(fields, knownTimes, now) };
 }
 
 /** The part of `changes` that the stored `quiz` has not superseded, with its merged `editTimes`. */
-export function omitStaleDraftChanges(
-  { settings = {}, questions = {}, createdQuestionIds, editTimes }: DraftChanges,
-  quiz: QuizDocument,
-): DraftChanges {
+function omitStaleChanges(changes: DraftChanges, quiz: QuizDocument): DraftChanges {
+  const { settings = {}, questions = {}, orders = {}, reviewStates = {}, editTimes } = changes;
   return {
     settings: omitStaleFields(settings, editTimes, quiz.editTimes),
     questions: omitStaleFields(questions, editTimes, quiz.editTimes),
-    createdQuestionIds,
+    orders: omitStaleFields(orders, editTimes, quiz.editTimes),
+    reviewStates: omitStaleFields(reviewStates, editTimes, quiz.editTimes),
     editTimes: mergeEditTimes(quiz.editTimes, editTimes),
   };
 }
@@ -115,16 +135,59 @@ function compareQuestions(first: OrderedQuestion, second: OrderedQuestion): numb
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
-export function applyDraftChanges(draft: QuizDraft, changes: DraftChanges): QuizDraft {
-  const {
-    settings,
-    questions: changedById = {},
-    editTimes,
-  } = omitStaleDraftChanges(changes, draft.quiz);
-  const unchanged = draft.questions.filter(({ id }) => changedById[id] === undefined);
-  const changed = Object.values(changedById).filter((question) => question !== null);
+/** `edited` carries the `order` and `reviewState` that its device saw, which may be outdated. */
+function replaceContent(
+  stored: OrderedQuestion,
+  edited: OrderedQuestion,
+  storedTimes: EditTimes = {},
+): OrderedQuestion {
+  const wasMoved = getFieldKey(stored.id, 'order') in storedTimes;
+  const wasReviewed = getFieldKey(stored.id, 'reviewState') in storedTimes;
   return {
-    quiz: { ...draft.quiz, ...settings, editTimes },
-    questions: [...unchanged, ...changed].sort(compareQuestions),
+    ...edited,
+    source: stored.source,
+    order: wasMoved ? stored.order : edited.order,
+    reviewState: wasReviewed ? stored.reviewState : edited.reviewState,
+  };
+}
+
+function applyQuestionEdits(draft: QuizDraft, { questions = {} }: DraftChanges): OrderedQuestion[] {
+  const questionsById = new Map(draft.questions.map((question) => [question.id, question]));
+  for (const [id, edited] of Object.entries(questions)) {
+    const stored = questionsById.get(id);
+    if (!edited) questionsById.delete(id);
+    else if (!stored) questionsById.set(id, edited);
+    else questionsById.set(id, replaceContent(stored, edited, draft.quiz.editTimes));
+  }
+  return [...questionsById.values()];
+}
+
+function applyMove(question: OrderedQuestion, { orders }: DraftChanges): OrderedQuestion {
+  const order = orders?.[getFieldKey(question.id, 'order')];
+  return order === undefined ? question : { ...question, order };
+}
+
+function applyReview(question: OrderedQuestion, { reviewStates }: DraftChanges): OrderedQuestion {
+  const reviewState = reviewStates?.[getFieldKey(question.id, 'reviewState')];
+  return reviewState === undefined ? question : { ...question, reviewState };
+}
+
+/** One device can approve a question while another removes its key. The rules deny that result. */
+function revokeKeylessApproval(question: OrderedQuestion): OrderedQuestion {
+  const { source, reviewState, answerKeys } = question;
+  const isInvalid = needsReview(source) && reviewState === 'approved' && answerKeys.length === 0;
+  return isInvalid ? { ...question, reviewState: 'pending' } : question;
+}
+
+/** A question that `changes` do not affect keeps its identity. */
+export function applyDraftChanges(draft: QuizDraft, changes: DraftChanges): QuizDraft {
+  const currentChanges = omitStaleChanges(changes, draft.quiz);
+  return {
+    quiz: { ...draft.quiz, ...currentChanges.settings, editTimes: currentChanges.editTimes },
+    questions: applyQuestionEdits(draft, currentChanges)
+      .map((question) => applyMove(question, currentChanges))
+      .map((question) => applyReview(question, currentChanges))
+      .map(revokeKeylessApproval)
+      .sort(compareQuestions),
   };
 }

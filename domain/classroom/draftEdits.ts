@@ -1,8 +1,13 @@
 import type { WithId } from '../api/collections';
-import type { QuestionContent } from '../questions/question';
+import type { QuestionContent, ReviewState } from '../questions/question';
 import type { DraftQuestion } from './documents';
 import { buildDraftQuestion } from './draft';
-import type { DraftChanges, OrderedQuestion, QuizDraft } from './draftChanges';
+import {
+  getFieldKey,
+  type DraftChanges,
+  type OrderedQuestion,
+  type QuizDraft,
+} from './draftChanges';
 import { CLASSROOM_LIMITS } from './limits';
 
 type Questions = readonly OrderedQuestion[];
@@ -31,6 +36,10 @@ export function buildInsertChanges(inserted: Questions): DraftChanges {
 
 export function buildDeleteChanges(questionId: string): DraftChanges {
   return { questions: { [questionId]: null } };
+}
+
+export function buildReviewChanges(questionId: string, reviewState: ReviewState): DraftChanges {
+  return { reviewStates: { [getFieldKey(questionId, 'reviewState')]: reviewState } };
 }
 
 export function buildAppendChanges(
@@ -67,9 +76,10 @@ export function buildMoveChanges(
   const reordered = questions.filter(({ id }) => id !== questionId);
   const targetIndex = questions.findIndex(({ id }) => id === targetId);
   reordered.splice(targetIndex, 0, ...moved);
-  return buildUpdateChanges(
-    reordered.flatMap((question, order) =>
-      question.order === order ? [] : { ...question, order },
-    ),
-  );
+
+  const orders: Record<string, number> = {};
+  reordered.forEach(({ id, order }, index) => {
+    if (order !== index) orders[getFieldKey(id, 'order')] = index;
+  });
+  return { orders };
 }

@@ -149,6 +149,13 @@ describe('correctKey', () => {
     await expectScore(school, 50);
   });
 
+  it("overrides a student's first mark that was made before the correction and sent after it", async () => {
+    const school = await createSubmission();
+    await correctKey(school, { questionId: 'q3', answerKeys: ['Ikhfa'] });
+    await school.releaseGrade(school.quizId, school.student, { editTimes: { q3: 1 } });
+    await expectScore(school, 50);
+  });
+
   it('reveals nothing on unreleased work', async () => {
     const school = await createSubmission();
     await correctKey(school, NEW_KEY);
@@ -218,6 +225,18 @@ describe('grantRetry', () => {
   it('is not used up by a first attempt that waited on another device', async () => {
     const school = await createRetry();
     await expectRefusal(school.resubmit({ isFirstAttempt: true }), 'already_submitted');
+  });
+
+  it('is not used up by an earlier retry that waited on another device', async () => {
+    const { driver, teacher, student, quizId, resubmit } = await createRetry();
+    await resubmit({ attempt: 2 });
+    await driver.call(teacher, 'grantRetry', { quizId, userId: student.id, dueAt: RETRY_DUE_AT });
+    await expectRefusal(resubmit({ attempt: 2 }), 'already_submitted');
+  });
+
+  it("puts the retry's attempt number on the membership", async () => {
+    const { student, quizId, readMembership } = await createRetry();
+    expect((await readMembership(student))?.retryAttempts).toEqual({ [quizId]: 2 });
   });
 
   it('keeps the old score until the retry is released', async () => {

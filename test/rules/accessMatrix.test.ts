@@ -38,7 +38,7 @@ const ACCESS = [
   { path: 'classes/year3', readers: TEACHERS },
   { path: 'joinCodes/ABC234', readers: [] },
   { path: 'memberships/year3_student', readers: [...TEACHERS, 'student'] },
-  { path: 'quizzes/draft', readers: TEACHERS, writers: ['teacher'] },
+  { path: 'quizzes/draft', readers: TEACHERS, writers: ['teacher'], changes: { revision: 1 } },
   {
     path: 'quizzes/draft/questions/q1',
     readers: TEACHERS,
@@ -49,6 +49,7 @@ const ACCESS = [
   { path: 'quizzes/open/questions/q1', readers: TEACHERS },
   { path: 'quizzes/open/content/paper', readers: MEMBERS },
   { path: 'quizzes/open/content/key', readers: TEACHERS },
+  { path: 'deletedDrafts/deleted', readers: TEACHERS },
   { path: 'submissions/open_student', readers: [...TEACHERS, 'student'] },
   { path: 'submissions/open_child-a', readers: [...TEACHERS, 'child-a'] },
   { path: 'marks/open_student', readers: TEACHERS },
@@ -79,15 +80,14 @@ it('covers every collection', () => {
   expect(segments).toEqual(expect.arrayContaining(Object.values(COLLECTIONS)));
 });
 
-describe.each(ACCESS)('$path', ({ path, readers, writers = [], deleters = [] }) => {
+describe.each(ACCESS)('$path', ({ path, readers, writers = [], deleters = [], changes }) => {
   it('is readable only by its readers', async () => {
     expect(await listAllowedCallers(CALLERS, path, getDoc)).toEqual(readers);
   });
 
   it('is writable only by its writers', async () => {
-    expect(await listAllowedCallers(CALLERS, path, (ref) => setDoc(ref, DOCUMENTS[path]))).toEqual(
-      writers,
-    );
+    const data = { ...DOCUMENTS[path], ...changes };
+    expect(await listAllowedCallers(CALLERS, path, (ref) => setDoc(ref, data))).toEqual(writers);
   });
 
   it('is deletable only by its deleters', async () => {

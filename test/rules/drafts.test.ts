@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { setDoc, updateDoc, writeBatch } from 'firebase/firestore';
+import { increment, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 import { describe, it } from 'vitest';
 
 import { CLASSROOM_LIMITS } from '../../domain/classroom/limits';
@@ -11,6 +11,10 @@ const { getClient, getRef } = setUpRules('drafts');
 
 function getQuestionRef(questionId: string) {
   return getRef('teacher', `quizzes/draft/questions/${questionId}`);
+}
+
+function updateDraft(fields: object) {
+  return updateDoc(getRef('teacher', 'quizzes/draft'), { revision: increment(1), ...fields });
 }
 
 describe('drafts', () => {
@@ -38,6 +42,10 @@ describe('drafts', () => {
     await assertFails(setDoc(getRef('teacher', 'quizzes/new'), buildQuiz(fields)));
   });
 
+  it("denies creation with a deleted draft's id", async () => {
+    await assertFails(setDoc(getRef('teacher', 'quizzes/deleted'), buildQuiz()));
+  });
+
   it('denies an underscore in the id', async () => {
     await assertFails(setDoc(getRef('teacher', 'quizzes/open_student'), buildQuiz()));
   });
@@ -49,7 +57,7 @@ describe('drafts', () => {
       difficulty: 'hard',
       dueAt: NOW,
     };
-    await assertSucceeds(updateDoc(getRef('teacher', 'quizzes/draft'), settings));
+    await assertSucceeds(updateDraft(settings));
   });
 
   it.each([
@@ -57,7 +65,11 @@ describe('drafts', () => {
     ['classId', 'year4'],
     ['authorId', 'coTeacher'],
   ])('denies changing %s', async (field, value) => {
-    await assertFails(updateDoc(getRef('teacher', 'quizzes/draft'), { [field]: value }));
+    await assertFails(updateDraft({ [field]: value }));
+  });
+
+  it.each([0, 2])('denies an update that raises the revision by %i', async (amount) => {
+    await assertFails(updateDraft({ title: 'Madd', revision: increment(amount) }));
   });
 });
 

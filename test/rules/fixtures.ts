@@ -108,6 +108,7 @@ export const DOCUMENTS: Record<string, object> = {
   'quizzes/open/questions/q1': buildQuestion('open'),
   'quizzes/open/content/paper': { classId: 'year3' },
   'quizzes/open/content/key': { classId: 'year3' },
+  'deletedDrafts/deleted': { classId: 'year3' },
   'submissions/open_student': {
     arrivedLate: true,
     classId: 'year3',

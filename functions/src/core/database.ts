@@ -25,6 +25,7 @@ import {
 } from '../../../domain/api/collections';
 import type {
   ClassDocument,
+  DeletedDraftDocument,
   KeyDocument,
   MarksDocument,
   MembershipDocument,
@@ -62,6 +63,7 @@ export class Database {
   readonly joinCodes: CollectionReference<JoinCodeDocument>;
   readonly memberships: CollectionReference<StoredMembership>;
   readonly quizzes: CollectionReference<StoredQuiz>;
+  readonly deletedDrafts: CollectionReference<DeletedDraftDocument>;
   readonly submissions: CollectionReference<StoredSubmission>;
   readonly marks: CollectionReference<MarksDocument>;
   readonly selfAttempts: CollectionReference<SelfAttemptDocument<Timestamp>>;
@@ -79,6 +81,7 @@ export class Database {
     this.joinCodes = this.getCollection(COLLECTIONS.joinCodes);
     this.memberships = this.getCollection(COLLECTIONS.memberships);
     this.quizzes = this.getCollection(COLLECTIONS.quizzes);
+    this.deletedDrafts = this.getCollection(COLLECTIONS.deletedDrafts);
     this.submissions = this.getCollection(COLLECTIONS.submissions);
     this.marks = this.getCollection(COLLECTIONS.marks);
     this.selfAttempts = this.getCollection(COLLECTIONS.selfAttempts);

@@ -40,6 +40,7 @@ export async function deleteClass(
   );
   await deleteDocuments(db.submissions.where('classId', '==', classId));
   await deleteDocuments(db.marks.where('classId', '==', classId));
+  await deleteDocuments(db.deletedDrafts.where('classId', '==', classId));
 
   const quizzes = await db.quizzes.where('classId', '==', classId).select().get();
   for (const chunk of splitIntoChunks(quizzes.docs, CONCURRENT_QUIZ_COUNT)) {

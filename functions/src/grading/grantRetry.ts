@@ -35,7 +35,10 @@ export async function grantRetry(
 
       const retryDueAt = Timestamp.fromMillis(dueAt);
       if (submission) transaction.update(submissionRef, { retryDueAt });
-      transaction.update(membershipRef, { [`retryDeadlines.${quizId}`]: retryDueAt });
+      transaction.update(membershipRef, {
+        [`retryDeadlines.${quizId}`]: retryDueAt,
+        ...(submission && { [`retryAttempts.${quizId}`]: submission.attempt + 1 }),
+      });
       return { quiz, submission, membership };
     },
   );

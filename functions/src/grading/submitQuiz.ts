@@ -43,13 +43,21 @@ function buildReceipt(submission: StoredSubmission): SubmissionReceipt {
   };
 }
 
+/** Whether another device has already submitted the attempt that `input` was made for. */
+function isSuperseded(
+  { isFirstAttempt, attempt }: SubmitInput,
+  previous: StoredSubmission,
+): boolean {
+  return isFirstAttempt || (typeof attempt === 'number' && attempt <= previous.attempt);
+}
+
 function buildSubmission(
   input: SubmitInput,
   { quiz, paper, membership, previous }: SubmissionSources,
   now: number,
 ): StoredSubmission {
   const retryDueAt = previous?.retryDueAt?.toMillis() ?? null;
-  if (previous && (retryDueAt === null || input.isFirstAttempt)) {
+  if (previous && (retryDueAt === null || isSuperseded(input, previous))) {
     throw new ApiError('already_submitted');
   }
   const arrival = { quiz, stampedAt: input.submittedAt, now };

@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { ApiError } from '../../../domain/api/apiErrors';
+import { SCHEMA_VERSION } from '../../../domain/api/collections';
 import type { ParsedInput } from '../../../domain/api/contract';
 import { MAX_TIME } from '../../../domain/api/time';
 import { isDueDatePast } from '../../../domain/classroom/quizState';
@@ -45,6 +46,10 @@ function deleteDraft(context: CallContext, quizId: string): Promise<void> {
     const questions = await transaction.get(context.db.getQuestionsRef(quizId).select());
     for (const question of questions.docs) transaction.delete(question.ref);
     transaction.delete(quizRef);
+    transaction.set(context.db.deletedDrafts.doc(quizId), {
+      schemaVersion: SCHEMA_VERSION,
+      classId: quiz.classId,
+    });
   });
 }
 

@@ -48,7 +48,9 @@ export function useDraft(quizId: string): DraftResult<OpenDraft> {
   const draft = useMemo(() => {
     if (!unsavedChanges) return saved.data;
     const baseDraft = getCreatedDraft(quizId, unsavedChanges) ?? saved.data;
-    return baseDraft && applyDraftChanges(baseDraft, unsavedChanges);
+    // Changes that missed the publication are not part of the quiz.
+    if (baseDraft?.quiz.state !== 'draft') return baseDraft;
+    return applyDraftChanges(baseDraft, unsavedChanges);
   }, [quizId, saved.data, unsavedChanges]);
   const membership = useOwnMembership(draft?.quiz.classId);
 

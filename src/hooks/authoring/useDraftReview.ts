@@ -1,7 +1,11 @@
 import { useState } from 'react';
 import { needsReview } from '../../../domain/classroom/draft';
 import type { OrderedQuestion } from '../../../domain/classroom/draftChanges';
-import { buildUpdateChanges, listUnrejectedQuestions } from '../../../domain/classroom/draftEdits';
+import {
+  buildReviewChanges,
+  buildUpdateChanges,
+  listUnrejectedQuestions,
+} from '../../../domain/classroom/draftEdits';
 import {
   buildReviewSections,
   findNextPending,
@@ -31,10 +35,6 @@ export function useDraftReview(draft: OpenDraft): DraftReview {
   const numberedQuestions = listUnrejectedQuestions(draft.questions);
   const expandedId = selectedId ?? findNextPending(questions, lastDecidedId)?.id;
 
-  function updateQuestion(question: OrderedQuestion): void {
-    void draft.applyChanges(buildUpdateChanges([question]));
-  }
-
   return {
     questions,
     sections: buildReviewSections(questions, expandedId),
@@ -48,10 +48,12 @@ export function useDraftReview(draft: OpenDraft): DraftReview {
     },
     expandQuestion: setSelectedId,
     setReviewState(question, reviewState) {
-      updateQuestion({ ...question, reviewState });
+      void draft.applyChanges(buildReviewChanges(question.id, reviewState));
       setLastDecidedId(question.id);
       setSelectedId(reviewState === 'pending' ? question.id : undefined);
     },
-    setAnswerKeys: (question, answerKeys) => updateQuestion({ ...question, answerKeys }),
+    setAnswerKeys(question, answerKeys) {
+      void draft.applyChanges(buildUpdateChanges([{ ...question, answerKeys }]));
+    },
   };
 }

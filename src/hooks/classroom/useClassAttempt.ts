@@ -31,7 +31,7 @@ export interface ClassAttempt {
 }
 
 /** The active account's unfinished attempt at `assignment`. Each change is stored as it is made. */
-export function useClassAttempt({ quiz, status }: Assignment): ClassAttempt {
+export function useClassAttempt({ quiz, status, retryAttempt }: Assignment): ClassAttempt {
   const { userId } = useAccount();
   const { enqueue } = useOutboxActions();
   // Not stored: the server ignores a known id, so a retry must never inherit one.
@@ -54,7 +54,14 @@ export function useClassAttempt({ quiz, status }: Assignment): ClassAttempt {
   async function submitAttempt(): Promise<ActionResult> {
     const submittedAt = Date.now();
     const { responses } = progress.data ?? INITIAL_PROGRESS;
-    const submission = { quizId: quiz.id, attemptId, isFirstAttempt, submittedAt, responses };
+    const submission = {
+      quizId: quiz.id,
+      attemptId,
+      isFirstAttempt,
+      attempt: retryAttempt,
+      submittedAt,
+      responses,
+    };
     // Checked before queueing, while the student can still shorten the responses.
     const byteCount = new TextEncoder().encode(JSON.stringify({ ...submission, userId })).length;
     if (byteCount > CLASSROOM_LIMITS.submissionBytes) {

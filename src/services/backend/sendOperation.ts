@@ -13,17 +13,17 @@ import type { Operation, OperationOf } from '../outbox/operations';
 import { callFunction } from './callFunction';
 import type { AccountConnection } from './connection';
 import { saveSelfAttempt } from './practice';
-import { saveDraftChanges } from './drafts';
 import { saveMarkChanges } from './grading';
 import { addPracticeDay, changeProfile, createProfile } from './profile';
 import { readDocument } from './reads';
+import { saveDraftChanges } from './saveDraftChanges';
 
 async function submitQuiz(
   connection: AccountConnection,
-  { quizId, attemptId, isFirstAttempt, submittedAt, responses }: OperationOf<'submission'>,
+  { quizId, attemptId, isFirstAttempt, attempt, submittedAt, responses }: OperationOf<'submission'>,
 ): Promise<void> {
   const { userId } = connection;
-  const input = { quizId, userId, attemptId, isFirstAttempt, submittedAt, responses };
+  const input = { quizId, userId, attemptId, isFirstAttempt, attempt, submittedAt, responses };
   await callFunction(connection, 'submitQuiz', input);
 }
 

@@ -29,6 +29,7 @@ export const operationSchema = z.discriminatedUnion('kind', [
     kind: z.literal('submission'),
     attemptId: idSchema,
     isFirstAttempt: z.boolean().optional(),
+    attempt: countSchema.optional(),
     quizId: idSchema,
     classId: z.string(),
     quizTitle: z.string(),

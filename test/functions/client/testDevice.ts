@@ -73,6 +73,10 @@ export async function startDevice({ items = new Map(), isOnline = true, push } =
     findRows: (text) => [...items].filter((row) => row.join().includes(text)).map(([key]) => key),
     fetchProfile: () =>
       getRuntime().runRequest((backend, connection) => backend.fetchProfile(connection)),
+    sendOperation: (operation) =>
+      getRuntime().runRequest((backend, connection) =>
+        backend.sendOperation(connection, operation),
+      ),
     callFunction: (name, input) =>
       getRuntime().runRequest((backend, connection) =>
         backend.callFunction(connection, name, input),
