@@ -77,6 +77,8 @@ export interface GuardianshipDocument<Time = number> extends VersionedDocument {
   /** The child's name. */
   name: string;
   createdAt: Time;
+  /** When the guardian last obtained a custom token. Absent if they never did. */
+  tokenIssuedAt?: Time;
 }
 
 /** `deviceTokens/{sha256(token)}`. */

@@ -85,6 +85,6 @@ export const ACCOUNT_ENDPOINTS = {
   handOverChildAccount: {
     input: z.object({ childId: idSchema, email: emailSchema, password: newPasswordSchema }),
     output: declareOutput(),
-    errors: ['not_guardian', 'recent_login_required', 'email_in_use'],
+    errors: ['not_guardian', 'child_token_active', 'recent_login_required', 'email_in_use'],
   },
 } as const satisfies Record<string, Endpoint>;

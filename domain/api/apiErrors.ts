@@ -13,6 +13,8 @@ export const STATUS_BY_API_ERROR_CODE = {
   child_account: 'permission-denied',
   not_guardian: 'permission-denied',
   child_limit_reached: 'resource-exhausted',
+  /** A custom token of the child has not expired yet. */
+  child_token_active: 'failed-precondition',
   email_in_use: 'already-exists',
 
   not_member: 'permission-denied',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expireChildToken } from '../support/expireChildToken';
 import type { Page } from '@playwright/test';
 import { getField, openTab, readProfile, submitSignIn, switchToChild } from './support/account';
 import {
@@ -122,13 +123,13 @@ test('family: a handover ends the sign-in on a second device and keeps the child
   school,
 }) => {
   const guardian = await driver.createUser('Amina Rahman');
-  await driver.call(await driver.addChild(guardian, 'Maryam'), 'joinClass', {
-    code: school.joinCode,
-  });
+  const child = await driver.addChild(guardian, 'Maryam');
+  await driver.call(child, 'joinClass', { code: school.joinCode });
   const [email, password] = [`${randomUUID()}@shaddah.test`, randomUUID()];
   const childDevice = await openDevice();
   await childDevice.signIn(guardian);
   await switchToChild(childDevice.page, 'Maryam');
+  await expireChildToken(driver.db.firestore, child.id);
   await device.signIn(guardian);
   await openFamily(page);
   await getRow(page, 'Maryam').click();

@@ -23,6 +23,7 @@ import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { Driver } from '../../dev/driver/driver';
 import { PUSH_COLLECTION, PUSH_PROJECT_ID } from '../../dev/pushMailbox';
 import { queryDocuments } from '../../functions/src/core/firestore';
+import { expireChildToken } from '../support/expireChildToken';
 import { QUESTIONS } from './support/school';
 
 // These tests use the Functions emulator's own project, to cover real ID tokens, HTTP and triggers.
@@ -135,6 +136,7 @@ describe("a child's sign-in", () => {
     const child = await signInChild();
     const email = `${randomUUID()}@shaddah.test`;
     expect(await child.readOwnName()).toBe('Maryam');
+    await expireChildToken(driver.db.firestore, child.childId);
     await child.guardian.call('handOverChildAccount', {
       childId: child.childId,
       email,

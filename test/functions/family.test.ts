@@ -1,7 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { ACCOUNT_LIMITS } from '../../domain/account/limits';
-import { DAY_MS, HOUR_MS } from '../../domain/api/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/api/time';
 import { findTraces } from './support/dumpDatabase';
 import {
   collectOutcomes,
@@ -152,6 +152,40 @@ describe('handOverChildAccount', () => {
       'email_in_use',
     );
     expect((await db.guardianships.doc(childId).get()).exists).toBe(true);
+  });
+
+  it("sets no credentials while the guardian's custom token is valid", async () => {
+    const { driver, guardian, childId, handOverChild } = await createFamily();
+    await driver.call(guardian, 'getChildToken', { childId });
+    driver.setNow(START + HOUR_MS);
+    await expectRefusal(handOverChild(), 'child_token_active');
+    expect((await driver.server.auth.getUser(childId)).email).toBeUndefined();
+  });
+
+  it('succeeds once that token has expired', async () => {
+    const { driver, db, guardian, childId, handOverChild } = await createFamily();
+    await driver.call(guardian, 'getChildToken', { childId });
+    driver.setNow(START + 65 * MINUTE_MS);
+    await handOverChild();
+    expect((await db.guardianships.doc(childId).get()).exists).toBe(false);
+  });
+
+  it('is refused if a token is issued while it runs', async () => {
+    const { driver, guardian, childId, handOverChild } = await createFamily();
+    vi.spyOn(driver.server.auth, 'revokeRefreshTokens').mockImplementation(async () => {
+      await driver.call(guardian, 'getChildToken', { childId });
+    });
+    await expectRefusal(handOverChild(), 'child_token_active');
+  });
+
+  it('leaves the new password as the only sign-in provider', async () => {
+    const { driver, childId, handOverChild } = await createFamily();
+    const { auth } = driver.server;
+    await auth.updateUser(childId, {
+      providerToLink: { providerId: 'google.com', uid: 'guardian' },
+    });
+    await handOverChild();
+    expect((await auth.getUser(childId)).providerData).toMatchObject([{ providerId: 'password' }]);
   });
 
   it("spares the account when the former guardian's is deleted", async () => {

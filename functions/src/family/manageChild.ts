@@ -1,3 +1,5 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import type { FunctionOutput, ParsedInput } from '../../../domain/api/contract';
 import { renameUser } from '../accounts/setName';
 import { requireRecentLogin, runCallerTransaction } from '../core/caller';
@@ -9,7 +11,11 @@ export async function getChildToken(
   context: CallContext,
   { childId }: ParsedInput<'getChildToken'>,
 ): Promise<FunctionOutput<'getChildToken'>> {
-  await requireActiveChild(context, context.db.firestore, childId);
+  await runCallerTransaction(context, async (transaction) => {
+    await requireActiveChild(context, transaction, childId);
+    const tokenIssuedAt = Timestamp.fromMillis(context.getNow());
+    transaction.update(context.db.guardianships.doc(childId), { tokenIssuedAt });
+  });
   return { token: await context.auth.createCustomToken(childId) };
 }
 

@@ -27,6 +27,8 @@ export const errors: ArabicCatalog<typeof english> = {
   child_account: 'هذا متاح من حساب وليّ الأمر فقط.',
   not_guardian: 'لم يعد هذا الحساب ضمن عائلتك.',
   child_limit_reached: 'أقصى عدد للأطفال في العائلة {{childCount}}.',
+  child_token_active:
+    'سُجِّل دخول هذا الطفل على جهاز خلال الساعة الماضية. حفاظًا على أمان حسابه، حوّله بعد نحو ساعة.',
 
   not_member: 'لست من أعضاء هذا الصف.',
   not_student: 'هذا متاح لطلاب الصف فقط.',

@@ -100,12 +100,12 @@ export const account = {
     handOver: 'Give them their own sign-in',
     handOverHint: 'An email and password, with all their work kept',
     handOverMessage:
-      '{{name}} keeps their classes, grades and streak. They leave your family and are signed out on every device, and you stop seeing their work. This can’t be undone.',
+      '{{name}} keeps their classes, grades and streak. They leave your family and are signed out on every device, and you stop seeing their work. Let them type a password that only they know. This can’t be undone.',
     email: 'Their email',
     password: 'Their new password',
     handOverAction: 'Hand over the account',
     handedOverTitle: '{{name}} has their own account',
-    handedOverMessage: 'They can now sign in with {{email}} and the password you chose.',
+    handedOverMessage: 'They can now sign in with {{email}} and their new password.',
     delete: 'Delete this child’s account',
     deleteTitle: 'Delete {{name}}’s account?',
     deleteMessage:

@@ -26,6 +26,8 @@ export const errors = {
   child_account: 'Ask your parent or guardian to do this.',
   not_guardian: 'This child is no longer in your family.',
   child_limit_reached: 'A family can have up to {{childCount}} children.',
+  child_token_active:
+    'This child was signed in on a device within the last hour. To keep their account safe, hand it over in about an hour.',
 
   not_member: 'You’re not in this class.',
   not_student: 'Only a student of this class can do this.',

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { toErrorCode } from '../../../src/services/errors';
+import { expireChildToken } from '../../support/expireChildToken';
 import { adminDb, readServerDocument } from './adminServices';
 import { createSignUpInput, pollValue, startDevice, startSignedInDevice } from './testDevice';
 
@@ -74,6 +75,7 @@ test('a child who was handed over signs in to the same account', async () => {
   const { device, credentials, childId } = await startChildDevice();
   const { email, password } = createSignUpInput();
   await device.returnToAdult(credentials.password);
+  await expireChildToken(adminDb, childId);
   await device.handOverChild({ childId, email, password });
   await device.signOut();
   await device.signIn({ email, password });
