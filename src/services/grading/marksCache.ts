@@ -3,6 +3,7 @@ import { COLLECTIONS } from '../../../domain/api/collections';
 import { mergeMarkChanges, type MarkChange } from '../../../domain/grading/markChanges';
 import type { OperationOf } from '../outbox/operations';
 import type { Fetched } from '../queries/fetched';
+import { invalidateKey } from '../queries/invalidateKey';
 
 /** A `userId` of `null` stands for every student. */
 export function getMarksQueryKey(quizId: string, userId: string | null): QueryKey {
@@ -17,18 +18,15 @@ function mergeIntoQuery(queryClient: QueryClient, key: QueryKey, changes: MarkCh
 }
 
 /** Applies acknowledged `changes` to the query cache, so that saving a mark causes no refetch. */
-export async function cacheMarksDelivery(
+export function cacheMarksDelivery(
   queryClient: QueryClient,
   { quizId, changes }: OperationOf<'markChanges'>,
-): Promise<void> {
-  // A running fetch may have read the marks before this write, so it is restarted.
-  const filters = { queryKey: [COLLECTIONS.marks, quizId] };
-  const wasFetching = queryClient.isFetching(filters) > 0;
-  await queryClient.cancelQueries(filters);
-
+): void {
   mergeIntoQuery(queryClient, getMarksQueryKey(quizId, null), changes);
   for (const change of changes) {
     mergeIntoQuery(queryClient, getMarksQueryKey(quizId, change.userId), [change]);
   }
-  if (wasFetching) void queryClient.invalidateQueries(filters);
+
+  const queryKey = [COLLECTIONS.marks, quizId];
+  if (queryClient.isFetching({ queryKey }) > 0) void invalidateKey(queryClient, queryKey);
 }
