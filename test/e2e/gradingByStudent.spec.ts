@@ -137,3 +137,29 @@ test('term: held work shows its reason and is released once accepted', async ({
 
   await expect(getRow(page, 'Score 100% · Arrived late')).toBeVisible();
 });
+
+test('term: the release warns about a student with more time only until their deadline', async ({
+  device,
+  page,
+  driver,
+  school,
+}) => {
+  const bilal = await addStudent(driver, school, 'Bilal Hassan');
+  const quizId = await publishClassQuiz(driver, school);
+  await driver.submitQuiz(school.student, quizId, ['Ikhfa']);
+  await driver.call(school.teacher, 'updateQuiz', { action: 'close', quizId });
+  await page.clock.install();
+  await device.signIn(school.teacher);
+  // Less than the minute after which the screen reads the clock anyway.
+  const extensionMs = 20_000;
+  const dueAt = Date.now() + extensionMs;
+  await driver.call(school.teacher, 'grantRetry', { quizId, userId: bilal.id, dueAt });
+  await page.goto(`/quizzes/${quizId}/grading?userId=${school.student.id}`);
+  const warning = getVisibleText(page, 'Students with more time who have not handed in: 1.');
+
+  await getButton(page, 'Release grade').click();
+  await expect(warning).toBeVisible();
+  await page.clock.fastForward(extensionMs);
+
+  await expect(warning).toBeHidden();
+});

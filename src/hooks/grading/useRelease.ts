@@ -1,4 +1,5 @@
 import type { GradingResult } from '../../../domain/api/gradingEndpoints';
+import { listClosingTimes } from '../../../domain/classroom/assignments';
 import { getQuizProgress } from '../../../domain/classroom/quizProgress';
 import { countPersonalDeadlines, shouldConfirmRelease } from '../../../domain/classroom/quizState';
 import { createMarkChange, type StudentWork } from '../../../domain/grading/studentWork';
@@ -24,8 +25,8 @@ export interface Release {
 
 export function useRelease({ quiz, roster }: TaughtQuiz): Release {
   const { run, isPending, error } = useScoringMutation('gradeSubmissions');
-  const now = useCurrentTime([quiz.closesAt]);
   const { missingStudents } = getQuizProgress(quiz.id, roster);
+  const now = useCurrentTime(missingStudents.flatMap((student) => listClosingTimes(quiz, student)));
   const missingCount = missingStudents.length;
   return {
     revealsKeysEarly: shouldConfirmRelease(quiz, missingCount, now),

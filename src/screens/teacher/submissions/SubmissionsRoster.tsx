@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactElement } from 'react';
 
+import { listClosingTimes } from '../../../../domain/classroom/assignments';
 import type { MembershipDocument } from '../../../../domain/classroom/documents';
 import { getQuizProgress } from '../../../../domain/classroom/quizProgress';
 import { listStudentsByStatus, type RosterStatus } from '../../../../domain/grading/roster';
@@ -45,7 +46,7 @@ export function SubmissionsRoster({ taughtQuiz }: { taughtQuiz: TaughtQuiz }): R
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { quiz, className, isArchived, roster } = taughtQuiz;
-  const now = useCurrentTime([quiz.closesAt]);
+  const now = useCurrentTime(roster.flatMap((member) => listClosingTimes(quiz, member)));
   const lateSubmissions = useLateSubmissions(quiz.classId, quiz.id).data;
   const progress = getQuizProgress(quiz.id, roster);
   const rows = buildRows(taughtQuiz);
