@@ -47,6 +47,9 @@ const QUERIES: [
   ['Submission of one student', 'teacher', 'submissions', { classId, quizId, userId }],
   ['Marks of one student', 'teacher', 'marks', { classId, quizId, userId }],
   ['Waiting count', 'teacher', 'submissions', { classId, state: 'submitted' }],
+  ['Former members', 'teacher', 'memberships', { classId, status: ['left', 'removed'] }],
+  ['Teachers', 'teacher', 'memberships', { classId, role: 'teacher' }],
+  ['Questions by state', 'teacher', 'quizzes/draft/questions', { reviewState: 'approved' }],
   ['Member Page', 'teacher', 'memberships', { classId, userId }],
   ['Member activity', 'teacher', 'submissions', { classId, userId }, ['submittedAt', 'desc']],
   ['Own activity', 'student', 'submissions', { classId, userId }, ['submittedAt', 'desc']],
@@ -57,6 +60,24 @@ const QUERIES: [
   ['Past flashcards', 'student', 'flashcardSessions', { userId }, ['endedAt', 'desc']],
   ['Corrected topics', 'student', 'topics', {}, ['revision', 'asc']],
   ['Family', 'guardian', 'guardianships', { guardianId: 'guardian' }],
+];
+
+/** The queries in functions/src. A collection's unordered queries share one row. */
+const SERVER_QUERIES: [collectionId: string, equalityFields: string[], ...orders: Order[]][] = [
+  ['quizzes', ['classId', 'state'], ['publishedAt', 'desc']],
+  ['submissions', ['userId', 'state'], ['releasedAt', 'desc']],
+  ['quizzes', ['classId', 'state', 'authorId']],
+  ['questions', ['reviewState']],
+  ['deletedDrafts', ['classId']],
+  ['memberships', ['classId', 'userId', 'status', 'role']],
+  ['submissions', ['classId', 'quizId', 'userId', 'state']],
+  ['marks', ['classId', 'quizId', 'userId']],
+  ['guardianships', ['guardianId']],
+  ['notifications', ['userId', 'actorId']],
+  ['selfAttempts', ['userId']],
+  ['flashcardSessions', ['userId']],
+  ['deviceTokens', ['userId']],
+  ['rateLimits', ['userId']],
 ];
 
 function isIndexed(collectionId: string, equalityFields: string[], orders: Order[]) {
@@ -98,3 +119,10 @@ describe.for(QUERIES)('%s', ([, caller, path, filters, ...orders]) => {
     expect(isIndexed(path.split('/').at(-1)!, Object.keys(filters), orders)).toBe(true);
   });
 });
+
+it.for(SERVER_QUERIES)(
+  "the server's query of %s by %j has an index",
+  ([collectionId, equalityFields, ...orders]) => {
+    expect(isIndexed(collectionId, equalityFields, orders)).toBe(true);
+  },
+);
