@@ -90,6 +90,15 @@ describe('updateQuiz', () => {
     expect(await countDocuments(db.getQuestionsRef(quizId))).toBe(0);
   });
 
+  it("keeps a deleted draft's tombstone only as long as its class", async () => {
+    const { driver, db, teacher, createDraft } = await createSchool();
+    const quizId = await createDraft();
+    await driver.call(teacher, 'updateQuiz', { quizId, action: 'deleteDraft' });
+    expect(await countDocuments(db.deletedDrafts)).toBe(1);
+    await driver.call(teacher, 'deleteAccount', {});
+    expect(await countDocuments(db.deletedDrafts)).toBe(0);
+  });
+
   it('refuses to delete a published quiz', async () => {
     const { driver, teacher, quizId } = await createSchoolWithQuiz();
     await expectRefusal(
