@@ -33,7 +33,7 @@ export const LISTED_REFS_BY_TOPIC: Partial<Record<TopicId, readonly string[]>> =
   saktah: ['36:52', '75:27'],
 };
 
-/** Ayat from which no question is generated, in the default bank or in a passage. */
+/** Ayat from which no new question is generated. Stored questions on them still open. */
 // prettier-ignore
 export const EXCLUDED_REFS: ReadonlySet<string> = new Set([
   // The Amiri Quran font draws the hamzah of the fourth word over the ra.

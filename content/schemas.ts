@@ -53,6 +53,7 @@ const ayahQuoteSchema = z.object({
 
 const questionBaseSchema = z.object({
   id: z.string().regex(/^[a-z-]+-\d{2}$/),
+  isWithdrawn: z.boolean().optional(),
   topicId: topicIdSchema,
   difficulty: z.enum(DIFFICULTIES),
   prompt: createLocalizedSchema(createTextSchema(QUESTION_LIMITS.promptLength)),

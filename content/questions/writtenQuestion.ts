@@ -3,8 +3,10 @@ import type { AyahQuote, Difficulty } from '../../domain/questions/question';
 import type { TopicId } from '../../domain/tajweed/syllabus';
 
 interface WrittenQuestionBase {
-  /** `<topicId>-<two digits>`. Stored in user data: never renumber or reuse one. */
+  /** `<topicId>-<two digits>`. Stored in user data: never delete, renumber or reuse one. */
   id: string;
+  /** Keeps the question out of new quizzes. Stored quizzes and attempts still show it. */
+  isWithdrawn?: boolean;
   topicId: TopicId;
   difficulty: Difficulty;
   prompt: Localized;

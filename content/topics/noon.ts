@@ -117,7 +117,7 @@ export const NOON_TOPICS: readonly TopicData[] = [
     },
     examples: [
       { ref: '87:16', words: [3] },
-      { ref: '37:97', words: [3] },
+      { ref: '61:4', words: [9] },
       { ref: '13:4', words: [9, 11] },
       { ref: '6:99', words: [22] },
     ],

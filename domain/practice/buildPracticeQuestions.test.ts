@@ -57,3 +57,13 @@ test('a passage quiz quotes only its passage', () => {
   });
   expect(questions.map(({ ayah }) => ayah.ref.split(':')[0])).toEqual(Array(5).fill('113'));
 });
+
+test('a missed question that was withdrawn is replaced', () => {
+  const [missed, ...others] = bank.writtenQuestions.filter(({ topicId }) => topicId === 'sifat');
+  const correctedBank = createQuestionBank({
+    correctedQuestions: { sifat: [{ ...missed, isWithdrawn: true }, others[0]] },
+  });
+  const request = { kind: 'mistakes', mistakes: [toMistake(missed)] };
+  const questions = buildPracticeQuestions(correctedBank, request, 'en', createSeededRandom(1));
+  expect(questions.map(({ id }) => id)).toEqual([others[0].id]);
+});

@@ -2,7 +2,7 @@ import type { Language } from '../language';
 import {
   buildQuiz,
   buildSampleQuiz,
-  findQuestion,
+  findActiveQuestion,
   findReviewQuestion,
   type QuestionBank,
 } from '../questions/bank';
@@ -29,7 +29,7 @@ function buildMistakeQuestions(
   for (const { topicId, questionId } of mistakes) {
     const selectedIds = questions.map(({ id }) => id);
     const isRepeatable = questionId !== null && !selectedIds.includes(questionId);
-    const missed = isRepeatable ? findQuestion(bank, questionId, language) : undefined;
+    const missed = isRepeatable ? findActiveQuestion(bank, questionId, language) : undefined;
     const excludedIds = [...missedIds, ...selectedIds];
     const question =
       missed && !missed.ayah

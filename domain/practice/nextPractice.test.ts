@@ -40,3 +40,8 @@ test('with nothing due, a new learner gets the first topic', () => {
   const reviews = [{ ...DUE_MISTAKE, dueDay: '2027-01-09' }];
   expect(pickFor({ reviews })).toEqual({ kind: 'nextTopic', topicId: 'makharij' });
 });
+
+test('a review of a topic from a later release is not due', () => {
+  const reviews = [{ ...DUE_MISTAKE, topicId: 'later-topic' }];
+  expect(pickFor({ reviews }).kind).toBe('nextTopic');
+});

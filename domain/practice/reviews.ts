@@ -1,4 +1,5 @@
 import type { ReviewDocument } from '../account/documents';
+import { isTopicId } from '../tajweed/syllabus';
 
 export type Review = Omit<ReviewDocument, 'schemaVersion' | 'syncedAt'>;
 
@@ -13,7 +14,7 @@ export function mergeReviews<Item extends Review>(reviews: readonly Item[]): Ite
   return [...new Map(oldestFirst.map((review) => [getReviewId(review), review])).values()];
 }
 
-/** Most overdue first. */
+/** Most overdue first. Omits the topics that only a later release has. */
 export function listDueReviews(
   reviews: readonly Review[],
   kind: Review['kind'],
@@ -21,5 +22,6 @@ export function listDueReviews(
 ): Review[] {
   return reviews
     .filter((review) => review.kind === kind && review.dueDay <= today)
+    .filter((review) => isTopicId(review.topicId))
     .sort((first, second) => Date.parse(first.dueDay) - Date.parse(second.dueDay));
 }

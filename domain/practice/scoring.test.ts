@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { practiceQuizSchema } from './practiceQuiz';
 import { buildSelfAttempt, listRecalls, restoreQuiz, scoreAnswers, tallyTopics } from './scoring';
 
 const QUESTIONS = [
@@ -30,4 +31,10 @@ test('one mistake means that its rule was not recalled', () => {
 test('a saved attempt restores the same answers', () => {
   const attempt = buildSelfAttempt({ request: { kind: 'sample' }, language: 'en' }, ANSWERS, 1000);
   expect(scoreAnswers(QUESTIONS, restoreQuiz('attempt', attempt).responses)).toEqual(ANSWERS);
+});
+
+test('an attempt with a topic from a later release restores as a valid quiz', () => {
+  const request = { kind: 'self', topicIds: ['iqlab', 'later-topic'] };
+  const attempt = buildSelfAttempt({ request, language: 'en' }, ANSWERS, 1000);
+  expect(practiceQuizSchema.safeParse(restoreQuiz('attempt', attempt)).success).toBe(true);
 });

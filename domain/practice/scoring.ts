@@ -1,7 +1,7 @@
 import type { SelfAttemptDocument } from '../account/documents';
 import type { BankQuestion } from '../questions/question';
 import { isResponseCorrect } from '../questions/questionTypes';
-import type { TopicId } from '../tajweed/syllabus';
+import { isTopicOrFamilyId, type TopicId } from '../tajweed/syllabus';
 import type { TopicTallies } from './mastery';
 import { SELF_QUIZ_COUNTS, type Mistake, type PracticeQuiz } from './practiceQuiz';
 import type { Recall } from './scheduleReview';
@@ -81,9 +81,10 @@ export function buildSelfAttempt(
   };
 }
 
-/** Restores a saved attempt as a submitted self-quiz on its topics. */
+/** Restores a saved attempt as a submitted self-quiz on those of its topics that this release has. */
 export function restoreQuiz(id: string, attempt: SelfAttempt): PracticeQuiz {
-  const { topicIds, questionIds, responses, language, total, takenAt } = attempt;
+  const { questionIds, responses, language, total, takenAt } = attempt;
+  const topicIds = attempt.topicIds.filter(isTopicOrFamilyId);
   return {
     id,
     request: { kind: 'self', topicIds, count: Math.max(total, SELF_QUIZ_COUNTS.min) },

@@ -1,4 +1,4 @@
-/** Topic ids by family, both in teaching order. The ids are stored in user data: never rename one. */
+/** Topic ids by family, both in teaching order. User data stores them: never rename or remove one. */
 export const TOPIC_IDS_BY_FAMILY = {
   letters: ['makharij', 'sifat', 'heavy-letters', 'qalqalah'],
   noon: [
@@ -47,7 +47,7 @@ const FAMILY_ID_BY_TOPIC = Object.fromEntries(
   FAMILY_IDS.flatMap((familyId) =>
     TOPIC_IDS_BY_FAMILY[familyId].map((topicId) => [topicId, familyId]),
   ),
-) as Record<TopicId, FamilyId>;
+) as Partial<Record<TopicOrFamilyId, FamilyId>>;
 
 export function isFamilyId(id: unknown): id is FamilyId {
   return FAMILY_IDS.includes(id as FamilyId);
@@ -61,8 +61,9 @@ export function isTopicOrFamilyId(id: unknown): id is TopicOrFamilyId {
   return isTopicId(id) || isFamilyId(id);
 }
 
+/** A server document can hold an `id` from a later release, which counts as the first family. */
 export function getFamilyId(id: TopicOrFamilyId): FamilyId {
-  return isFamilyId(id) ? id : FAMILY_ID_BY_TOPIC[id];
+  return isFamilyId(id) ? id : (FAMILY_ID_BY_TOPIC[id] ?? 'letters');
 }
 
 /** Replaces each family id with its topic ids. The result is deduplicated and in teaching order. */

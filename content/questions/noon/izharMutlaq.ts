@@ -132,7 +132,7 @@ export const IZHAR_MUTLAQ_QUESTIONS: readonly WrittenQuestion[] = [
       en: 'Which letter follows the noon sakinah in the middle of the highlighted word?',
       ar: 'ما الحرف الذي جاء بعد النون الساكنة في وسط الكلمة الملوّنة؟',
     },
-    ayah: { ref: '37:97', words: [3] },
+    ayah: { ref: '9:110', words: [2] },
     answerKeys: { en: ['ي'], ar: ['ي'] },
     explanation: {
       en: 'A ya follows the noon in the same word, so the noon is clear.',

@@ -6,7 +6,7 @@ import type { TopicId } from '../../tajweed/syllabus';
 import type { BankQuestion } from '../question';
 import { QUESTION_FORMS } from './forms';
 import type { QuestionForm } from './forms/questionForm';
-import { listOccurrences, type Occurrence } from './occurrence';
+import { findOccurrence, isAskable, type Occurrence } from './occurrence';
 import { getAyahAnalysis, type QuestionBank } from './questionBank';
 import { formatQuestionId, parseQuestionId } from './questionId';
 
@@ -36,20 +36,26 @@ export function generateCandidate(
   return body && { question: { ...body, id, topicId, difficulty }, occurrence };
 }
 
+/** Rebuilds the question with a stored `id`, whether or not a new quiz may use it. */
 export function findCandidate(bank: QuestionBank, id: string): Candidate | undefined {
   const key = parseQuestionId(id);
   if (!key) {
-    const question = bank.writtenQuestions.find((written) => written.id === id);
+    const question = bank.writtenQuestionById.get(id);
     return question && { question };
   }
   const form = QUESTION_FORMS.find((known) => known.id === key.formId);
-  if (!form || EXCLUDED_REFS.has(key.ref) || !bank.quranText.getAyahText(key.ref)) return undefined;
+  if (!form || !bank.quranText.getAyahText(key.ref)) return undefined;
   if (![key.topicId, ...form.listCounterTopics(key.topicId)].includes(key.foundTopicId))
     return undefined;
-  const occurrence = listOccurrences(getAyahAnalysis(bank, key.ref), key.foundTopicId).find(
-    ({ word }) => word.index === key.wordIndex,
-  );
+  const analysis = getAyahAnalysis(bank, key.ref);
+  const occurrence = findOccurrence(analysis, key.foundTopicId, key.wordIndex);
   return occurrence && generateCandidate(form, occurrence, key.topicId);
+}
+
+/** Whether new quizzes no longer use the candidate. */
+export function isWithdrawn(bank: QuestionBank, { question, occurrence }: Candidate): boolean {
+  if (!occurrence) return !bank.writtenQuestions.includes(question);
+  return EXCLUDED_REFS.has(occurrence.analysis.ref) || !isAskable(occurrence);
 }
 
 export function listAnswerKeys(question: WrittenQuestion, language: Language): string[] {

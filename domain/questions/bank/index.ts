@@ -1,7 +1,7 @@
 export { getAnswerWords } from './answerWords';
 export { buildQuiz, countAvailableQuestions, type QuizChoice } from './buildQuiz';
 export { draftQuestions, type Draft, type DraftRequest } from './draftQuestions';
-export { findQuestion, listQuestions } from './lookup';
+export { findActiveQuestion, findQuestion, listQuestions } from './lookup';
 export { createQuestionBank, type QuestionBank } from './questionBank';
 export { listQuestionRefs } from './questionId';
 export { findReviewQuestion, pickTopicExample } from './review';

@@ -2,13 +2,19 @@ import type { Language } from '../../language';
 import { TOPIC_IDS, type TopicId } from '../../tajweed/syllabus';
 import type { Passage } from '../../quran/passage';
 import type { BankQuestion } from '../question';
-import { findCandidate, generateCandidate, toBankQuestion, type Candidate } from './candidate';
+import {
+  findCandidate,
+  generateCandidate,
+  isWithdrawn,
+  toBankQuestion,
+  type Candidate,
+} from './candidate';
 import { QUESTION_FORMS } from './forms';
 import { claimForm } from './forms/recognitionForms';
 import { listNeighbours } from './neighbours';
 import { listSourceOccurrences, listSourceRefs, type QuestionBank } from './questionBank';
 
-/** `undefined` if `id` is unknown or withdrawn, or if its ayah is not in the bank's text. */
+/** Includes withdrawn questions. `undefined` if `id` is unknown or the bank's text lacks its ayah. */
 export function findQuestion(
   bank: QuestionBank,
   id: string,
@@ -16,6 +22,17 @@ export function findQuestion(
 ): BankQuestion | undefined {
   const candidate = findCandidate(bank, id);
   return candidate && toBankQuestion(candidate, language);
+}
+
+/** Like `findQuestion`, for a new quiz: a withdrawn question gives `undefined`. */
+export function findActiveQuestion(
+  bank: QuestionBank,
+  id: string,
+  language: Language,
+): BankQuestion | undefined {
+  const candidate = findCandidate(bank, id);
+  if (!candidate || isWithdrawn(bank, candidate)) return undefined;
+  return toBankQuestion(candidate, language);
 }
 
 function listGenerated(bank: QuestionBank, topicId: TopicId, passage?: Passage): Candidate[] {

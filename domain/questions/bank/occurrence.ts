@@ -1,4 +1,6 @@
+import { MISLEADING_WORD_PAIRS } from '../../../content/misleadingAyat';
 import type { CauseKind, Finding } from '../../tajweed/finding';
+import { getSkeleton } from '../../tajweed/letter';
 import type { AyahWord } from '../../tajweed/recitation';
 import { isRaReadBothWays } from '../../tajweed/exceptions';
 import { findPauseMarkKind } from '../../tajweed/rules/stopping';
@@ -8,7 +10,7 @@ import { getWordReadings, type AyahAnalysis } from './ayahAnalysis';
 /** The reading that a question must state for its rule to hold. `pair` joins two words. */
 export type Condition = 'always' | 'pair' | 'stop' | 'continue' | 'start' | 'join-previous';
 
-/** A finding that is clear enough to ask about. */
+/** A finding with the words and the reading that a question about it states. */
 export interface Occurrence {
   analysis: AyahAnalysis;
   /** The word in which the rule starts. */
@@ -58,8 +60,15 @@ function findWordReadThrough({
   return condition === 'join-previous' ? analysis.words[word.index - 1] : undefined;
 }
 
-function isAskable(occurrence: Occurrence): boolean {
+function isMisleadingPair({ words, condition }: Occurrence): boolean {
+  if (condition !== 'pair') return false;
+  return MISLEADING_WORD_PAIRS.has(words.map(({ letters }) => getSkeleton(letters)).join(' '));
+}
+
+/** Whether a new question may use `occurrence`. */
+export function isAskable(occurrence: Occurrence): boolean {
   const { word, finding } = occurrence;
+  if (isMisleadingPair(occurrence)) return false;
   if (UNASKED_CAUSE_KINDS.includes(finding.cause.kind)) return false;
   if (finding.topicId === 'saktah') return !word.isAyahEnd;
   if (finding.topicId === 'ghunnah' && word.letters[0]?.hasShaddah) return false;
@@ -77,19 +86,36 @@ function listFindings(analysis: AyahAnalysis, topicId: TopicId): Finding[] {
   return [...analysis.findings, ...stoppedFindings];
 }
 
-/** At most one occurrence for each word: the first in reading order. */
+function createOccurrence(analysis: AyahAnalysis, word: AyahWord, finding: Finding): Occurrence {
+  const words = analysis.words.filter(({ index }) => finding.words.includes(index));
+  return { analysis, word, words, finding, condition: getCondition(analysis, word, finding) };
+}
+
+/** At most one askable occurrence for each word: the first in reading order. */
 export function listOccurrences(analysis: AyahAnalysis, topicId: TopicId): Occurrence[] {
   const occurrences: Occurrence[] = [];
   for (const finding of listFindings(analysis, topicId)) {
     const word = analysis.words[finding.wordIndex];
     if (finding.topicId !== topicId || !word) continue;
     if (occurrences.some((occurrence) => occurrence.word === word)) continue;
-    const words = analysis.words.filter(({ index }) => finding.words.includes(index));
-    const condition = getCondition(analysis, word, finding);
-    const occurrence = { analysis, word, words, finding, condition };
+    const occurrence = createOccurrence(analysis, word, finding);
     if (isAskable(occurrence)) occurrences.push(occurrence);
   }
   return occurrences;
+}
+
+/** The occurrence that a stored question id refers to, even if it is no longer askable. */
+export function findOccurrence(
+  analysis: AyahAnalysis,
+  topicId: TopicId,
+  wordIndex: number,
+): Occurrence | undefined {
+  const word = analysis.words[wordIndex];
+  if (!word) return undefined;
+  const occurrences = listFindings(analysis, topicId)
+    .filter((finding) => finding.topicId === topicId && finding.wordIndex === wordIndex)
+    .map((finding) => createOccurrence(analysis, word, finding));
+  return occurrences.find(isAskable) ?? occurrences[0];
 }
 
 /** Whether no other letter of the word falls under `topicIds`, in any reading. */

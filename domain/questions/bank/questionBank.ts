@@ -12,14 +12,17 @@ import { listOccurrences, type Occurrence } from './occurrence';
 export interface QuestionBankSources {
   /** Defaults to `coreQuranText`. A passage needs a text that contains it. */
   quranText?: QuranText;
-  /** Each list replaces all the bundled written questions of its topic. */
+  /** Each list replaces the bundled written questions of its topic, and withdraws any it omits. */
   correctedQuestions?: Partial<Record<TopicId, readonly WrittenQuestion[]>>;
 }
 
 /** Cheap to create: ayat are analysed when a question first needs them, then cached here. */
 export interface QuestionBank {
   quranText: QuranText;
+  /** The written questions that a new quiz may use. */
   writtenQuestions: readonly WrittenQuestion[];
+  /** Includes the withdrawn questions, which stored quizzes refer to. */
+  writtenQuestionById: ReadonlyMap<string, WrittenQuestion>;
   analysisByRef: Map<string, AyahAnalysis>;
 }
 
@@ -29,11 +32,15 @@ const MAX_AYAH_CHARACTERS = 300;
 
 export function createQuestionBank(sources: QuestionBankSources = {}): QuestionBank {
   const { quranText = coreQuranText, correctedQuestions = {} } = sources;
+  const corrections = Object.values(correctedQuestions).flatMap((questions) => questions ?? []);
   const writtenQuestions = [
     ...WRITTEN_QUESTIONS.filter(({ topicId }) => !correctedQuestions[topicId]),
-    ...Object.values(correctedQuestions).flatMap((questions) => questions ?? []),
-  ];
-  return { quranText, writtenQuestions, analysisByRef: new Map() };
+    ...corrections,
+  ].filter(({ isWithdrawn }) => !isWithdrawn);
+  const writtenQuestionById = new Map(
+    [...WRITTEN_QUESTIONS, ...corrections].map((question) => [question.id, question]),
+  );
+  return { quranText, writtenQuestions, writtenQuestionById, analysisByRef: new Map() };
 }
 
 /** The ayat to search for a topic: those of `passage`, or of the default bank. */

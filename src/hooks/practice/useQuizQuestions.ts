@@ -14,7 +14,7 @@ interface QuizQuestions extends QueryState<BankQuestion[]> {
   translatedQuiz: PracticeQuiz;
 }
 
-/** Rebuilds a quiz's questions once. A question that was withdrawn from the bank is omitted. */
+/** Rebuilds a quiz's questions once. A question that only a later release has is omitted. */
 export function useQuizQuestions(
   quiz: PracticeQuiz,
   language: Language = quiz.language,

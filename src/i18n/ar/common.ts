@@ -20,6 +20,7 @@ export const common: ArabicCatalog<typeof english> = {
   save: 'حفظ',
   share: 'مشاركة',
   undo: 'تراجع',
+  unknownTopic: 'موضوع آخر',
   tabs: {
     Home: 'الرئيسية',
     Classes: 'الصفوف',

@@ -17,6 +17,7 @@ export const common = {
   save: 'Save',
   share: 'Share',
   undo: 'Undo',
+  unknownTopic: 'Another topic',
   tabs: {
     Home: 'Home',
     Classes: 'Classes',
