@@ -19,8 +19,8 @@ function maskEscapes(source: string): string {
   return source.replace(/\\./g, '  ');
 }
 
-/** Splits `lines` into one block a question, also where blank lines are missing or superfluous. */
-export function splitGiftBlocks(lines: string[]): GiftBlock[] {
+/** The first `maxCount` blocks, one a question, also where blank lines are missing or superfluous. */
+export function splitGiftBlocks(lines: string[], maxCount: number): GiftBlock[] {
   const blocks: GiftBlock[] = [];
   let position: 'stem' | 'answers' | 'tail' = 'stem';
   let followsBlankLine = true;
@@ -38,6 +38,8 @@ export function splitGiftBlocks(lines: string[]): GiftBlock[] {
     const block = blocks.at(-1);
     if (block && !startsBlock) {
       block.source += `\n${text}`;
+    } else if (blocks.length === maxCount) {
+      break;
     } else {
       blocks.push({ line: index + 1, source: text });
       position = 'stem';

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { MAX_PARSED_QUESTION_COUNT } from '../parsing/parseResult';
 import { importQuestions, MAX_IMPORT_BYTES } from './importQuestions';
 
 const EXPECTED = {
@@ -187,5 +188,31 @@ it.each([
   expect(importQuestions(text, 'quiz.csv')).toEqual({
     questions: [],
     skipped: [{ line: 1, reason }],
+  });
+});
+
+describe.each([
+  ['Aiken', '', 'How long?\nA. Two\nB. Four\nANSWER: B\n', 2001],
+  ['CSV', 'Question,A,B,Answer\n', 'How long?,Two,Four,B\n', 502],
+  ['GIFT', '', 'How long? {~Two =Four}\n\n', 1001],
+])('a long %s file', (_name, header, question, firstUnreadLine) => {
+  const longText = header + question.repeat(2 * MAX_PARSED_QUESTION_COUNT);
+
+  it('yields its first questions with their keys', () => {
+    expect(importQuestions(longText).questions.map(({ answerKeys }) => answerKeys)).toEqual(
+      Array(MAX_PARSED_QUESTION_COUNT).fill(['Four']),
+    );
+  });
+
+  it('reports the first line that was not read', () => {
+    expect(importQuestions(longText).skipped).toEqual([
+      { line: firstUnreadLine, reason: 'too_many_questions' },
+    ]);
+  });
+
+  it('reports nothing if it ends at the limit', () => {
+    expect(importQuestions(header + question.repeat(MAX_PARSED_QUESTION_COUNT)).skipped).toEqual(
+      [],
+    );
   });
 });

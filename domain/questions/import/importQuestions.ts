@@ -53,5 +53,5 @@ export function importQuestions(text: string, fileName = ''): ParseResult {
   if (tableLayout?.roles.length === 0) return createRefusal('missing_header');
   if (tableLayout) return buildQuestions(parseTable(source, tableLayout));
   // Aiken is a subset of what the line parser reads.
-  return parseQuestionLines(lines, { acceptsBareQuestions: true });
+  return parseQuestionLines(lines, { acceptsBareQuestions: true, readsTrailingKeys: true });
 }

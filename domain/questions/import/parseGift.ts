@@ -10,6 +10,7 @@ import {
 import { decode } from 'html-entities';
 import {
   createRawQuestion,
+  MAX_PARSED_QUESTION_COUNT,
   type RawParseResult,
   type RawQuestion,
   type SkipReason,
@@ -104,8 +105,8 @@ function parseBlock({ line, source }: GiftBlock): RawQuestion | SkipReason {
 /** Parses each block separately, so that a syntax error affects only its own question. */
 export function parseGift(lines: string[]): RawParseResult {
   const result: RawParseResult = { rawQuestions: [], skipped: [] };
-  for (const block of splitGiftBlocks(lines)) {
-    const parsed = parseBlock(block);
+  for (const [index, block] of splitGiftBlocks(lines, MAX_PARSED_QUESTION_COUNT + 1).entries()) {
+    const parsed = index < MAX_PARSED_QUESTION_COUNT ? parseBlock(block) : 'too_many_questions';
     if (typeof parsed === 'string') result.skipped.push({ line: block.line, reason: parsed });
     else result.rawQuestions.push(parsed);
   }

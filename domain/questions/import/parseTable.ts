@@ -2,6 +2,7 @@ import { createSeededRandom, shuffleItems } from '../../random';
 import { createOption, getLabelIndex, parseOptionLine } from '../parsing/optionSyntax';
 import {
   createRawQuestion,
+  MAX_PARSED_QUESTION_COUNT,
   type RawOption,
   type RawParseResult,
   type RawQuestion,
@@ -124,8 +125,13 @@ export function parseTable(text: string, layout: TableLayout): RawParseResult {
   for (const row of rows) {
     if (row.line <= layout.headerLine || row.cells.join() === headerText) continue;
     const parsed = parseRow(row, layout.roles, optionColumns);
+    if (parsed === null) continue;
+    if (result.rawQuestions.length + result.skipped.length === MAX_PARSED_QUESTION_COUNT) {
+      result.skipped.push({ line: row.line, reason: 'too_many_questions' });
+      break;
+    }
     if (typeof parsed === 'string') result.skipped.push({ line: row.line, reason: parsed });
-    else if (parsed) result.rawQuestions.push(parsed);
+    else result.rawQuestions.push(parsed);
   }
   return result;
 }

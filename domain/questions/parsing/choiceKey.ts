@@ -29,7 +29,7 @@ function foldOptionText(text: string): string {
 }
 
 /** Diacritics and case are ignored only when that leaves one candidate. */
-function findOptionByText(text: string, options: RawOption[]): number {
+export function findOptionByText(text: string, options: RawOption[]): number {
   const exactText = collapseWhitespace(text);
   const exactIndex = options.findIndex((option) => option.text === exactText);
   if (exactIndex >= 0) return exactIndex;

@@ -1,6 +1,11 @@
 import { buildQuestions } from './buildQuestions';
 import { readKeySection, startsKeyList, type QuestionsByNumber } from './keySection';
-import type { ParseResult, RawQuestion, SkippedLine } from './parseResult';
+import {
+  MAX_PARSED_QUESTION_COUNT,
+  type ParseResult,
+  type RawQuestion,
+  type SkippedLine,
+} from './parseResult';
 import {
   hasQuestionOpening,
   isInstruction,
@@ -9,7 +14,8 @@ import {
   isTrueFalseHeading,
 } from './phrases';
 import { peekToken, readQuestionBlock, startsOptionList, type TokenCursor } from './questionBlock';
-import { tokenizeLines, type LineToken } from './tokenizeLines';
+import { streamTokens, type LineToken } from './tokenizeLines';
+import { findTrailingText, readTrailingKeys } from './trailingKeys';
 import { parseTrueFalseKey, parseTrueFalseStatement } from './trueFalseSyntax';
 import { collapseWhitespace } from './textCleanup';
 
@@ -19,6 +25,8 @@ export interface LineParserOptions {
    * pasted as questions, but not a photo, which may show any page of prose.
    */
   acceptsBareQuestions: boolean;
+  /** Whether unlabelled text after a prompt can be its key. Does not suit OCR, which misreads. */
+  readsTrailingKeys?: boolean;
 }
 
 interface Block {
@@ -63,6 +71,12 @@ function hasQuestionStructure({ question, isNumbered }: Block): boolean {
   return parseTrueFalseStatement(collapseWhitespace(question.prompt)) !== null;
 }
 
+function isBareQuestion(question: RawQuestion): boolean {
+  return (
+    isQuestionText(question.prompt) || isQuestionText(findTrailingText(question)?.prompt ?? '')
+  );
+}
+
 /** Skips the title, and the numbered list below it if the questions then restart at 1. */
 function skipInstructions(cursor: TokenCursor): void {
   cursor.index++;
@@ -103,6 +117,9 @@ function readBlocks(cursor: TokenCursor): { blocks: Block[]; skipped: SkippedLin
       cursor.index++;
     } else if (token.kind === 'boilerplate' || (blocks.length === 0 && isTitle(token, next))) {
       cursor.index++;
+    } else if (blocks.length === MAX_PARSED_QUESTION_COUNT) {
+      skipped.push({ line: token.line, reason: 'too_many_questions' });
+      break;
     } else {
       const question = readQuestionBlock(cursor, token);
       if (isTrueFalseSection && fitsTrueFalseSection(question)) question.declaredType = 'truefalse';
@@ -120,13 +137,13 @@ function readBlocks(cursor: TokenCursor): { blocks: Block[]; skipped: SkippedLin
 /** Turns the lines of a typed, pasted or photographed worksheet into questions. */
 export function parseQuestionLines(
   lines: readonly string[],
-  { acceptsBareQuestions }: LineParserOptions,
+  { acceptsBareQuestions, readsTrailingKeys = false }: LineParserOptions,
 ): ParseResult {
-  const { blocks, skipped } = readBlocks({ tokens: tokenizeLines(lines), index: 0 });
+  const { blocks, skipped } = readBlocks({ stream: streamTokens(lines), tokens: [], index: 0 });
   const keepsBareQuestions = acceptsBareQuestions && !blocks.some((block) => block.isNumbered);
   const isQuestion = blocks.map(
     (block) =>
-      hasQuestionStructure(block) || (keepsBareQuestions && isQuestionText(block.question.prompt)),
+      hasQuestionStructure(block) || (keepsBareQuestions && isBareQuestion(block.question)),
   );
   const firstQuestionIndex = isQuestion.indexOf(true);
 
@@ -137,5 +154,6 @@ export function parseQuestionLines(
     if (isQuestion[index]) rawQuestions.push(question);
     else if (!isPreamble) skipped.push({ line: question.line, reason: 'not_a_question' });
   });
+  if (readsTrailingKeys) skipped.push(...readTrailingKeys(rawQuestions));
   return buildQuestions({ rawQuestions, skipped });
 }

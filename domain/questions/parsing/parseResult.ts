@@ -11,6 +11,7 @@ export const SKIP_REASONS = [
   'key_not_an_option',
   'key_ambiguous',
   'key_too_long',
+  'key_unlabelled',
   // The question or text that starts on the line is skipped.
   'key_without_question',
   'not_a_question',
@@ -22,7 +23,12 @@ export const SKIP_REASONS = [
   'duplicate_options',
   'unsupported_type',
   'invalid_syntax',
+  // The line and everything after it are skipped.
+  'too_many_questions',
 ] as const;
+
+/** A parser stops after this many questions, valid or not. It is five times what a quiz holds. */
+export const MAX_PARSED_QUESTION_COUNT = 500;
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
 

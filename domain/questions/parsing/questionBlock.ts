@@ -9,8 +9,10 @@ import { createRawQuestion, type RawOption, type RawQuestion } from './parseResu
 import { hasQuestionSyntax, isChooseAllPrompt, isQuestionText } from './phrases';
 import type { LineToken } from './tokenizeLines';
 
-/** A read position in a list of tokens. The `read…` functions advance `index`. */
+/** A read position in a stream of tokens. The `read…` functions advance `index`. */
 export interface TokenCursor {
+  stream: Generator<LineToken, undefined>;
+  /** The tokens taken from `stream` so far. */
   tokens: LineToken[];
   index: number;
 }
@@ -23,7 +25,13 @@ const ANSWER_LINE_SUFFIX = /(?<=[?؟]) {0,2}[_.…]{3,200}$/;
 const ANSWER_INITIAL = /^(?:a ?:|ج ?[:/)-])/i;
 
 export function peekToken(cursor: TokenCursor, offset = 0): LineToken | undefined {
-  return cursor.tokens[cursor.index + offset];
+  const index = cursor.index + offset;
+  while (cursor.tokens.length <= index) {
+    const token = cursor.stream.next().value;
+    if (!token) break;
+    cursor.tokens.push(token);
+  }
+  return cursor.tokens[index];
 }
 
 export function startsOptionList(token: LineToken | undefined): boolean {

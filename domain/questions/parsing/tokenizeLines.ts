@@ -40,7 +40,7 @@ const KEY_LINE = new RegExp(
 const BARE_KEY_LINE = new RegExp(`^${KEY_WORD}\\.? {1,2}(\\(?\\S\\)?|true|false|صح|خطأ)$`, 'i');
 const NUMBERED_KEY_LINE = new RegExp(`^(?:a|ans|answer|ج) ?${DIGITS} ?[:/](.+)$`, 'i');
 const INLINE_KEY = new RegExp(
-  `(?:(?<=[.?؟!)_]) | {2})(${KEY_WORD} ?:.+)$| [([](${KEY_WORD} ?:[^)\\]]{1,200})[)\\]]$`,
+  `(?:(?<=[.?؟!)_]) (?:[-–—=→←]>? )?| {2})(${KEY_WORD} ?:.+)$| ?[([](${KEY_WORD} ?:[^)\\]]{1,200})[)\\]]$`,
   'i',
 );
 const KEY_HEADING =
@@ -121,20 +121,22 @@ export function removeKeyPrefix(text: string): string {
   return KEY_LINE.exec(text)?.[1] ?? text;
 }
 
-/** Classifies each non-empty line without regard to its neighbours. */
-export function tokenizeLines(lines: readonly string[]): LineToken[] {
-  const tokens: LineToken[] = [];
+/** Classifies each non-empty line, on demand and without regard to its neighbours. */
+export function* streamTokens(lines: readonly string[]): Generator<LineToken, undefined> {
   let followsBlankLine = true;
-  lines.forEach((rawLine, index) => {
-    const line = cleanLine(rawLine);
+  for (const [index, rawLine] of lines.entries()) {
+    const line = rawLine === '' ? '' : cleanLine(rawLine);
     if (EMPTY_LINE.test(line)) {
       followsBlankLine = true;
-      return;
+      continue;
     }
     for (const text of splitInlineKey(line)) {
-      tokens.push({ line: index + 1, text, followsBlankLine, ...classifyLine(text) });
+      yield { line: index + 1, text, followsBlankLine, ...classifyLine(text) };
       followsBlankLine = false;
     }
-  });
-  return tokens;
+  }
+}
+
+export function tokenizeLines(lines: readonly string[]): LineToken[] {
+  return [...streamTokens(lines)];
 }

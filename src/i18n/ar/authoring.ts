@@ -217,6 +217,8 @@ export const authoring: ArabicCatalog<typeof english> = {
       key_not_an_option: 'الإجابة ليست من الخيارات. حدّدها عند المراجعة.',
       key_ambiguous: 'الإجابة تحتمل أكثر من خيار. حدّدها عند المراجعة.',
       key_too_long: 'الإجابة طويلة جدًا. أضف إجابة أقصر عند المراجعة.',
+      key_unlabelled:
+        'قد يكون النص الأخير إجابة أو ملاحظة، فبقي في السؤال. إن كان هو الإجابة فاكتب قبله «الإجابة:».',
       key_without_question: 'هذه الإجابة لا تتبع أي سؤال.',
       not_a_question: 'هذا ليس سؤالًا.',
       missing_prompt: 'السؤال بلا نص.',
@@ -227,6 +229,8 @@ export const authoring: ArabicCatalog<typeof english> = {
       duplicate_options: 'يوجد خياران متطابقان.',
       unsupported_type: 'هذا النوع من الأسئلة غير متاح في شَدَّة.',
       invalid_syntax: 'تعذّرت قراءة التنسيق.',
+      too_many_questions:
+        'الأسئلة أكثر من أن تُقرأ دفعة واحدة. استورد بقيتها وحدها بدءًا من هذا السطر.',
     },
   },
 

@@ -208,6 +208,8 @@ export const authoring = {
       key_not_an_option: 'The answer isn’t one of the options. Pick it in the review.',
       key_ambiguous: 'The answer could mean more than one option. Pick it in the review.',
       key_too_long: 'The answer is too long. Add a shorter one in the review.',
+      key_unlabelled:
+        'The text at the end may be the answer or a note, so it stays in the question. If it’s the answer, write “Answer:” before it.',
       key_without_question: 'This answer belongs to no question.',
       not_a_question: 'This isn’t a question.',
       missing_prompt: 'The question has no text.',
@@ -218,6 +220,8 @@ export const authoring = {
       duplicate_options: 'Two options are the same.',
       unsupported_type: 'Shaddah doesn’t have this type of question.',
       invalid_syntax: 'The layout couldn’t be read.',
+      too_many_questions:
+        'That’s too many questions to read at once. Import the rest, from this line on, separately.',
     } satisfies Record<SkipReason, string>,
   },
 
