@@ -22,6 +22,11 @@ function writeModule(fileName: string, declaration: string, value: unknown): voi
   writeFileSync(join(OUTPUT_DIRECTORY, fileName), source);
 }
 
+/** The package drops the h of a final ta marbutah, which the app writes everywhere: "ghunnah". */
+function spellEnglishName(englishName: string, arabicName: string): string {
+  return arabicName.endsWith('ة') ? `${englishName}h` : englishName;
+}
+
 const quran = new QuranValidator();
 const surahs = quran.getAllSurahs();
 const versesBySurah = surahs.map((surah) => quran.getSurahVerses(surah.number));
@@ -37,7 +42,11 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 writeModule(
   'surahRows.ts',
   'SURAH_ROWS: readonly (readonly [nameEn: string, nameAr: string, ayahCount: number])[]',
-  surahs.map((surah) => [surah.englishName, surah.name, surah.versesCount]),
+  surahs.map((surah) => [
+    spellEnglishName(surah.englishName, surah.name),
+    surah.name,
+    surah.versesCount,
+  ]),
 );
 writeModule(
   'coreText.ts',

@@ -1,3 +1,4 @@
+import { getSurahName } from '../../domain/quran/surahs';
 import type { TopicData } from './topic';
 
 export const LAM_RA_TOPICS: readonly TopicData[] = [
@@ -195,8 +196,7 @@ export const LAM_RA_TOPICS: readonly TopicData[] = [
       en: 'The few places where ر is correct both heavy and light',
       ar: 'كلمات قليلة يصح فيها تفخيم «ر» وترقيقها',
     },
-    ruleTextEn:
-      "In a few words, ra has one reason to be heavy and another to be light, so both are accepted. In Ash-Shu'ara 26:63, when you continue, ra sakinah follows a kasrah and comes before a heavy letter that is weakened by its own kasrah. In Yusuf 12:99 and Saba 34:12, when you stop, a heavy letter with a sukoon stands between the kasrah and the ra. Many teachers also allow both when you stop on a ra whose following ya was dropped, as in Al-Fajr 89:4 and Al-Qamar 54:16. Read the way your teacher taught you.",
+    ruleTextEn: `In a few words, ra has one reason to be heavy and another to be light, so both are accepted. In ${getSurahName(26, 'en')} 26:63, when you continue, ra sakinah follows a kasrah and comes before a heavy letter that is weakened by its own kasrah. In ${getSurahName(12, 'en')} 12:99 and ${getSurahName(34, 'en')} 34:12, when you stop, a heavy letter with a sukoon stands between the kasrah and the ra. Many teachers also allow both when you stop on a ra whose following ya was dropped, as in ${getSurahName(89, 'en')} 89:4 and ${getSurahName(54, 'en')} 54:16. Read the way your teacher taught you.`,
     ruleTextAr:
       'يجتمع في كلمات قليلة سبب لتفخيم الراء وسبب لترقيقها، فيصح الوجهان. ففي الآية ٦٣ من سورة الشعراء، عند الوصل، راء ساكنة قبلها كسرة وبعدها حرف استعلاء أضعفه الكسر. وفي الآية ٩٩ من سورة يوسف والآية ١٢ من سورة سبأ، عند الوقف، يفصل بين الكسرة والراء حرف استعلاء ساكن. وأجاز كثير من العلماء الوجهين عند الوقف على راء حُذفت الياء بعدها، كما في الآية ٤ من سورة الفجر والآية ١٦ من سورة القمر. فاقرأ بالوجه الذي علّمك إياه معلمك.',
     letters: ['ر'],

@@ -1,3 +1,4 @@
+import { getSurahName } from '../../domain/quran/surahs';
 import type { TopicData } from './topic';
 
 export const MADD_TOPICS: readonly TopicData[] = [
@@ -284,8 +285,7 @@ export const MADD_TOPICS: readonly TopicData[] = [
       en: 'A long vowel before a shaddah or permanent sukoon in an ordinary word',
       ar: 'إطالة الصوت ست حركات قبل شدة أو سكون أصلي، في غير فواتح السور المقطعة',
     },
-    ruleTextEn:
-      'When a madd letter is followed in its word by a sukoon that stays whether you stop or continue, hold it for six counts. Usually that sukoon is the first half of a shaddah, and the madd is called muthaqqal, meaning heavy. With a plain sukoon it is mukhaffaf, meaning light, found only in Yunus 10:51 and 10:91.',
+    ruleTextEn: `When a madd letter is followed in its word by a sukoon that stays whether you stop or continue, hold it for six counts. Usually that sukoon is the first half of a shaddah, and the madd is called muthaqqal, meaning heavy. With a plain sukoon it is mukhaffaf, meaning light, found only in ${getSurahName(10, 'en')} 10:51 and 10:91.`,
     ruleTextAr:
       'إذا جاء بعد حرف المد في كلمته سكون أصلي، يثبت في الوصل والوقف، مددناه ست حركات. فإن كان الحرف الذي بعده مشددًا فهو المثقل، وهو الأكثر. وإن كان ساكنًا غير مشدد فهو المخفف، ولم يرد إلا في الآيتين ٥١ و٩١ من سورة يونس.',
     letters: [],

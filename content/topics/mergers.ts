@@ -1,3 +1,4 @@
+import { getSurahName } from '../../domain/quran/surahs';
 import type { TopicData } from './topic';
 
 export const MERGER_TOPICS: readonly TopicData[] = [
@@ -45,8 +46,7 @@ export const MERGER_TOPICS: readonly TopicData[] = [
       en: 'A letter merges into a different letter that is made in the same place',
       ar: 'إدخال حرف ساكن في حرف يوافقه في المخرج ويخالفه في بعض الصفات',
     },
-    ruleTextEn:
-      'Related letters share a makhraj but differ in their qualities. Hafs merges the first into the second, when the first has a sukoon, in these pairs: dal into ta, ta into dal, ta into heavy ta (ط), dhal into heavy za (ظ), tha into dhal, and ba into meem in Hud 11:42. Heavy ta also merges into ta, but only partly: its heaviness stays.',
+    ruleTextEn: `Related letters share a makhraj but differ in their qualities. Hafs merges the first into the second, when the first has a sukoon, in these pairs: dal into ta, ta into dal, ta into heavy ta (ط), dhal into heavy za (ظ), tha into dhal, and ba into meem in ${getSurahName(11, 'en')} 11:42. Heavy ta also merges into ta, but only partly: its heaviness stays.`,
     ruleTextAr:
       'المتجانسان حرفان اتفقا في المخرج واختلفا في بعض الصفات. ويدغم حفص الأول إذا سكن في الثاني في مواضع معيّنة: الدال في التاء، والتاء في الدال وفي الطاء، والذال في الظاء، والثاء في الذال، والباء في الميم في الآية ٤٢ من سورة هود. ويدغم الطاء في التاء إدغامًا ناقصًا يبقى معه إطباقها.',
     letters: [],
@@ -75,8 +75,7 @@ export const MERGER_TOPICS: readonly TopicData[] = [
       en: 'A letter merges into one made close beside it, as qaf does into kaf',
       ar: 'إدخال حرف ساكن في حرف يجاوره في المخرج، كالقاف في الكاف',
     },
-    ruleTextEn:
-      'Neighbouring letters are close in makhraj and qualities. Lam sakinah at the end of a word merges into a ra that follows it, with no ghunnah, and qaf merges into kaf in Al-Mursalat 77:20. In Al-Mutaffifin 83:14 a saktah keeps the lam clear. Other close pairs do not merge just because they are close: we follow what was passed down.',
+    ruleTextEn: `Neighbouring letters are close in makhraj and qualities. Lam sakinah at the end of a word merges into a ra that follows it, with no ghunnah, and qaf merges into kaf in ${getSurahName(77, 'en')} 77:20. In ${getSurahName(83, 'en')} 83:14 a saktah keeps the lam clear. Other close pairs do not merge just because they are close: we follow what was passed down.`,
     ruleTextAr:
       'المتقاربان حرفان تقاربا في المخرج والصفة. فتُدغم اللام الساكنة في آخر الكلمة في الراء بعدها بلا غنة، وتُدغم القاف في الكاف في الآية ٢٠ من سورة المرسلات. وتظهر اللام في الآية ١٤ من سورة المطففين بسبب السكت. وليس كل حرفين متقاربين يُدغمان، فالعمدة على الرواية.',
     letters: [],

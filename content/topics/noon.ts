@@ -1,3 +1,4 @@
+import { getSurahName } from '../../domain/quran/surahs';
 import type { TopicData } from './topic';
 
 export const NOON_TOPICS: readonly TopicData[] = [
@@ -75,8 +76,7 @@ export const NOON_TOPICS: readonly TopicData[] = [
       en: 'Noon sakinah or tanween disappears into the next word, leaving no nasal sound',
       ar: 'إدخال النون الساكنة أو التنوين في اللام أو الراء حتى لا يبقى لهما أثر',
     },
-    ruleTextEn:
-      'When a word ends in noon sakinah or tanween and the next word begins with ل or ر, the noon disappears completely. Go straight to the lam or ra and double it, with no nasal sound. The one exception is in Al-Qiyamah 75:27, where a saktah keeps the noon clear.',
+    ruleTextEn: `When a word ends in noon sakinah or tanween and the next word begins with ل or ر, the noon disappears completely. Go straight to the lam or ra and double it, with no nasal sound. The one exception is in ${getSurahName(75, 'en')} 75:27, where a saktah keeps the noon clear.`,
     ruleTextAr:
       'إذا انتهت الكلمة بنون ساكنة أو تنوين، وبدأت الكلمة التالية بلام أو راء، ذهبت النون كلها، ونطقنا اللام أو الراء مشددة بلا غنة. ويُستثنى موضع واحد في الآية ٢٧ من سورة القيامة، تظهر فيه النون بسبب السكت.',
     letters: ['ل', 'ر'],
@@ -105,8 +105,7 @@ export const NOON_TOPICS: readonly TopicData[] = [
       en: 'Noon sakinah said clearly before waw or ya inside one word',
       ar: 'نطق النون الساكنة بوضوح قبل الواو أو الياء في كلمة واحدة',
     },
-    ruleTextEn:
-      "Noon sakinah merges into و and ي only across two words. Inside one word it is said clearly, because merging would make the word sound like a different one. This happens in just four words of the Qur'an, shown in the examples. It is called mutlaq, meaning unrestricted, because it is named after neither the throat nor the lips. Hafs also keeps the noon clear at the openings of Ya-Sin and Al-Qalam.",
+    ruleTextEn: `Noon sakinah merges into و and ي only across two words. Inside one word it is said clearly, because merging would make the word sound like a different one. This happens in just four words of the Qur'an, shown in the examples. It is called mutlaq, meaning unrestricted, because it is named after neither the throat nor the lips. Hafs also keeps the noon clear at the openings of ${getSurahName(36, 'en')} and ${getSurahName(68, 'en')}.`,
     ruleTextAr:
       'لا تُدغم النون الساكنة في الواو والياء إلا بين كلمتين، فإذا اجتمعت مع إحداهما في كلمة واحدة أظهرناها، حتى لا تشتبه الكلمة بغيرها. وقد وقع ذلك في أربع كلمات من القرآن تراها في الأمثلة. وسُمّي مطلقًا لأنه لا يُنسب إلى الحلق ولا إلى الشفتين. ويُلحق به إظهار النون لحفص في أول سورتي يس والقلم.',
     letters: ['و', 'ي'],

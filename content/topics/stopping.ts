@@ -1,3 +1,4 @@
+import { getSurahName } from '../../domain/quran/surahs';
 import type { TopicData } from './topic';
 
 export const STOPPING_TOPICS: readonly TopicData[] = [
@@ -76,8 +77,7 @@ export const STOPPING_TOPICS: readonly TopicData[] = [
       en: 'A short break in the voice without taking a breath',
       ar: 'قطع الصوت زمنًا يسيرًا من غير تنفس، بنية متابعة القراءة',
     },
-    ruleTextEn:
-      'A saktah is a short break in the voice, with no breath, before you read on. By way of ash-Shatibiyyah, Hafs makes it in four places when continuing: Al-Kahf 18:1, Ya-Sin 36:52, Al-Qiyamah 75:27 and Al-Mutaffifin 83:14. A small seen marks it. It keeps the two words apart, so nothing merges or is hidden across it.',
+    ruleTextEn: `A saktah is a short break in the voice, with no breath, before you read on. By way of ash-Shatibiyyah, Hafs makes it in four places when continuing: ${getSurahName(18, 'en')} 18:1, ${getSurahName(36, 'en')} 36:52, ${getSurahName(75, 'en')} 75:27 and ${getSurahName(83, 'en')} 83:14. A small seen marks it. It keeps the two words apart, so nothing merges or is hidden across it.`,
     ruleTextAr:
       'السكت أن تقطع صوتك لحظة يسيرة من غير أن تتنفس، ثم تتابع القراءة. ويجب لحفص من طريق الشاطبية عند الوصل في أربعة مواضع: في الآية الأولى من الكهف، والآية ٥٢ من يس، والآية ٢٧ من القيامة، والآية ١٤ من المطففين. وعلامته سين صغيرة. وهو يفصل بين الكلمتين، فلا إدغام معه ولا إخفاء.',
     letters: [],

@@ -7,7 +7,7 @@ import { NOON_TOPICS } from './noon';
 import { STOPPING_TOPICS } from './stopping';
 import type { TopicData } from './topic';
 
-/** Every topic in teaching order. Importable without the generated Qur'an text. */
+/** Every topic in teaching order. It does not import the Qur'an's text. */
 export const TOPIC_DATA: readonly TopicData[] = [
   ...LETTER_TOPICS,
   ...NOON_TOPICS,

@@ -1,3 +1,4 @@
+import { getSurahName } from '../../../domain/quran/surahs';
 import type { WrittenQuestion } from '../writtenQuestion';
 
 export const MADD_BADAL_QUESTIONS: readonly WrittenQuestion[] = [
@@ -112,7 +113,7 @@ export const MADD_BADAL_QUESTIONS: readonly WrittenQuestion[] = [
       ar: ['حركتان', '٤ أو ٥ حركات', '٢ أو ٤ أو ٦ حركات'],
     },
     explanation: {
-      en: "The stronger cause wins. The shaddah makes it madd lazim, as in Al-Ma'idah 5:2.",
+      en: `The stronger cause wins. The shaddah makes it madd lazim, as in ${getSurahName(5, 'en')} 5:2.`,
       ar: 'يُعمل بأقوى السببين، فهو مد لازم لأجل الشدة، كما في الآية ٢ من سورة المائدة.',
     },
   },

@@ -1,3 +1,4 @@
+import { getSurahName } from '../../../domain/quran/surahs';
 import type { WrittenQuestion } from '../writtenQuestion';
 
 export const IDGHAM_GHUNNAH_QUESTIONS: readonly WrittenQuestion[] = [
@@ -125,7 +126,7 @@ export const IDGHAM_GHUNNAH_QUESTIONS: readonly WrittenQuestion[] = [
     ayah: { ref: '68:1', words: [0, 1] },
     isTrue: false,
     explanation: {
-      en: 'This is an exception: the noon stays clear here, as it does at the opening of Ya-Sin.',
+      en: `This is an exception: the noon stays clear here, as it does at the opening of ${getSurahName(36, 'en')}.`,
       ar: 'هذا موضع مستثنى تظهر فيه النون، ومثله أول سورة يس.',
     },
   },

@@ -1,3 +1,4 @@
+import { getSurahName } from '../../../domain/quran/surahs';
 import type { WrittenQuestion } from '../writtenQuestion';
 
 export const IQLAB_QUESTIONS: readonly WrittenQuestion[] = [
@@ -65,7 +66,7 @@ export const IQLAB_QUESTIONS: readonly WrittenQuestion[] = [
     prompt: { en: 'Iqlab happens only between two words.', ar: 'لا يقع الإقلاب إلا بين كلمتين.' },
     isTrue: false,
     explanation: {
-      en: 'It also happens inside one word, as in Al-Humazah 104:4.',
+      en: `It also happens inside one word, as in ${getSurahName(104, 'en')} 104:4.`,
       ar: 'يقع في كلمة واحدة أيضًا، كما في الآية ٤ من سورة الهمزة.',
     },
   },

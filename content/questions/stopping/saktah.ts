@@ -1,3 +1,4 @@
+import { getSurahName } from '../../../domain/quran/surahs';
 import type { WrittenQuestion } from '../writtenQuestion';
 
 export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
@@ -44,7 +45,7 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
     },
     answerKeys: { en: ['4'], ar: ['٤'] },
     explanation: {
-      en: 'There are four: in Al-Kahf, Ya-Sin, Al-Qiyamah and Al-Mutaffifin.',
+      en: `There are four: in ${getSurahName(18, 'en')}, ${getSurahName(36, 'en')}, ${getSurahName(75, 'en')} and ${getSurahName(83, 'en')}.`,
       ar: 'هي أربع: في الكهف، ويس، والقيامة، والمطففين.',
     },
   },
@@ -87,10 +88,13 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
       en: 'Which of these surahs has one of the four saktahs of Hafs?',
       ar: 'في أي هذه السور سكتة من سكتات حفص الأربع؟',
     },
-    answer: { en: 'Al-Qiyamah', ar: 'القيامة' },
-    distractors: { en: ['Al-Fatihah', 'Al-Mulk', 'Ar-Rahman'], ar: ['الفاتحة', 'الملك', 'الرحمن'] },
+    answer: { en: getSurahName(75, 'en'), ar: 'القيامة' },
+    distractors: {
+      en: [getSurahName(1, 'en'), getSurahName(67, 'en'), getSurahName(55, 'en')],
+      ar: ['الفاتحة', 'الملك', 'الرحمن'],
+    },
     explanation: {
-      en: 'It is in ayah 27 of Al-Qiyamah. The others are in Al-Kahf, Ya-Sin and Al-Mutaffifin.',
+      en: `It is in ayah 27 of ${getSurahName(75, 'en')}. The others are in ${getSurahName(18, 'en')}, ${getSurahName(36, 'en')} and ${getSurahName(83, 'en')}.`,
       ar: 'هي في الآية ٢٧ من القيامة، والثلاث الباقية في الكهف ويس والمطففين.',
     },
   },
@@ -103,10 +107,13 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
       en: 'Which of these surahs has no saktah for Hafs?',
       ar: 'أي هذه السور ليس فيها سكت لحفص؟',
     },
-    answer: { en: 'Maryam', ar: 'مريم' },
-    distractors: { en: ['Al-Kahf', 'Ya-Sin', 'Al-Mutaffifin'], ar: ['الكهف', 'يس', 'المطففين'] },
+    answer: { en: getSurahName(19, 'en'), ar: 'مريم' },
+    distractors: {
+      en: [getSurahName(18, 'en'), getSurahName(36, 'en'), getSurahName(83, 'en')],
+      ar: ['الكهف', 'يس', 'المطففين'],
+    },
     explanation: {
-      en: 'The four are in Al-Kahf, Ya-Sin, Al-Qiyamah and Al-Mutaffifin.',
+      en: `The four are in ${getSurahName(18, 'en')}, ${getSurahName(36, 'en')}, ${getSurahName(75, 'en')} and ${getSurahName(83, 'en')}.`,
       ar: 'السكتات الأربع في الكهف ويس والقيامة والمطففين.',
     },
   },
@@ -208,7 +215,7 @@ export const SAKTAH_QUESTIONS: readonly WrittenQuestion[] = [
     },
     isTrue: false,
     explanation: {
-      en: 'Above a sad, as in Al-Baqarah 2:245, it shows that the letter is read as seen.',
+      en: `Above a sad, as in ${getSurahName(2, 'en')} 2:245, it shows that the letter is read as seen.`,
       ar: 'إذا وُضعت فوق الصاد، كما في الآية ٢٤٥ من سورة البقرة، دلت على قراءتها سينًا.',
     },
   },
