@@ -68,7 +68,7 @@ export const MADD_TERMS: GlossaryTerms = {
     en: 'soft, softness',
     latin: 'leen, layn, layyin',
     ar: 'لين',
-    compounds: 'madd leen, madd leen madd-arid sukoon',
+    compounds: 'madd leen, madd leen madd-arid, madd leen madd-arid sukoon',
   },
   'madd-silah': {
     en: 'link, linking',

@@ -201,6 +201,13 @@ describe('findQuestion', () => {
     ['idgham-mutajanisayn_typed-name_109_4_4', 'إدغام متجانسين ناقص', false],
     ['madd-munfasil_typed-name_108_1_0', 'مد منفصل حقيقي', true],
     ['madd-munfasil_typed-name_108_1_0', 'مد منفصل حكمي', false],
+    ['idgham-mutamathilayn_typed-name_89_17_1', 'إدغام متماثلين كامل', true],
+    ['idgham-mutaqaribayn_typed-name_23_29_0', 'إدغام متقاربين كامل', true],
+    ['idgham-mutaqaribayn_typed-name_23_29_0', 'إدغام متقاربين ناقص', false],
+    ['madd-leen_typed-name_90_10_1', 'مد اللين العارض', true],
+    ['madd-arid_typed-name_81_26_1', 'مد اللين العارض', false],
+    ['madd-tabii_typed-name_35_37_13', 'مد طبيعي كلمي', true],
+    ['madd-tabii_typed-name_35_37_13', 'مد طبيعي حرفي', false],
     ['ikhfa-haqiqi_typed-letter_113_2_0', 'sheen', true],
   ])('marks %s answered with "%s" as %s', (id, response, expected) => {
     expect(matchesAnswer(findQuestion(bank, id, 'en').answerKeys, response)).toBe(expected);

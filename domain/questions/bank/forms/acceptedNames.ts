@@ -36,7 +36,10 @@ const ALTERNATIVE_NAMES: Partial<Record<CauseKind, readonly Localized[]>> = {
     { en: 'Idgham mutamathilayn with ghunnah', ar: 'إدغام المتماثلين بغنة' },
     IDENTICAL_SAGHIR,
   ],
-  'merged-identical': [IDENTICAL_SAGHIR],
+  'merged-identical': [
+    IDENTICAL_SAGHIR,
+    { en: 'Idgham mutamathilayn kamil', ar: 'إدغام المتماثلين الكامل' },
+  ],
   'merged-related': [
     RELATED_SAGHIR,
     { en: 'Idgham mutajanisayn kamil', ar: 'إدغام المتجانسين الكامل' },
@@ -45,7 +48,12 @@ const ALTERNATIVE_NAMES: Partial<Record<CauseKind, readonly Localized[]>> = {
     RELATED_SAGHIR,
     { en: 'Idgham mutajanisayn naqis', ar: 'إدغام المتجانسين الناقص' },
   ],
-  'merged-neighbouring': [{ en: 'Idgham mutaqaribayn saghir', ar: 'إدغام المتقاربين الصغير' }],
+  'merged-neighbouring': [
+    { en: 'Idgham mutaqaribayn saghir', ar: 'إدغام المتقاربين الصغير' },
+    { en: 'Idgham mutaqaribayn kamil', ar: 'إدغام المتقاربين الكامل' },
+  ],
+  tabii: [{ en: "Madd tabi'i kalimi", ar: 'المد الطبيعي الكلمي' }],
+  'tabii-in-opening': [{ en: "Madd tabi'i harfi", ar: 'المد الطبيعي الحرفي' }],
   muttasil: [{ en: 'Madd wajib', ar: 'المد الواجب' }],
   munfasil: [{ en: 'Madd munfasil haqiqi', ar: 'المد المنفصل الحقيقي' }],
   'munfasil-joined-in-writing': [{ en: 'Madd munfasil hukmi', ar: 'المد المنفصل الحكمي' }],
