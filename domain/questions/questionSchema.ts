@@ -11,6 +11,7 @@ import {
   promptSchema,
 } from './questionFields';
 import { QUESTION_TYPE_RULES, validateAnswerKeys } from './questionTypes';
+import { hasUnreadText, type SourcedQuestion } from './unreadText';
 
 export const MIN_OPTION_COUNT = 2;
 
@@ -47,8 +48,10 @@ export const questionSchema: z.ZodType<QuestionContent> = z
 const validityByQuestion = new WeakMap<QuestionContent, boolean>();
 
 /** Cached by identity, because each edit of a draft checks all of its unchanged questions again. */
-export function isQuestionValid(question: Readonly<QuestionContent>): boolean {
-  const isValid = validityByQuestion.get(question) ?? questionSchema.safeParse(question).success;
+export function isQuestionValid(question: Readonly<SourcedQuestion>): boolean {
+  const isValid =
+    validityByQuestion.get(question) ??
+    (questionSchema.safeParse(question).success && !hasUnreadText(question));
   validityByQuestion.set(question, isValid);
   return isValid;
 }

@@ -64,3 +64,26 @@ test('a blank page gives the no-questions message and offers manual entry', asyn
   await getButton(page, 'Write them yourself').click();
   await expect(getTextbox(page, 'Question')).toBeVisible();
 });
+
+test('a misquoted ayah is withheld, and its question is approved only after an edit', async ({
+  openDraft,
+  page,
+}) => {
+  await openDraft('scan');
+  const lines = [
+    '1. The noon in من رحيق تحتوم is merged.      True / False',
+    '',
+    '2. Name one throat letter.',
+  ];
+
+  await scanPhoto(page, 'Choose a picture', await createWorksheetPhoto({ lines }));
+  await page.getByRole('radio', { name: 'True' }).click();
+
+  await expect(getVisibleText(page, /couldn’t be read exactly/)).toBeVisible();
+  await expect(getButton(page, 'Approve')).toBeDisabled();
+  await getButton(page, 'Edit').click();
+  await expect(getTextbox(page, 'Question')).toHaveValue('The noon in [?] is merged.');
+  await getTextbox(page, 'Question').fill('The noon in من رحيق مختوم is merged.');
+  await getButton(page, 'Save question').click();
+  await expect(getButton(page, 'Approve')).toBeEnabled();
+});

@@ -1,13 +1,16 @@
 import { parseQuestionLines } from '../../../domain/questions/parsing/parseQuestionLines';
 import { hasQuestionOpening, hasQuestionSyntax } from '../../../domain/questions/parsing/phrases';
 import type { ExtractedQuestion } from '../../../domain/questions/question';
+import { UNREAD_MARK } from '../../../domain/questions/unreadText';
 import { decodePhoto } from './image/decodePhoto';
 import { findPage } from './layout/page';
 import { orientPage } from './recognition/orientPage';
-import { readPage, type ScannedLine } from './recognition/readPage';
+import { readPage } from './recognition/readPage';
+import type { ScannedWord } from './text/correctWord';
 import { loadLexicon } from './text/lexicon';
+import { withholdMisquotations } from './text/misquotations';
 import { splitToken } from './text/spelling';
-import { transcribePage, UNREAD_MARK } from './text/transcribe';
+import { transcribePage } from './text/transcribe';
 
 /** A numbered list in a letter or a notice parses as short answers, but does not ask anything. */
 function isWorksheet(questions: ExtractedQuestion[]): boolean {
@@ -20,16 +23,14 @@ function isWorksheet(questions: ExtractedQuestion[]): boolean {
 
 function markUncertainWords(
   questions: ExtractedQuestion[],
-  lines: ScannedLine[],
+  scannedWords: ScannedWord[],
 ): ExtractedQuestion[] {
   const removePunctuation = (token: string): string => splitToken(token).word || token;
   const uncertainWords = new Set(
-    lines
-      .flatMap((line) => line.segments.flat())
+    scannedWords
       .filter((word) => word.isUncertain && /[^.,،:?؟()/-]/.test(word.text))
       .map((word) => removePunctuation(word.text)),
   );
-  uncertainWords.add(UNREAD_MARK);
   return questions.map((question) => {
     const words = [question.prompt, ...question.options]
       .join(' ')
@@ -37,7 +38,9 @@ function markUncertainWords(
       .map(removePunctuation);
     return {
       ...question,
-      uncertainWords: [...new Set(words)].filter((word) => uncertainWords.has(word)),
+      uncertainWords: [...new Set(words)].filter(
+        (word) => uncertainWords.has(word) || word.includes(UNREAD_MARK),
+      ),
     };
   });
 }
@@ -50,5 +53,10 @@ export async function scanWorksheet(photo: Uint8Array): Promise<ExtractedQuestio
   const lines = await readPage(context);
   const transcript = transcribePage(lines, context.language);
   const { questions } = parseQuestionLines(transcript, { acceptsBareQuestions: false });
-  return isWorksheet(questions) ? markUncertainWords(questions, lines) : [];
+  if (!isWorksheet(questions)) return [];
+  const scannedPage = { ...context, words: lines.flatMap((line) => line.segments.flat()) };
+  const checkedQuestions = questions.map((question) =>
+    withholdMisquotations(question, scannedPage),
+  );
+  return markUncertainWords(checkedQuestions, scannedPage.words);
 }

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native';
 import type { DraftQuestion } from '../../../domain/classroom/documents';
 import type { ReviewState } from '../../../domain/questions/question';
 import { isQuestionValid } from '../../../domain/questions/questionSchema';
+import { hasUnreadText } from '../../../domain/questions/unreadText';
 import { joinDetails } from '../../i18n/format';
 import { useTranslation } from '../../i18n/useTranslation';
 import { Button, Card, Divider, Notice, Row, Text } from '../ui';
@@ -41,6 +42,8 @@ function InvalidQuestionNotice({
   onEdit,
 }: Pick<ReviewCardProps, 'question' | 'onEdit'>): ReactElement {
   const { t } = useTranslation();
+  if (hasUnreadText(question))
+    return <Notice tone="warning" message={t('authoring.scan.unreadText')} />;
   if (question.answerKeys.length > 0)
     return <Notice tone="warning" message={t('errors.questions_invalid')} />;
   if (question.type === 'short') {

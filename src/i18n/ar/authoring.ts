@@ -184,6 +184,8 @@ export const authoring: ArabicCatalog<typeof english> = {
     writeManually: 'كتابتها يدويًا',
     noQuestions: 'لم يُعثر على أسئلة — أعد التصوير أو اكتبها بنفسك.',
     progress: 'تقدّم المسح',
+    unreadText:
+      'تعذّرت قراءة الكلمات عند العلامة [?] بدقة. اضغط «تعديل» واكتبها مكان العلامة، أو احذف العلامة واستشهد بالآية.',
     stages: { resizing: 'جارٍ تجهيز الصورة…', extracting: 'تجري قراءة الأسئلة…' },
     progressHint: 'يستغرق هذا عادةً بضع ثوانٍ.',
   },

@@ -177,6 +177,8 @@ export const authoring = {
     openSettings: 'Open settings',
     writeManually: 'Write them yourself',
     noQuestions: 'No questions found — retake or write them yourself.',
+    unreadText:
+      'The words at [?] couldn’t be read exactly. Tap Edit, then type them in its place, or delete it and quote the ayah.',
     progress: 'Scan progress',
     stages: { resizing: 'Preparing the photo…', extracting: 'Reading the questions…' },
     progressHint: 'This usually takes a few seconds.',

@@ -22,19 +22,32 @@ function selectComponents(segment: TextRun, words: OcrWord[]): Component[] {
   );
 }
 
+/** Tesseract often extends an Arabic word's box over the words to its right. */
+function removeOverlaps(words: OcrWord[]): OcrWord[] {
+  const leftEdges = words.map(({ left }) => left);
+  return words.map((word) => ({
+    ...word,
+    right: Math.min(word.right, ...leftEdges.filter((left) => left > word.left)),
+  }));
+}
+
+function hasVowelSigns({ page }: ReadingContext, segment: TextRun, word: OcrWord): boolean {
+  const countLetters = (pattern: RegExp): number => word.text.match(pattern)?.length ?? 0;
+  const maxDotCount = countLetters(/[أإآؤئبجخذزضظغفنك.؟]/g) + 2 * countLetters(/[تقيةثش:]/g);
+  const markCount = selectMarks(selectComponents(segment, [word]), page.glyphHeight).length;
+  return markCount >= maxDotCount + 2;
+}
+
 function classifyWord(
-  { page, lexicon }: ReadingContext,
+  context: ReadingContext,
   segment: TextRun,
   word: OcrWord,
   index: number,
 ): 'vowelled' | 'doubtful' | 'plain' {
-  const isKnown = word.text.length > 1 && isKnownWord(lexicon, word.text);
+  const isKnown = word.text.length > 1 && isKnownWord(context.lexicon, word.text);
   const isListMarker = index === 0 && word.text.length <= 4;
   if (!isKnown) return word.confidence < CONFIDENT && !isListMarker ? 'doubtful' : 'plain';
-  const countLetters = (pattern: RegExp): number => word.text.match(pattern)?.length ?? 0;
-  const maxDotCount = countLetters(/[أإآؤئبجخذزضظغفنك]/g) + 2 * countLetters(/[تقيةثش]/g);
-  const markCount = selectMarks(selectComponents(segment, [word]), page.glyphHeight).length;
-  return markCount >= maxDotCount + 2 ? 'vowelled' : 'plain';
+  return hasVowelSigns(context, segment, word) ? 'vowelled' : 'plain';
 }
 
 /** OCR does not read vowel signs. They come from the Qur'an's text, or the words are uncertain. */
@@ -50,6 +63,7 @@ function restoreVowels({ lexicon }: ReadingContext, words: OcrWord[]): ScannedWo
   return tokens.map(({ prefix, word, suffix }, index) => ({
     text: prefix + (quotation?.[index] ?? word) + suffix,
     isUncertain: !quotation,
+    isVowelled: true,
   }));
 }
 
@@ -72,7 +86,7 @@ export async function readArabicSegment(
   context: ReadingContext,
   segment: TextRun,
 ): Promise<ScannedWord[]> {
-  const words = await readBestWords(context, segment.components);
+  const words = removeOverlaps(await readBestWords(context, segment.components));
   const scannedWords: ScannedWord[] = [];
   for (const { key, items } of groupConsecutive(words, (word, index) =>
     classifyWord(context, segment, word, index),
@@ -81,9 +95,11 @@ export async function readArabicSegment(
       scannedWords.push(...restoreVowels(context, items));
     } else {
       const englishWords = key === 'doubtful' ? await readAsEnglish(context, segment, items) : null;
-      scannedWords.push(
-        ...(englishWords ?? items.map((word) => correctWord(word, context.lexicon))),
-      );
+      const arabicWords = items.map((word) => ({
+        ...correctWord(word, context.lexicon),
+        isVowelled: hasVowelSigns(context, segment, word),
+      }));
+      scannedWords.push(...(englishWords ?? arabicWords));
     }
   }
   return scannedWords;

@@ -7,6 +7,8 @@ import { getArabicSkeleton, splitToken } from './spelling';
 export interface ScannedWord {
   text: string;
   isUncertain: boolean;
+  /** Set on a word of an Arabic line that is printed with vowel signs. */
+  isVowelled?: boolean;
 }
 
 export function joinWords(words: ScannedWord[]): string {

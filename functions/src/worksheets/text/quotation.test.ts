@@ -32,8 +32,12 @@ it.each([
   });
 });
 
-it('corrects misread dots, and marks the result uncertain', async () => {
-  expect(await resolvePhrases(['تزميهم بججارة'])).toEqual({
+it('does not correct a word that every reading misspells', async () => {
+  expect((await resolvePhrases(['إن الذتن', 'إن الذتن'])).text).toBe('إن الذتن');
+});
+
+it("combines the readings' words into a Qur'anic phrase, and marks it uncertain", async () => {
+  expect(await resolvePhrases(['تزميهم بحجارة', 'ترميهم بججارة'])).toEqual({
     text: 'ترميهم بحجارة',
     isUncertain: true,
   });

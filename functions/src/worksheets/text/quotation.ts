@@ -49,6 +49,17 @@ export function findUnambiguousQuotation(
     : null;
 }
 
+/** OCR takes the hamzah of an alif for a vowel sign, and fonts differ in the dots of a final ya. */
+function listComparableWords(text: string): string[] {
+  return text.replace(/[أإآ]/g, 'ا').replace(/ى/g, 'ي').split(' ');
+}
+
+/** A word that no reading has would be a guess, and could undo a distractor's deliberate error. */
+function hasOnlyReadWords(candidate: string, readPhrases: string[]): boolean {
+  const readWords = readPhrases.flatMap(listComparableWords);
+  return listComparableWords(candidate).every((word) => readWords.includes(word));
+}
+
 function isReadReliably(phrase: string, readings: OcrWord[][]): boolean {
   const exactReadings = readings.filter((reading) => toPhrase(reading) === phrase);
   return (
@@ -64,9 +75,9 @@ function isReadReliably(phrase: string, readings: OcrWord[][]): boolean {
 export function resolveQuotation(readings: OcrWord[][], lexicon: Lexicon): ScannedWord[] {
   const phrases = readings.map(toPhrase).filter((phrase) => phrase !== '');
   const knownPhrases = new Set(
-    [...phrases, ...phrases.map((phrase) => phrase.replace(/ /g, ''))].flatMap((phrase) =>
-      findSameShapePhrases(phrase, lexicon),
-    ),
+    phrases
+      .flatMap((phrase) => findSameShapePhrases(phrase, lexicon))
+      .filter((candidate) => hasOnlyReadWords(candidate, phrases)),
   );
   const getWeight = (reading: OcrWord[]): number => getMeanConfidence(reading) + 20;
   const getMeanDistance = (phrase: string): number =>

@@ -6,15 +6,13 @@ import {
   isSectionTitle,
 } from '../../../../domain/questions/parsing/phrases';
 import { tokenizeLines } from '../../../../domain/questions/parsing/tokenizeLines';
+import { UNREAD_MARK } from '../../../../domain/questions/unreadText';
 import type { ScannedLine } from '../recognition/readPage';
 import { joinWords, type ScannedWord } from './correctWord';
 import { parseListMarker } from './listMarkers';
 import { buildOutline, type OutlineItem, type OutlineOption } from './outline';
 
 import { TRUE_FALSE_MARKER } from './trueFalseMarker';
-
-/** Stands for text that OCR could not read. */
-export const UNREAD_MARK = '[?]';
 
 /** In glyph heights. */
 const MAX_KEY_LINE_DISTANCE = 4;
@@ -25,18 +23,27 @@ function isKeyHeading({ segments }: ScannedLine): boolean {
   return tokenizeLines([heading])[0]?.kind === 'keyHeading';
 }
 
+/** Adds `UNREAD_MARK` to an empty text, and to one that differs from another only by unread vowels. */
+export function markRepeatedOptions(texts: string[]): string[] {
+  const usedTexts = new Set(['']);
+  return texts.map((readText) => {
+    let text = readText;
+    while (usedTexts.has(text)) text = `${text} ${UNREAD_MARK}`.trim();
+    usedTexts.add(text);
+    return text;
+  });
+}
+
 /** Keeps the printed labels if they are all read and distinct, because a key refers to them. */
 function transcribeOptions(readOptions: OutlineOption[], language: Language): string[] {
   const options =
     readOptions.length === 1 ? [...readOptions, { labelIndex: null, text: '' }] : readOptions;
   const labelIndexes = new Set(options.flatMap((option) => option.labelIndex ?? []));
   const hasReliableLabels = labelIndexes.size === options.length && options[0]?.labelIndex === 0;
-  const usedTexts = new Set(['']);
+  // The parser would drop an empty option, and a question with two equal options.
+  const texts = markRepeatedOptions(options.map((option) => option.text));
   return options.map((option, index) => {
-    // The parser would drop an unread option, and a question whose options differ only by vowels.
-    let { text } = option;
-    while (usedTexts.has(text)) text = `${text} ${UNREAD_MARK}`.trim();
-    usedTexts.add(text);
+    const text = texts[index];
     const label = LABELS[language][hasReliableLabels ? (option.labelIndex ?? index) : index];
     return label ? `${label}) ${text}` : `- ${text}`;
   });

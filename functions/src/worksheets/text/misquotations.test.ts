@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { listPlainSpellings } from '../../quran/plainSpelling';
+import { loadLexicon } from './lexicon';
+import { withholdMisquotations } from './misquotations';
+
+const lexicon = await loadLexicon();
+
+function withholdInPrompt(prompt, language, vowelledWords = []) {
+  const words = prompt
+    .split(' ')
+    .map((text) => ({ text, isUncertain: false, isVowelled: vowelledWords.includes(text) }));
+  const question = { prompt, options: [], answerKeys: [] };
+  return withholdMisquotations(question, { language, lexicon, words }).prompt;
+}
+
+/** One to five consecutive words of an ayah, unvowelled. */
+const quotationArbitrary = fc
+  .tuple(fc.nat(lexicon.quran.words.length - 1), fc.integer({ min: 1, max: 5 }))
+  .map(([start, length]) => lexicon.quran.words.slice(start, start + length))
+  .filter((words) => !words.includes(''))
+  .map((words) => words.map((word) => listPlainSpellings(word).at(-1)).join(' '));
+const SETTINGS = { seed: 5, numRuns: 300, unbiased: true };
+
+describe('in an English question', () => {
+  it('keeps any exact quotation', () => {
+    fc.assert(
+      fc.property(quotationArbitrary, (quotation) => {
+        expect(withholdInPrompt(`Read ${quotation} aloud.`, 'en')).toBe(`Read ${quotation} aloud.`);
+      }),
+      SETTINGS,
+    );
+  });
+
+  it('withholds any quotation with added letters', () => {
+    fc.assert(
+      fc.property(quotationArbitrary, (quotation) => {
+        expect(withholdInPrompt(`Read ${quotation}ظغ aloud.`, 'en')).toBe('Read [?] aloud.');
+      }),
+      SETTINGS,
+    );
+  });
+
+  it.each([
+    ['a misread letter', 'من رحيق تحتوم'],
+    ["Qur'anic words that are never adjacent", 'إذا السماء انقطعت'],
+    ['a word that was read as a Latin letter', 'نقعا a فأثرن'],
+    ['the name Allah read as English', 'فأووا إلى all'],
+  ])('withholds a quotation with %s', (_name, quotation) => {
+    expect(withholdInPrompt(`Which rule is in ${quotation}?`, 'en')).toBe('Which rule is in [?]?');
+  });
+
+  it.each([
+    'إظهار',
+    'قطب جد',
+    'ب',
+    'يا أيها الناس',
+    'والآخرة خير',
+    'لنفس شيئا',
+    'أرأيت الذي',
+    'والليل إذا',
+    'قال or قيل',
+  ])('keeps %s', (text) => {
+    expect(withholdInPrompt(`Explain ${text} briefly.`, 'en')).toBe(`Explain ${text} briefly.`);
+  });
+});
+
+describe('in an Arabic question', () => {
+  it('withholds a misquotation in brackets', () => {
+    expect(withholdInPrompt('ما الحكم في «فأثرن به نفعا»؟', 'ar')).toBe('ما الحكم في «[?]»؟');
+  });
+
+  it('withholds a misquotation that was printed with vowel signs', () => {
+    expect(withholdInPrompt('ما الحكم في إليكم بورا عند الوصل؟', 'ar', ['إليكم', 'بورا'])).toBe(
+      'ما الحكم في [?] عند الوصل؟',
+    );
+  });
+
+  it("withholds a misquotation that is introduced as Allah's words", () => {
+    expect(withholdInPrompt('بين الحكم في قوله تعالى: فإزا', 'ar')).toBe(
+      'بين الحكم في قوله تعالى: [?]',
+    );
+  });
+
+  it.each([
+    'ما الحكم في «فأثرن به نقعا»؟',
+    'اشرح صفة الهمس بأسلوبك.',
+    'حكم النون هنا (إظهار - إدغام).',
+  ])('keeps %s', (prompt) => {
+    expect(withholdInPrompt(prompt, 'ar')).toBe(prompt);
+  });
+});
+
+describe('among options', () => {
+  const question = withholdMisquotations(
+    {
+      prompt: 'Which has izhar?',
+      options: ['من يقول', 'من قبلل', 'من عمظ'],
+      answerKeys: ['من عمظ'],
+    },
+    { language: 'en', lexicon, words: [] },
+  );
+
+  it('keeps withheld options distinct', () => {
+    expect(question.options).toEqual(['من يقول', '[?]', '[?] [?]']);
+  });
+
+  it('keeps the key on the same option', () => {
+    expect(question.answerKeys).toEqual([question.options[2]]);
+  });
+});
