@@ -47,7 +47,6 @@ test('answers are intact after a crash in the player', async ({ device, page, dr
 
   await getButton(page, 'Try again').click();
 
-  await getButton(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'Ikhfa' })).toBeChecked();
 });
 

@@ -1,10 +1,11 @@
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type Text, type ViewStyle } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
 import type { QuestionResponse } from '../../../domain/questions/question';
 import { focusHeading } from '../ui/keyboardFocus';
 import { QuestionView, type PlayedQuestion, type QuestionViewProps } from './QuestionView';
+import { useQuizPosition } from './QuizPosition';
 
 function QuestionPage({
   isVisible,
@@ -21,24 +22,26 @@ function QuestionPage({
   );
 }
 
-interface QuestionPagerProps extends Omit<QuestionViewProps, 'question' | 'response'> {
+export interface QuestionPagerProps extends Pick<QuestionViewProps, 'onResponseChange'> {
+  /** At least one. */
   questions: readonly PlayedQuestion[];
-  questionIndex: number;
   /** Keyed by question id. */
   responses: Readonly<Record<string, QuestionResponse>>;
+  /** Shown above the question, such as a failed save. */
+  renderNotice: (isFirstQuestion: boolean) => ReactNode;
 }
 
 /** Shows one question, and renders its neighbors hidden in the background, so that they open at once. */
 export function QuestionPager({
   questions,
-  questionIndex,
   responses,
   onResponseChange,
-  onSubmitEditing,
+  renderNotice,
 }: QuestionPagerProps): ReactElement {
+  const { questionIndex, advanceQuiz } = useQuizPosition();
   const deferredIndex = useDeferredValue<number | null>(questionIndex, null);
   const handleResponseChange = useLatestCallback(onResponseChange);
-  const handleSubmitEditing = useLatestCallback(onSubmitEditing);
+  const handleSubmitEditing = useLatestCallback(advanceQuiz);
 
   function isMounted(index: number): boolean {
     const isPrerendered = deferredIndex !== null && Math.abs(index - deferredIndex) <= 1;
@@ -46,21 +49,24 @@ export function QuestionPager({
   }
 
   return (
-    <View>
-      {questions.map(
-        (question, index) =>
-          isMounted(index) && (
-            <QuestionPage
-              key={question.id}
-              isVisible={index === questionIndex}
-              question={question}
-              response={responses[question.id]}
-              onResponseChange={handleResponseChange}
-              onSubmitEditing={handleSubmitEditing}
-            />
-          ),
-      )}
-    </View>
+    <>
+      {renderNotice(questionIndex === 0)}
+      <View>
+        {questions.map(
+          (question, index) =>
+            isMounted(index) && (
+              <QuestionPage
+                key={question.id}
+                isVisible={index === questionIndex}
+                question={question}
+                response={responses[question.id]}
+                onResponseChange={handleResponseChange}
+                onSubmitEditing={handleSubmitEditing}
+              />
+            ),
+        )}
+      </View>
+    </>
   );
 }
 

@@ -19,12 +19,18 @@ export function DoubleTapGuard({ stepKey = '', children }: DoubleTapGuardProps):
     const timer = setTimeout(() => setEnabledStepKey(stepKey), DOUBLE_TAP_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [stepKey]);
-  // If the view were flattened, each change would reattach its children and drop their focus.
   return (
-    <View collapsable={false} style={stepKey !== enabledStepKey && styles.disabled}>
+    <View>
       {children}
+      <View
+        collapsable={false}
+        style={[styles.overlay, stepKey === enabledStepKey && styles.inactive]}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ disabled: { pointerEvents: 'box-only', userSelect: 'none' } });
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', width: '100%', height: '100%', userSelect: 'none' },
+  inactive: { pointerEvents: 'none' },
+});

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING, useColors } from '../../theme';
+import { cacheStyle } from './cacheStyle';
 
 /** Above this total, segments would be too thin to see, so the bar is continuous. */
 const MAX_SEGMENT_COUNT = 20;
@@ -21,7 +22,7 @@ const Segment = memo(function Segment({
 }: {
   backgroundColor: string;
 }): ReactElement {
-  return <View style={[styles.segment, { backgroundColor }]} />;
+  return <View style={[styles.segment, cacheStyle({ backgroundColor })]} />;
 });
 
 export function ProgressBar({

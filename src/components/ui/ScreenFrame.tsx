@@ -26,7 +26,7 @@ export const ScreenTopOffsetContext = createContext(0);
 /** Whether a tab bar under the screen takes the bottom safe-area inset. */
 export const TabBarContext = createContext(false);
 
-export interface ScreenFrameProps extends Partial<ScreenHeaderProps> {
+export interface ScreenFrameProps extends Partial<Omit<ScreenHeaderProps, 'isOnHero'>> {
   /** Shown under the header of a screen without a hero. It scrolls only with large text. */
   toolbar?: ReactNode;
   /** Content of the dark green hero, which then holds the header and scrolls with the page. */

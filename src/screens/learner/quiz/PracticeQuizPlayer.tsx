@@ -42,14 +42,14 @@ export function PracticeQuizPlayer({
   if (!query.data) return <PendingScreen title={quizLabel} query={query} />;
   if (questions.length === 0) return <NoQuizScreen reason={t('practice.player.noQuestions')} />;
 
-  const questionIndex = Math.min(quiz.questionIndex, questions.length - 1);
   const hasShortfall = 'count' in quiz.request && questions.length < quiz.request.count;
   return (
     <QuizPlayer
+      key={quiz.id}
       quizLabel={quizLabel}
       learnerName={account?.name}
       questions={questions}
-      questionIndex={questionIndex}
+      storedQuestionIndex={quiz.questionIndex}
       onQuestionIndexChange={(index) => onChange({ ...quiz, questionIndex: index })}
       responses={quiz.responses}
       onResponseChange={(questionId, response) =>
@@ -59,14 +59,14 @@ export function PracticeQuizPlayer({
       onSubmit={submitQuiz}
       isSubmitting={submission.isPending}
       submitError={submission.error}
-      notice={
+      renderNotice={(isFirstQuestion) => (
         <>
           <ErrorNotice error={saveError} />
-          {hasShortfall && questionIndex === 0 && (
+          {hasShortfall && isFirstQuestion && (
             <Notice message={t('practice.setup.shortfall', { count: questions.length })} />
           )}
         </>
-      }
+      )}
     />
   );
 }

@@ -79,19 +79,19 @@ export function AssignmentPlayer({
       quizLabel={quiz.title}
       learnerName={name}
       questions={paperQuery.data.questions}
-      questionIndex={progress.questionIndex}
+      storedQuestionIndex={progress.questionIndex}
       onQuestionIndexChange={attempt.setQuestionIndex}
       responses={progress.responses}
       onResponseChange={attempt.setResponse}
       onSubmit={submitAttempt}
       isSubmitting={isSubmitting}
       submitError={submitError}
-      notice={
+      renderNotice={(isFirstQuestion) => (
         <>
           <ErrorNotice error={attempt.saveError} />
-          <DeadlineNotice assignment={assignment} isFirstQuestion={progress.questionIndex === 0} />
+          <DeadlineNotice assignment={assignment} isFirstQuestion={isFirstQuestion} />
         </>
-      }
+      )}
     />
   );
 }

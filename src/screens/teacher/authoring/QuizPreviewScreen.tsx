@@ -24,7 +24,6 @@ interface QuizPreviewProps {
 
 function QuizPreview({ title, questions, finishAction }: QuizPreviewProps): ReactElement {
   const { t } = useTranslation();
-  const [questionIndex, setQuestionIndex] = useState(0);
   const [responses, setResponses] = useState<Record<string, QuestionResponse>>({});
   const [isSubmitted, setIsSubmitted] = useState(false);
   const quizLabel = joinDetails(t('authoring.preview.label'), title);
@@ -64,15 +63,14 @@ function QuizPreview({ title, questions, finishAction }: QuizPreviewProps): Reac
     <QuizPlayer
       quizLabel={quizLabel}
       questions={questions}
-      // The author may delete questions on another device during the preview.
-      questionIndex={Math.min(questionIndex, questions.length - 1)}
-      onQuestionIndexChange={setQuestionIndex}
       responses={responses}
       onResponseChange={(questionId, response) =>
         setResponses({ ...responses, [questionId]: response })
       }
       onSubmit={() => setIsSubmitted(true)}
-      notice={questionIndex === 0 && <Notice icon={Eye} message={t('authoring.preview.hint')} />}
+      renderNotice={(isFirstQuestion) =>
+        isFirstQuestion && <Notice icon={Eye} message={t('authoring.preview.hint')} />
+      }
     />
   );
 }
