@@ -1,7 +1,7 @@
 import { createContext, useRef, type ReactElement, type RefObject } from 'react';
 import type { ScrollView, ScrollViewProps } from 'react-native';
 
-import { SCROLL_REGION_PROPS } from './keyboardProps';
+import { SCROLL_REGION_PROPS } from './scrollRegionProps';
 import { revealInput } from './revealInput';
 import { TrackedScrollView } from './scrollEffects';
 

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } 
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { COLUMN_STYLE, SPACING } from '../../theme';
-import { SCROLL_REGION_PROPS } from './keyboardProps';
+import { SCROLL_REGION_PROPS } from './scrollRegionProps';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useHasPainted } from './useHasPainted';
 

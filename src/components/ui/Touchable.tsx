@@ -1,36 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type Role,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../theme';
-import { getKeyboardProps } from './keyboardProps';
-
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
-  role: Role;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
-}
+import { PressableView, type PressableViewProps } from './PressableView';
+import { TapView } from './TapView';
 
 /** The base of every control: a thumb-sized target with pressed feedback. */
-export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
-  return (
-    <Pressable
-      {...props}
-      {...(props.disabled ? {} : getKeyboardProps(props.role, onPress))}
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-    />
-  );
+export function Touchable({ style, ...props }: PressableViewProps): ReactElement {
+  const Control = props.onLongPress ? PressableView : TapView;
+  return <Control {...props} style={[styles.target, style]} />;
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE },
-  pressed: { opacity: 0.72 },
 });

@@ -6,3 +6,5 @@ export const MODAL_ANIMATION = Platform.OS === 'web' ? 'none' : 'fade';
 export const PULSE = { durationMs: 700, minOpacity: 0.5 };
 
 export const PARALLAX_RATIO = 0.5;
+
+export const PRESSED_OPACITY = 0.72;

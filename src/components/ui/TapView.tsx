@@ -1,0 +1,1 @@
+export { PressableView as TapView } from './PressableView';

@@ -1,0 +1,1 @@
+export const SCROLL_REGION_PROPS = {};
