@@ -65,7 +65,7 @@ test('a blank page gives the no-questions message and offers manual entry', asyn
   await expect(getTextbox(page, 'Question')).toBeVisible();
 });
 
-test('a misquoted ayah is withheld, and its question is approved only after an edit', async ({
+test('a misquoted ayah is flagged, and its question is approved only after an edit', async ({
   openDraft,
   page,
 }) => {
@@ -82,7 +82,7 @@ test('a misquoted ayah is withheld, and its question is approved only after an e
   await expect(getVisibleText(page, /couldn’t be read exactly/)).toBeVisible();
   await expect(getButton(page, 'Approve')).toBeDisabled();
   await getButton(page, 'Edit').click();
-  await expect(getTextbox(page, 'Question')).toHaveValue('The noon in [?] is merged.');
+  await expect(getTextbox(page, 'Question')).toHaveValue(/^The noon in من .+ \[\?\] is merged\.$/);
   await getTextbox(page, 'Question').fill('The noon in من رحيق مختوم is merged.');
   await getButton(page, 'Save question').click();
   await expect(getButton(page, 'Approve')).toBeEnabled();

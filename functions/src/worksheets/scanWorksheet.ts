@@ -8,7 +8,7 @@ import { orientPage } from './recognition/orientPage';
 import { readPage } from './recognition/readPage';
 import type { ScannedWord } from './text/correctWord';
 import { loadLexicon } from './text/lexicon';
-import { withholdMisquotations } from './text/misquotations';
+import { flagMisquotations } from './text/misquotations';
 import { splitToken } from './text/spelling';
 import { transcribePage } from './text/transcribe';
 
@@ -55,8 +55,6 @@ export async function scanWorksheet(photo: Uint8Array): Promise<ExtractedQuestio
   const { questions } = parseQuestionLines(transcript, { acceptsBareQuestions: false });
   if (!isWorksheet(questions)) return [];
   const scannedPage = { ...context, words: lines.flatMap((line) => line.segments.flat()) };
-  const checkedQuestions = questions.map((question) =>
-    withholdMisquotations(question, scannedPage),
-  );
+  const checkedQuestions = questions.map((question) => flagMisquotations(question, scannedPage));
   return markUncertainWords(checkedQuestions, scannedPage.words);
 }

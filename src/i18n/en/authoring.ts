@@ -178,7 +178,7 @@ export const authoring = {
     writeManually: 'Write them yourself',
     noQuestions: 'No questions found — retake or write them yourself.',
     unreadText:
-      'The words at [?] couldn’t be read exactly. Tap Edit, then type them in its place, or delete it and quote the ayah.',
+      'The words at [?] couldn’t be read exactly. Tap Edit, correct them from the worksheet or quote the ayah, then delete the [?].',
     progress: 'Scan progress',
     stages: { resizing: 'Preparing the photo…', extracting: 'Reading the questions…' },
     progressHint: 'This usually takes a few seconds.',

@@ -2,16 +2,16 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { listPlainSpellings } from '../../quran/plainSpelling';
 import { loadLexicon } from './lexicon';
-import { withholdMisquotations } from './misquotations';
+import { flagMisquotations } from './misquotations';
 
 const lexicon = await loadLexicon();
 
-function withholdInPrompt(prompt, language, vowelledWords = []) {
+function flagInPrompt(prompt, language, vowelledWords = []) {
   const words = prompt
     .split(' ')
     .map((text) => ({ text, isUncertain: false, isVowelled: vowelledWords.includes(text) }));
   const question = { prompt, options: [], answerKeys: [] };
-  return withholdMisquotations(question, { language, lexicon, words }).prompt;
+  return flagMisquotations(question, { language, lexicon, words }).prompt;
 }
 
 /** One to five consecutive words of an ayah, unvowelled. */
@@ -26,16 +26,18 @@ describe('in an English question', () => {
   it('keeps any exact quotation', () => {
     fc.assert(
       fc.property(quotationArbitrary, (quotation) => {
-        expect(withholdInPrompt(`Read ${quotation} aloud.`, 'en')).toBe(`Read ${quotation} aloud.`);
+        expect(flagInPrompt(`Read ${quotation} aloud.`, 'en')).toBe(`Read ${quotation} aloud.`);
       }),
       SETTINGS,
     );
   });
 
-  it('withholds any quotation with added letters', () => {
+  it('flags any quotation with added letters', () => {
     fc.assert(
       fc.property(quotationArbitrary, (quotation) => {
-        expect(withholdInPrompt(`Read ${quotation}ظغ aloud.`, 'en')).toBe('Read [?] aloud.');
+        expect(flagInPrompt(`Read ${quotation}ظغ aloud.`, 'en')).toBe(
+          `Read ${quotation}ظغ [?] aloud.`,
+        );
       }),
       SETTINGS,
     );
@@ -46,8 +48,10 @@ describe('in an English question', () => {
     ["Qur'anic words that are never adjacent", 'إذا السماء انقطعت'],
     ['a word that was read as a Latin letter', 'نقعا a فأثرن'],
     ['the name Allah read as English', 'فأووا إلى all'],
-  ])('withholds a quotation with %s', (_name, quotation) => {
-    expect(withholdInPrompt(`Which rule is in ${quotation}?`, 'en')).toBe('Which rule is in [?]?');
+  ])('flags a quotation with %s', (_name, quotation) => {
+    expect(flagInPrompt(`Which rule is in ${quotation}?`, 'en')).toBe(
+      `Which rule is in ${quotation} [?]?`,
+    );
   });
 
   it.each([
@@ -61,24 +65,26 @@ describe('in an English question', () => {
     'والليل إذا',
     'قال or قيل',
   ])('keeps %s', (text) => {
-    expect(withholdInPrompt(`Explain ${text} briefly.`, 'en')).toBe(`Explain ${text} briefly.`);
+    expect(flagInPrompt(`Explain ${text} briefly.`, 'en')).toBe(`Explain ${text} briefly.`);
   });
 });
 
 describe('in an Arabic question', () => {
-  it('withholds a misquotation in brackets', () => {
-    expect(withholdInPrompt('ما الحكم في «فأثرن به نفعا»؟', 'ar')).toBe('ما الحكم في «[?]»؟');
-  });
-
-  it('withholds a misquotation that was printed with vowel signs', () => {
-    expect(withholdInPrompt('ما الحكم في إليكم بورا عند الوصل؟', 'ar', ['إليكم', 'بورا'])).toBe(
-      'ما الحكم في [?] عند الوصل؟',
+  it('flags a misquotation in brackets', () => {
+    expect(flagInPrompt('ما الحكم في «فأثرن به نفعا»؟', 'ar')).toBe(
+      'ما الحكم في «فأثرن به نفعا [?]»؟',
     );
   });
 
-  it("withholds a misquotation that is introduced as Allah's words", () => {
-    expect(withholdInPrompt('بين الحكم في قوله تعالى: فإزا', 'ar')).toBe(
-      'بين الحكم في قوله تعالى: [?]',
+  it('flags a misquotation that was printed with vowel signs', () => {
+    expect(flagInPrompt('ما الحكم في إليكم بورا عند الوصل؟', 'ar', ['إليكم', 'بورا'])).toBe(
+      'ما الحكم في إليكم بورا [?] عند الوصل؟',
+    );
+  });
+
+  it("flags a misquotation that is introduced as Allah's words", () => {
+    expect(flagInPrompt('بين الحكم في قوله تعالى: فإزا', 'ar')).toBe(
+      'بين الحكم في قوله تعالى: فإزا [?]',
     );
   });
 
@@ -87,12 +93,12 @@ describe('in an Arabic question', () => {
     'اشرح صفة الهمس بأسلوبك.',
     'حكم النون هنا (إظهار - إدغام).',
   ])('keeps %s', (prompt) => {
-    expect(withholdInPrompt(prompt, 'ar')).toBe(prompt);
+    expect(flagInPrompt(prompt, 'ar')).toBe(prompt);
   });
 });
 
 describe('among options', () => {
-  const question = withholdMisquotations(
+  const question = flagMisquotations(
     {
       prompt: 'Which has izhar?',
       options: ['من يقول', 'من قبلل', 'من عمظ'],
@@ -101,8 +107,8 @@ describe('among options', () => {
     { language: 'en', lexicon, words: [] },
   );
 
-  it('keeps withheld options distinct', () => {
-    expect(question.options).toEqual(['من يقول', '[?]', '[?] [?]']);
+  it('flags only the misquoted options', () => {
+    expect(question.options).toEqual(['من يقول', 'من قبلل [?]', 'من عمظ [?]']);
   });
 
   it('keeps the key on the same option', () => {

@@ -6,7 +6,6 @@ import { removeArabicMarks } from '../../quran/plainSpelling';
 import { findQuotations } from '../../quran/quranIndex';
 import { isVocabularyWord, type Lexicon } from './lexicon';
 import { markQuotedTokens, type ScannedPage } from './quotedWords';
-import { markRepeatedOptions } from './transcribe';
 
 /** The text between the marks that end one quotation, or one ayah, and start another. */
 const PHRASE = /[^(){}«»﴿﴾",،/*-]+/g;
@@ -30,32 +29,32 @@ function isVerifiedPhrase(phrase: string, lexicon: Lexicon): boolean {
   );
 }
 
-function withholdInText(text: string, page: ScannedPage): string {
+function flagInText(text: string, page: ScannedPage): string {
   const tokens = text.split(' ');
   const isQuoted = markQuotedTokens(tokens, page);
-  const withholdPhrase = (phrase: string): string =>
+  const flagPhrase = (phrase: string): string =>
     isVerifiedPhrase(phrase, page.lexicon)
       ? phrase
-      : phrase.replace(FIRST_TO_LAST_LETTER, UNREAD_MARK);
+      : phrase.replace(FIRST_TO_LAST_LETTER, (words) => `${words} ${UNREAD_MARK}`);
   return groupConsecutive(tokens, (_, index) => isQuoted[index])
     .map(({ key: isQuotation, items }) =>
-      isQuotation ? items.join(' ').replace(PHRASE, withholdPhrase) : items.join(' '),
+      isQuotation ? items.join(' ').replace(PHRASE, flagPhrase) : items.join(' '),
     )
     .join(' ');
 }
 
 /**
- * Replaces each Arabic quotation that cannot be verified with `UNREAD_MARK`. It is not corrected,
+ * Adds `UNREAD_MARK` after each Arabic quotation that cannot be verified. It is not corrected,
  * because the nearest Qur'anic phrase is too often not the one on the paper.
  */
-export function withholdMisquotations(
+export function flagMisquotations(
   question: ExtractedQuestion,
   page: ScannedPage,
 ): ExtractedQuestion {
-  const options = markRepeatedOptions(question.options.map((text) => withholdInText(text, page)));
+  const options = question.options.map((text) => flagInText(text, page));
   return {
     ...question,
-    prompt: withholdInText(question.prompt, page),
+    prompt: flagInText(question.prompt, page),
     options,
     answerKeys: question.answerKeys.map((key) => options[question.options.indexOf(key)] ?? key),
   };

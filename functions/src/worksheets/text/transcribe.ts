@@ -24,7 +24,7 @@ function isKeyHeading({ segments }: ScannedLine): boolean {
 }
 
 /** Adds `UNREAD_MARK` to an empty text, and to one that differs from another only by unread vowels. */
-export function markRepeatedOptions(texts: string[]): string[] {
+function markRepeatedOptions(texts: string[]): string[] {
   const usedTexts = new Set(['']);
   return texts.map((readText) => {
     let text = readText;
