@@ -8,8 +8,9 @@ export const BUNDLED_CONTENT_REVISION: number = bundled.revision;
 
 export type PublishedTopic = TopicDocument & { revision: number };
 
-export const publishedTopicSchema = topicDocumentSchema.and(
-  z.object({ revision: z.number().int() }),
+/** Lazy, because most launches have no correction to parse. */
+export const publishedTopicSchema = z.lazy(() =>
+  topicDocumentSchema.and(z.object({ revision: z.number().int() })),
 );
 
 /** Parses a `topics/{id}` document. Returns `null` if it is invalid or not newer than the bundle. */

@@ -8,6 +8,7 @@ import { GUEST_SCREENS, PUBLIC_SCREENS } from './screenTable';
 type LinkedRoute = NonNullable<ReturnType<typeof getStateFromPath>>['routes'][number];
 
 const APP_SCHEME_PREFIX = 'shaddah://';
+const ROOT_PATH_ROUTE: LinkedRoute = { name: 'Tabs', state: { routes: [{ name: 'Home' }] } };
 
 // The navigator remounts whenever the account changes, so this state lives outside React.
 let isLaunchUrlHandled = false;
@@ -36,7 +37,8 @@ export function createLinking(webUrl: string, isSignedIn: boolean): LinkingOptio
     getInitialURL: () => (isLaunchUrlHandled ? null : Linking.getInitialURL()),
     config: { initialRouteName: isSignedIn ? 'Tabs' : 'Welcome', screens: ROUTE_PATHS },
     getStateFromPath: (path, config) => {
-      const route = getStateFromPath(path, config)?.routes.at(-1);
+      // The library compiles every route's pattern first, which the usual launch can skip.
+      const route = path === '/' ? ROOT_PATH_ROUTE : getStateFromPath(path, config)?.routes.at(-1);
       return route && { routes: resolveLinkedRoutes(route, isSignedIn) };
     },
   };

@@ -18,8 +18,7 @@ const CORRECTED_TOPICS_STORE: StoreDefinition<PublishedTopic[]> = {
   name: 'correctedTopics',
   scope: 'device',
   version: 1,
-  // Lazy, because most launches find no row to parse.
-  schema: z.lazy(() => z.array(publishedTopicSchema)),
+  schema: z.array(publishedTopicSchema),
   defaultValue: [],
 };
 
