@@ -143,7 +143,9 @@ export function createOutbox<Operation>(options: OutboxOptions<Operation>): Outb
     } finally {
       if (unstoredEntries.delete(entry.id)) publishEntries();
     }
-    void yieldToRenderer().then(flush);
+    // Android runs no timer in the background, so urgent work must not wait for one.
+    if (isUrgent(operation)) void flush();
+    else void yieldToRenderer().then(flush);
   }
 
   store.subscribe(publishEntries);
