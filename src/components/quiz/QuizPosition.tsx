@@ -51,14 +51,15 @@ export function QuizPositionProvider({
   useEffect(() => runAfterPaint(() => storeIndex()), [questionIndex]);
 
   function showQuestion(index: number): void {
+    Keyboard.dismiss();
     setSelectedIndex(index);
     onShow(index);
   }
 
   function advanceQuiz(): void {
+    if (questionIndex < questionCount - 1) return showQuestion(questionIndex + 1);
     Keyboard.dismiss();
-    if (questionIndex === questionCount - 1) onFinish();
-    else showQuestion(questionIndex + 1);
+    onFinish();
   }
 
   return (
