@@ -29,7 +29,7 @@ function isVerifiedPhrase(phrase: string, lexicon: Lexicon): boolean {
   );
 }
 
-function flagInText(text: string, page: ScannedPage): string {
+function flagTextMisquotations(text: string, page: ScannedPage): string {
   const tokens = text.split(' ');
   const isQuoted = markQuotedTokens(tokens, page);
   const flagPhrase = (phrase: string): string =>
@@ -51,10 +51,10 @@ export function flagMisquotations(
   question: ExtractedQuestion,
   page: ScannedPage,
 ): ExtractedQuestion {
-  const options = question.options.map((text) => flagInText(text, page));
+  const options = question.options.map((text) => flagTextMisquotations(text, page));
   return {
     ...question,
-    prompt: flagInText(question.prompt, page),
+    prompt: flagTextMisquotations(question.prompt, page),
     options,
     answerKeys: question.answerKeys.map((key) => options[question.options.indexOf(key)] ?? key),
   };

@@ -24,10 +24,10 @@ function isPrintedVowelled(tokens: string[], index: number, { words }: ScannedPa
   const matches = words.flatMap((word, wordIndex) => {
     const isSameAt = (offset: number): boolean =>
       getBareWord(words[wordIndex + offset]?.text) === getBareWord(tokens[index + offset]);
-    return isSameAt(0) ? { word, neighbourCount: [-1, 1].filter(isSameAt).length } : [];
+    return isSameAt(0) ? { word, neighborCount: [-1, 1].filter(isSameAt).length } : [];
   });
-  const maxCount = Math.max(...matches.map(({ neighbourCount }) => neighbourCount));
-  return matches.some(({ word, neighbourCount }) => word.isVowelled && neighbourCount === maxCount);
+  const maxCount = Math.max(...matches.map(({ neighborCount }) => neighborCount));
+  return matches.some(({ word, neighborCount }) => word.isVowelled && neighborCount === maxCount);
 }
 
 function isBracketed(tokens: string[], index: number): boolean {
@@ -41,7 +41,7 @@ function isBracketed(tokens: string[], index: number): boolean {
   return index <= openingIndex + Math.max(0, closingOffset);
 }
 
-function markInArabicText(tokens: string[], page: ScannedPage): boolean[] {
+function markArabicPageQuotations(tokens: string[], page: ScannedPage): boolean[] {
   const hasCue = tokens.map(
     (_, index) =>
       isPrintedVowelled(tokens, index, page) || INTRODUCING_WORD.test(tokens[index - 1] ?? ''),
@@ -56,7 +56,7 @@ function markInArabicText(tokens: string[], page: ScannedPage): boolean[] {
   });
 }
 
-function markInEnglishText(tokens: string[], { lexicon }: ScannedPage): boolean[] {
+function markEnglishPageQuotations(tokens: string[], { lexicon }: ScannedPage): boolean[] {
   const isArabic = tokens.map((token) => hasLetters(token, 'rtl'));
   return tokens.map((token, index) => {
     if (isArabic[index]) return true;
@@ -74,5 +74,7 @@ function markInEnglishText(tokens: string[], { lexicon }: ScannedPage): boolean[
 
 /** For each of the `tokens` of a prompt or an option, whether it is part of an Arabic quotation. */
 export function markQuotedTokens(tokens: string[], page: ScannedPage): boolean[] {
-  return page.language === 'ar' ? markInArabicText(tokens, page) : markInEnglishText(tokens, page);
+  return page.language === 'ar'
+    ? markArabicPageQuotations(tokens, page)
+    : markEnglishPageQuotations(tokens, page);
 }
