@@ -38,9 +38,11 @@ export function getSavedMarking(
     const { marks, comment, editTimes } = unreleased;
     return { marks, comment, editTimes };
   }
-  const released = submission.answers.map((answer) => [answer.questionId, answer.teacherMark]);
+  const released = submission.answers
+    .filter(({ teacherMark }) => teacherMark !== null)
+    .map(({ questionId, teacherMark }) => [questionId, teacherMark]);
   return {
-    marks: mergeMarks({}, Object.fromEntries(released)),
+    marks: Object.fromEntries(released),
     comment: submission.comment ?? '',
     editTimes: submission.editTimes,
   };

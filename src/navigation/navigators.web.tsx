@@ -6,7 +6,14 @@ import {
   TabRouter,
   useNavigationBuilder,
 } from '@react-navigation/native';
-import { memo, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useLayoutEffect,
+  useState,
+  type CSSProperties,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import type { TabBarProps } from './TabBar';
 
@@ -15,10 +22,16 @@ interface SceneProps {
   isFocused: boolean;
 }
 
+function clearSelection(): void {
+  getSelection()?.removeAllRanges();
+}
+
 /** Mounts its screen when it is first focused. */
 const Scene = memo(function Scene({ descriptor, isFocused }: SceneProps): ReactElement | null {
   const [isMounted, setIsMounted] = useState(isFocused);
   if (isFocused && !isMounted) setIsMounted(true);
+  // Chromium searches a covered screen on every frame while the caret is in it.
+  useLayoutEffect(() => (isFocused ? clearSelection : undefined), [isFocused]);
   if (!isMounted) return null;
   return (
     <div inert={!isFocused} style={isFocused ? SCENE_STYLE : COVERED_SCENE_STYLE}>

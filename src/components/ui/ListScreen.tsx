@@ -10,7 +10,6 @@ import { useHasPainted } from './useHasPainted';
 // The list for `useScrollPosition`. The type of AnimatedFlashList omits the ref that it forwards.
 const TrackedList = Platform.OS === 'web' ? FlashList : (AnimatedFlashList as typeof FlashList);
 
-const INITIAL_ROW_COUNT = 1;
 /** Points. It is FlashList's default on phones; on the web the default renders twice as far. */
 const DRAW_DISTANCE = 250;
 
@@ -47,10 +46,11 @@ export function ListScreen<Item>({
 }: ListScreenProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
   // FlashList measures its first screenful in several blocking passes, which would delay the tap.
+  const initialRowCount = frameProps.hero ? 0 : 1;
   // Not useDeferredValue: FlashList stores `data` while rendering, so after an interrupted render
   // it would call `renderItem` with indexes that the committed `data` lacks.
   const hasAllRows =
-    useHasPainted() || items.length <= INITIAL_ROW_COUNT || scrollTargetKey !== undefined;
+    useHasPainted() || items.length <= initialRowCount || scrollTargetKey !== undefined;
   // Not state, which would render every row again.
   const isLoaded = useRef(false);
 
@@ -76,7 +76,7 @@ export function ListScreen<Item>({
           {...SCROLL_REGION_PROPS}
           ref={listRef}
           onLoad={handleLoad}
-          data={hasAllRows ? items : items.slice(0, INITIAL_ROW_COUNT)}
+          data={hasAllRows ? items : items.slice(0, initialRowCount)}
           drawDistance={DRAW_DISTANCE}
           keyExtractor={getItemKey}
           getItemType={getItemType}
