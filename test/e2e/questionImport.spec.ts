@@ -64,5 +64,5 @@ test('term: an imported file over 1 MB is refused', async ({ openDraft, page }) 
 
   await chooseFile(page, 'Choose a file', createTextFile('a'.repeat(1024 * 1024 + 1)));
 
-  await expect(page.getByRole('alert')).toContainText('over 1 MB');
+  await expect(page.getByRole('alert')).toContainText('too long to read at once');
 });

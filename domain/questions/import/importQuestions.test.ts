@@ -174,6 +174,8 @@ describe('typed text', () => {
 });
 
 it.each([
+  ['a question of over 20,000 lines', `1. Why?${'\nword'.repeat(20_000)}`, 'file_too_large'],
+  ['a line of over 20,000 characters', `1. Why? ${'a) '.repeat(7_000)}`, 'file_too_large'],
   ['text over 1 MB', 'س'.repeat(MAX_IMPORT_BYTES / 2 + 1), 'file_too_large'],
   ['UTF-16', Buffer.from('1. How long?', 'utf16le').toString(), 'not_utf8'],
   ['Windows-1256', Buffer.from([0x31, 0x2d, 0x20, 0xe3, 0xc7, 0xbf]).toString(), 'not_utf8'],

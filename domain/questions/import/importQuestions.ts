@@ -9,6 +9,10 @@ import { detectTableLayout } from './tableLayout';
 
 export const MAX_IMPORT_BYTES = 1024 * 1024;
 
+/** Limits of typed text, which costs far more to parse for each line than a table does. */
+const MAX_LINE_COUNT = 20_000;
+const MAX_LINE_LENGTH = 20_000;
+
 /** The reasons that refuse the whole input. Such a reason is the only entry of `skipped`. */
 export const REFUSAL_REASONS: readonly SkipReason[] = [
   'file_too_large',
@@ -36,6 +40,22 @@ function findRefusalReason(text: string): SkipReason | null {
   return ENCODING_ERROR.test(text) ? 'not_utf8' : null;
 }
 
+/** Refuses `lines` if the parser reaches a line limit before it reaches its question limit. */
+function parseTypedText(lines: string[]): ParseResult {
+  const limitIndex = lines.findIndex(
+    (line, index) => index === MAX_LINE_COUNT || line.length > MAX_LINE_LENGTH,
+  );
+  const isTruncated = limitIndex >= 0;
+  const result = parseQuestionLines(isTruncated ? lines.slice(0, limitIndex) : lines, {
+    acceptsBareQuestions: true,
+    readsTrailingKeys: true,
+  });
+  const hasReachedQuestionLimit = result.skipped.some(
+    ({ reason }) => reason === 'too_many_questions',
+  );
+  return isTruncated && !hasReachedQuestionLimit ? createRefusal('file_too_large') : result;
+}
+
 /**
  * Reads questions from numbered text, Aiken, GIFT, CSV or TSV. The content determines the format;
  * the extension of `fileName` only settles cases where the content is inconclusive.
@@ -53,5 +73,5 @@ export function importQuestions(text: string, fileName = ''): ParseResult {
   if (tableLayout?.roles.length === 0) return createRefusal('missing_header');
   if (tableLayout) return buildQuestions(parseTable(source, tableLayout));
   // Aiken is a subset of what the line parser reads.
-  return parseQuestionLines(lines, { acceptsBareQuestions: true, readsTrailingKeys: true });
+  return parseTypedText(lines);
 }

@@ -6,7 +6,7 @@ import {
   type KeyConvention,
 } from './choiceKey';
 import type { ParseResult, RawParseResult, RawQuestion, SkipReason } from './parseResult';
-import { isQuestionText } from './phrases';
+import { hasQuestionOpening, isQuestionText } from './phrases';
 import { collapseWhitespace } from './textCleanup';
 import { parseTrueFalseKey, parseTrueFalseStatement, parseTruthValue } from './trueFalseSyntax';
 
@@ -34,9 +34,10 @@ function normalizeQuestion(question: RawQuestion): RawQuestion {
       ? normalized.declaredType !== 'short'
       : hasTrueFalseOptions(normalized);
   const trueFalse = canBeTrueFalse ? parseTrueFalseStatement(normalized.prompt) : null;
-  // A tick after a question, as opposed to a statement, is decoration.
-  if (!trueFalse || (!trueFalse.hasMarker && isQuestionText(trueFalse.statement)))
-    return normalized;
+  if (!trueFalse) return normalized;
+  // After a question, as opposed to a statement, a tick is decoration and a word is the subject.
+  const isQuestion = isQuestionText(trueFalse.statement) || hasQuestionOpening(trueFalse.statement);
+  if (isQuestion && !trueFalse.hasMarker) return normalized;
   const inlineKeys = trueFalse.key ? [trueFalse.key] : [];
   return {
     ...normalized,

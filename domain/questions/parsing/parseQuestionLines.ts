@@ -15,7 +15,7 @@ import {
 } from './phrases';
 import { peekToken, readQuestionBlock, startsOptionList, type TokenCursor } from './questionBlock';
 import { streamTokens, type LineToken } from './tokenizeLines';
-import { findTrailingText, readTrailingKeys } from './trailingKeys';
+import { hasTrailingText, readTrailingKeys } from './trailingKeys';
 import { parseTrueFalseKey, parseTrueFalseStatement } from './trueFalseSyntax';
 import { collapseWhitespace } from './textCleanup';
 
@@ -71,10 +71,8 @@ function hasQuestionStructure({ question, isNumbered }: Block): boolean {
   return parseTrueFalseStatement(collapseWhitespace(question.prompt)) !== null;
 }
 
-function isBareQuestion(question: RawQuestion): boolean {
-  return (
-    isQuestionText(question.prompt) || isQuestionText(findTrailingText(question)?.prompt ?? '')
-  );
+function isBareQuestion({ prompt }: RawQuestion): boolean {
+  return isQuestionText(prompt) || (hasQuestionOpening(prompt) && hasTrailingText(prompt));
 }
 
 /** Skips the title, and the numbered list below it if the questions then restart at 1. */

@@ -1,76 +1,51 @@
-import { isAnswerOfAskedKind, isTopicOfPrompt } from './askedKind';
+import { parseAnswer } from '../matching/parseAnswer';
+import { tokenizeWords } from '../matching/tokenize';
 import { findOptionByText } from './choiceKey';
-import type { RawOption, RawQuestion, SkippedLine } from './parseResult';
-import { collapseWhitespace } from './textCleanup';
-import { parseTrueFalseStatement, parseTruthValue } from './trueFalseSyntax';
+import type { RawQuestion, SkippedLine } from './parseResult';
+import { collapseWhitespace, foldText } from './textCleanup';
+import { parseTrueFalseStatement } from './trueFalseSyntax';
 
-/** Text after the end of a prompt. It can be a key, but also a hint, a topic, points or a quotation. */
-interface TrailingText {
-  question: RawQuestion;
-  /** The prompt without the trailing text. */
-  prompt: string;
-  text: string;
-  style: 'square' | 'round' | 'dash';
-}
+/** Text after the end of a prompt. It can be a key, but also a subject, a hint, points or an ayah. */
+const TRAILING_TEXT =
+  /[?؟.:_…] ?(?:\[[^[\]]{1,200}\]|\([^()]{1,200}\))\.?$|[?؟._…] ?[-–—=→←][^?؟]{1,200}$/;
+const KEY_CANDIDATE = /(?<=[?؟]) ?(?:\[([^[\]?؟]{1,60})\]|(?:[-=]{1,2}>|[→←])([^?؟.]{1,60}))\.?$/;
 
-const TRAILING_PATTERNS: readonly [TrailingText['style'], RegExp][] = [
-  ['square', /(?<=[?؟.:_…]) ?\[([^[\]]{1,200})\]\.?$/],
-  ['round', /(?<=[?؟.:_…]) ?\(([^()]{1,200})\)\.?$/],
-  ['dash', /(?<=[?؟._…]) ?(?:[-=]{1,2}>|[-–—=]{1,2}|[→←]) ?([^?؟]{1,200}?)\.?$/],
+/**
+ * Each matches a whole prompt, as `foldText` returns it, that asks for a rule. None has room to
+ * refer to a second rule, so a rule's name after it cannot be the question's subject.
+ */
+const RULE_QUESTIONS = [
+  /^(?:which|what) (?:tajweed )?rule(?: applies| is)?(?: (?:in|to) [^a-z]+| before (?:a throat letter|(?:the letter )?\S{1,3}))? ?\?$/,
+  /^ما (?:هو )?حكم (?:(?:النون|الميم) الساكنة|التنوين) (?:قبل (?:حرف )?\S+|في [({﴿«][^)}﴾»]+[)}﴾»]) ?؟$/,
 ];
-const OPTION_WITH_KEY = /^(.{1,200}) \[([^[\]]{1,200})\]$/;
-const CHOICE_SEPARATOR = /[,،/;؛]| (?:[-–—]|or|أو|أم) /;
-const MIN_CONVENTION_KEY_COUNT = 2;
+const RULE_MEANING = /^terms:(?:izhar|idgham|ikhfa|iqlab|qalqalah|madd-)[a-z-]*$/;
 
-function isTruthWord(text: string): boolean {
-  return /\p{L}/u.test(text) && parseTruthValue(text) !== null;
+export function hasTrailingText(prompt: string): boolean {
+  const text = collapseWhitespace(prompt);
+  return TRAILING_TEXT.test(text) && !parseTrueFalseStatement(text);
 }
 
-export function findTrailingText(question: RawQuestion): TrailingText | null {
+function isRuleQuestion(prompt: string): boolean {
+  const foldedPrompt = foldText(prompt);
+  return RULE_QUESTIONS.some((pattern) => pattern.test(foldedPrompt));
+}
+
+function isRuleName(text: string): boolean {
+  const { meanings, classifier, words } = parseAnswer(text);
+  // `meanings` ignores the words that make a topic of a name, as in "Types of idgham".
+  const hasOnlyTerms = tokenizeWords(words).every(({ kind }) => kind === 'term');
+  return hasOnlyTerms && !classifier && RULE_MEANING.test(meanings[0] ?? '');
+}
+
+function splitTrailingKey(question: RawQuestion): Pick<RawQuestion, 'prompt' | 'keyTexts'> | null {
   const wholePrompt = collapseWhitespace(question.prompt);
-  for (const [style, pattern] of TRAILING_PATTERNS) {
-    const match = pattern.exec(wholePrompt);
-    const text = match?.[1]?.trim() ?? '';
-    if (!match || !/[\p{L}\p{N}]/u.test(text)) continue;
-    if (parseTrueFalseStatement(wholePrompt) && !isTruthWord(text)) return null;
-    return { question, prompt: wholePrompt.slice(0, match.index), text, style };
-  }
-  return null;
-}
-
-function namesOption(text: string, options: RawOption[]): boolean {
-  const isLatinLabel =
-    /^[a-h]$/i.test(text) && options.some(({ label }) => label === text.toLowerCase());
-  return isLatinLabel || findOptionByText(text, options) >= 0;
-}
-
-function isCertainKey({ question, prompt, text, style }: TrailingText): boolean {
-  // In brackets, a number is as often the points, and an Arabic letter the question's subject.
-  if (style !== 'dash' && /^(?:\p{N}+|[ء-ي]\p{M}*ـ?)$/u.test(text)) return false;
-  if (question.options.length > 0) return namesOption(text, question.options);
-  return isTruthWord(text) || isAnswerOfAskedKind(prompt, text);
-}
-
-/** Whether every one of `questionCount` questions ends in one style that is known to hold keys. */
-function hasKeyConvention(trailingTexts: TrailingText[], questionCount: number): boolean {
-  const styles = new Set(trailingTexts.map(({ style }) => style));
-  // Round brackets hold quotations and asides too often.
-  if (trailingTexts.length < questionCount || styles.size > 1 || styles.has('round')) return false;
-  if (trailingTexts.some(({ prompt, text }) => isTopicOfPrompt(prompt, text))) return false;
-  const certainCount = trailingTexts.filter(isCertainKey).length;
-  return certainCount >= Math.max(MIN_CONVENTION_KEY_COUNT, questionCount / 2);
-}
-
-/** Reads the key of `a) Iqlab b) Izhar [b]`. */
-function readKeyAfterOptions(question: RawQuestion): void {
-  const lastOption = question.options.at(-1);
-  const [, optionText, keyText] = OPTION_WITH_KEY.exec(lastOption?.text ?? '') ?? [];
-  if (!lastOption || !optionText || !keyText) return;
-  const options = [...question.options.slice(0, -1), { ...lastOption, text: optionText.trim() }];
-  // In `a) Ba [b] b) Dal [d]`, the brackets are part of each option.
-  if (options.some(({ text }) => text.endsWith(']')) || !namesOption(keyText, options)) return;
-  question.options = options;
-  question.keyTexts = [keyText];
+  const match = KEY_CANDIDATE.exec(wholePrompt);
+  if (!match) return null;
+  const prompt = wholePrompt.slice(0, match.index);
+  const keyText = (match[1] ?? match[2] ?? '').trim();
+  if (!isRuleQuestion(prompt) || !isRuleName(keyText)) return null;
+  if (question.options.length > 0 && findOptionByText(keyText, question.options) < 0) return null;
+  return { prompt, keyTexts: [keyText] };
 }
 
 function lacksKey({ keyTexts, options }: RawQuestion): boolean {
@@ -78,22 +53,16 @@ function lacksKey({ keyTexts, options }: RawQuestion): boolean {
 }
 
 /**
- * Moves an unlabelled key, as in `Which rule? [Izhar]`, from the prompt to `keyTexts`. Returns the
- * questions whose trailing text stays in the prompt because it may not be a key.
+ * Moves the key of `Which rule applies before ba? [Iqlab]` from the prompt to `keyTexts`. Returns
+ * the questions that end in any other text, which stays in the prompt.
  */
 export function readTrailingKeys(questions: RawQuestion[]): SkippedLine[] {
-  questions.filter(lacksKey).forEach(readKeyAfterOptions);
-  const unkeyedQuestions = questions.filter(lacksKey);
-  const trailingTexts = unkeyedQuestions.flatMap((question) => findTrailingText(question) ?? []);
-  const isConvention = hasKeyConvention(trailingTexts, unkeyedQuestions.length);
-
   const skipped: SkippedLine[] = [];
-  for (const trailingText of trailingTexts) {
-    const { question, prompt, text } = trailingText;
-    if ((isConvention && !CHOICE_SEPARATOR.test(text)) || isCertainKey(trailingText)) {
-      question.prompt = prompt;
-      question.keyTexts = question.options.length > 0 ? [text] : text.split('|');
-    } else {
+  for (const question of questions.filter(lacksKey)) {
+    const keyedFields = splitTrailingKey(question);
+    if (keyedFields) {
+      Object.assign(question, keyedFields);
+    } else if (hasTrailingText(question.prompt)) {
       skipped.push({ line: question.line, reason: 'key_unlabelled' });
     }
   }

@@ -49,12 +49,21 @@ export function parseTrueFalseKey(text: string): TruthValue | null {
   return ABBREVIATED_FALSE_VALUE.test(word) ? 'false' : parseTruthValue(word);
 }
 
+/** Whether `keyText` can be part of the sentence, as in `Write the letter for this sound: [t]`. */
+function canContinueStatement(statement: string, keyText: string): boolean {
+  if (TRAILING_MARKER.test(statement)) return false;
+  if (/^[TF]$/.test(keyText)) return !statement.endsWith('.');
+  return /^[tf]$/.test(keyText) || statement.endsWith(':');
+}
+
 function splitTrailingKey(prompt: string): Omit<TrueFalseStatement, 'hasMarker'> {
   // The marker `True - False` ends like a key.
   const match = TRAILING_MARKER.test(prompt) ? null : TRAILING_KEY.exec(prompt);
   if (!match) return { statement: prompt, key: null };
-  const key = parseTrueFalseKey(match[1] ?? match[2] ?? match[3] ?? '');
-  return { statement: prompt.slice(0, match.index), key };
+  const statement = prompt.slice(0, match.index);
+  const keyText = match[1] ?? match[2] ?? match[3] ?? '';
+  if (canContinueStatement(statement, keyText)) return { statement: prompt, key: null };
+  return { statement, key: parseTrueFalseKey(keyText) };
 }
 
 /**

@@ -202,7 +202,7 @@ export const authoring = {
     add: 'Add for review',
     startOver: 'Try again',
     reasons: {
-      file_too_large: 'That’s over 1 MB. Split it into smaller parts.',
+      file_too_large: 'That’s too long to read at once. Split it into smaller parts.',
       not_utf8: 'Some letters can’t be read. Save the file as UTF-8 (in Excel, “CSV UTF-8”).',
       not_text: 'That isn’t a text file. Copy its questions and paste them here.',
       missing_header:
