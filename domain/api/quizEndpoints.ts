@@ -43,6 +43,7 @@ export const QUIZ_ENDPOINTS = {
       z.object({ action: z.literal('close'), quizId: idSchema }),
       z.object({ action: z.literal('setDueAt'), quizId: idSchema, dueAt: timeSchema.nullable() }),
       z.object({ action: z.literal('deleteDraft'), quizId: idSchema }),
+      z.object({ action: z.literal('deleteDraftIfEmpty'), quizId: idSchema }),
     ]),
     output: declareOutput(),
     errors: [...TEACHER_QUIZ_ERRORS, 'quiz_not_draft', 'quiz_not_published', 'due_date_past'],

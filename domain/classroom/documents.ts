@@ -103,8 +103,10 @@ export interface QuizDocument<Time = number> extends VersionedDocument, QuizSett
 }
 
 /** `deletedDrafts/{quizId}`: a tombstone, which stops a resent creation from restoring the draft. */
-export interface DeletedDraftDocument extends VersionedDocument {
+export interface DeletedDraftDocument<Time = number> extends VersionedDocument {
   classId: string;
+  /** Set only if the draft's author chose to delete it. */
+  authorDeletedAt?: Time | null;
 }
 
 /** A question as it is edited, before it has a position in a quiz. */

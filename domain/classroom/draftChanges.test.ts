@@ -97,7 +97,7 @@ describe('changes that two devices make to the same questions', () => {
   const DRAFT = applyDraftChanges(EMPTY_DRAFT, INSERTION);
   const EDIT = buildUpdateChanges([{ ...QUESTIONS[0], prompt: 'Edited' }]);
   const MOVE = buildMoveChanges(QUESTIONS, 'a', 'b');
-  const APPROVAL = buildReviewChanges('a', 'approved');
+  const APPROVAL = buildReviewChanges(QUESTIONS[0], 'approved');
 
   const concurrentChanges = fc
     .array(
@@ -107,8 +107,8 @@ describe('changes that two devices make to the same questions', () => {
           .map(([question, prompt]) => buildUpdateChanges([{ ...question, prompt }])),
         fc.tuple(questionIds, questionIds).map((ids) => buildMoveChanges(QUESTIONS, ...ids)),
         fc
-          .tuple(questionIds, fc.constantFrom('approved', 'rejected', 'pending'))
-          .map(([id, reviewState]) => buildReviewChanges(id, reviewState)),
+          .tuple(fc.constantFrom(...QUESTIONS), fc.constantFrom('approved', 'rejected', 'pending'))
+          .map(([question, reviewState]) => buildReviewChanges(question, reviewState)),
       ),
     )
     .map(stampInOrder);
@@ -153,11 +153,56 @@ describe('changes that two devices make to the same questions', () => {
     );
   });
 
-  test('keep a move and an approval under a later edit', () => {
-    expect(getQuestionAfter(stampInOrder([MOVE, APPROVAL, EDIT]))).toMatchObject({
+  test('keep a move under a later edit', () => {
+    expect(getQuestionAfter(stampInOrder([MOVE, EDIT]))).toMatchObject({
       order: 1,
-      reviewState: 'approved',
       prompt: 'Edited',
+    });
+  });
+
+  test('approve only a key that the teacher saw, in any order of arrival', () => {
+    const actionLists = fc.array(
+      fc.record({
+        isApproval: fc.boolean(),
+        key: fc.constantFrom('A', 'B', 'C'),
+        editTime: fc.integer({ min: 2, max: 30 }),
+      }),
+      { maxLength: 5 },
+    );
+    fc.assert(
+      fc.property(actionLists, (actions) => {
+        const changeList = actions.map(({ isApproval, key, editTime }) => {
+          const question = { ...QUESTIONS[0], answerKeys: [key] };
+          const changes = isApproval
+            ? buildReviewChanges(question, 'approved')
+            : buildUpdateChanges([question]);
+          return stampDraftChanges(changes, {}, editTime);
+        });
+        const { reviewState, answerKeys } = getQuestionAfter(changeList);
+        fc.pre(reviewState === 'approved');
+        const approvedKeys = actions.filter(({ isApproval }) => isApproval).map(({ key }) => key);
+        expect(approvedKeys).toContain(answerKeys[0]);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  describe.each([
+    ['an edit and then an approval', [EDIT, buildReviewChanges(EDIT.questions.a, 'approved')]],
+    [
+      'an approval and then an edit',
+      [APPROVAL, buildUpdateChanges([{ ...EDIT.questions.a, reviewState: 'approved' }])],
+    ],
+  ])('keep %s from one device', (_name, changeList) => {
+    const stamped = stampInOrder(changeList);
+    const expected = { prompt: 'Edited', reviewState: 'approved' };
+
+    test('when sent separately', () => {
+      expect(getQuestionAfter(stamped)).toMatchObject(expected);
+    });
+
+    test('when merged', () => {
+      expect(getQuestionAfter([stamped.reduce(mergeDraftChanges)])).toMatchObject(expected);
     });
   });
 

@@ -14,7 +14,10 @@ import {
   QUESTION_SOURCES,
   QUESTION_TYPES,
   REVIEW_STATES,
+  type QuestionContent,
+  type ReviewState,
 } from '../questions/question';
+import { hashString } from '../random';
 import type { DraftQuestion, QuizDocument } from './documents';
 import { buildDraftQuiz, needsReview } from './draft';
 
@@ -63,6 +66,8 @@ export const draftChangesSchema = z
     orders: z.record(z.number().int()),
     /** By `getFieldKey`, like `orders`. */
     reviewStates: z.record(z.enum(REVIEW_STATES)),
+    /** By the keys of `reviewStates`: `hashContent` of the question that the teacher reviewed. */
+    reviewedHashes: z.record(z.number().int()),
     /** The ids in `questions` whose documents may not exist on the server yet. */
     createdQuestionIds: z.array(idSchema),
     /** By the keys of `settings`, `questions`, `orders` and `reviewStates`. */
@@ -75,6 +80,13 @@ export type DraftChanges = z.infer<typeof draftChangesSchema>;
 /** Never equals a question id, which cannot contain an underscore. */
 export function getFieldKey(questionId: string, field: 'order' | 'reviewState'): string {
   return `${questionId}_${field}`;
+}
+
+export function hashContent(content: QuestionContent): number {
+  const { type, prompt, options, ayah, answerKeys, explanation } = content;
+  return hashString(
+    JSON.stringify([type, prompt, options, ayah?.ref, ayah?.words, answerKeys, explanation]),
+  );
 }
 
 export function listChangedQuestionIds({
@@ -95,6 +107,7 @@ export function mergeDraftChanges(earlier: DraftChanges, later: DraftChanges): D
     questions: { ...earlier.questions, ...later.questions },
     orders: { ...earlier.orders, ...later.orders },
     reviewStates: { ...earlier.reviewStates, ...later.reviewStates },
+    reviewedHashes: { ...earlier.reviewedHashes, ...later.reviewedHashes },
     createdQuestionIds: [...new Set(createdIds)],
     editTimes: mergeEditTimes(earlier.editTimes, later.editTimes),
   };
@@ -119,6 +132,7 @@ function omitStaleChanges(changes: DraftChanges, quiz: QuizDocument): DraftChang
     questions: omitStaleFields(questions, editTimes, quiz.editTimes),
     orders: omitStaleFields(orders, editTimes, quiz.editTimes),
     reviewStates: omitStaleFields(reviewStates, editTimes, quiz.editTimes),
+    reviewedHashes: changes.reviewedHashes,
     editTimes: mergeEditTimes(quiz.editTimes, editTimes),
   };
 }
@@ -135,6 +149,14 @@ function compareQuestions(first: OrderedQuestion, second: OrderedQuestion): numb
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
+/** An approval does not extend to content that was written on a device that had not seen it. */
+function getStateAfterEdit(stored: OrderedQuestion, edited: OrderedQuestion): ReviewState {
+  if (stored.reviewState !== 'approved') return stored.reviewState;
+  const isApproved =
+    edited.reviewState === 'approved' || hashContent(edited) === hashContent(stored);
+  return isApproved ? 'approved' : 'pending';
+}
+
 /** `edited` carries the `order` and `reviewState` that its device saw, which may be outdated. */
 function replaceContent(
   stored: OrderedQuestion,
@@ -147,7 +169,7 @@ function replaceContent(
     ...edited,
     source: stored.source,
     order: wasMoved ? stored.order : edited.order,
-    reviewState: wasReviewed ? stored.reviewState : edited.reviewState,
+    reviewState: wasReviewed ? getStateAfterEdit(stored, edited) : edited.reviewState,
   };
 }
 
@@ -167,12 +189,21 @@ function applyMove(question: OrderedQuestion, { orders }: DraftChanges): Ordered
   return order === undefined ? question : { ...question, order };
 }
 
-function applyReview(question: OrderedQuestion, { reviewStates }: DraftChanges): OrderedQuestion {
-  const reviewState = reviewStates?.[getFieldKey(question.id, 'reviewState')];
-  return reviewState === undefined ? question : { ...question, reviewState };
+/** Whether `changes` reviewed the content of `question`, or wrote it after approving the question. */
+function isContentReviewed(question: OrderedQuestion, changes: DraftChanges): boolean {
+  const reviewedHash = changes.reviewedHashes?.[getFieldKey(question.id, 'reviewState')];
+  const isEditedAfterApproval = changes.questions?.[question.id]?.reviewState === 'approved';
+  return isEditedAfterApproval || reviewedHash === hashContent(question);
 }
 
-/** One device can approve a question while another removes its key. The rules deny that result. */
+function applyReview(question: OrderedQuestion, changes: DraftChanges): OrderedQuestion {
+  const reviewState = changes.reviewStates?.[getFieldKey(question.id, 'reviewState')];
+  if (reviewState === undefined) return question;
+  const isStaleApproval = reviewState === 'approved' && !isContentReviewed(question, changes);
+  return { ...question, reviewState: isStaleApproval ? 'pending' : reviewState };
+}
+
+/** The rules deny an approved question that has no key. */
 function revokeKeylessApproval(question: OrderedQuestion): OrderedQuestion {
   const { source, reviewState, answerKeys } = question;
   const isInvalid = needsReview(source) && reviewState === 'approved' && answerKeys.length === 0;

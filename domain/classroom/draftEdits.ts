@@ -1,13 +1,8 @@
 import type { WithId } from '../api/collections';
 import type { QuestionContent, ReviewState } from '../questions/question';
-import type { DraftQuestion } from './documents';
+import type { DraftQuestion, QuizSettings } from './documents';
 import { buildDraftQuestion } from './draft';
-import {
-  getFieldKey,
-  type DraftChanges,
-  type OrderedQuestion,
-  type QuizDraft,
-} from './draftChanges';
+import { getFieldKey, hashContent, type DraftChanges, type OrderedQuestion } from './draftChanges';
 import { CLASSROOM_LIMITS } from './limits';
 
 type Questions = readonly OrderedQuestion[];
@@ -21,7 +16,13 @@ export function getRemainingCapacity(questions: Questions): number {
   return Math.max(0, CLASSROOM_LIMITS.questionsPerQuiz - listUnrejectedQuestions(questions).length);
 }
 
-export function isDraftEmpty({ quiz, questions }: QuizDraft): boolean {
+export function isDraftEmpty({
+  quiz,
+  questions,
+}: {
+  quiz: QuizSettings<unknown>;
+  questions: readonly unknown[];
+}): boolean {
   const hasSettings = quiz.title.trim() !== '' || quiz.topicId !== null || quiz.dueAt !== null;
   return !hasSettings && questions.length === 0;
 }
@@ -38,8 +39,15 @@ export function buildDeleteChanges(questionId: string): DraftChanges {
   return { questions: { [questionId]: null } };
 }
 
-export function buildReviewChanges(questionId: string, reviewState: ReviewState): DraftChanges {
-  return { reviewStates: { [getFieldKey(questionId, 'reviewState')]: reviewState } };
+export function buildReviewChanges(
+  question: OrderedQuestion,
+  reviewState: ReviewState,
+): DraftChanges {
+  const fieldKey = getFieldKey(question.id, 'reviewState');
+  return {
+    reviewStates: { [fieldKey]: reviewState },
+    reviewedHashes: { [fieldKey]: hashContent(question) },
+  };
 }
 
 export function buildAppendChanges(

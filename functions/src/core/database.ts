@@ -63,7 +63,7 @@ export class Database {
   readonly joinCodes: CollectionReference<JoinCodeDocument>;
   readonly memberships: CollectionReference<StoredMembership>;
   readonly quizzes: CollectionReference<StoredQuiz>;
-  readonly deletedDrafts: CollectionReference<DeletedDraftDocument>;
+  readonly deletedDrafts: CollectionReference<DeletedDraftDocument<Timestamp>>;
   readonly submissions: CollectionReference<StoredSubmission>;
   readonly marks: CollectionReference<MarksDocument>;
   readonly selfAttempts: CollectionReference<SelfAttemptDocument<Timestamp>>;

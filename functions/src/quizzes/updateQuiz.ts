@@ -4,6 +4,7 @@ import { ApiError } from '../../../domain/api/apiErrors';
 import { SCHEMA_VERSION } from '../../../domain/api/collections';
 import type { ParsedInput } from '../../../domain/api/contract';
 import { MAX_TIME } from '../../../domain/api/time';
+import { isDraftEmpty } from '../../../domain/classroom/draftEdits';
 import { isDueDatePast } from '../../../domain/classroom/quizState';
 import { requireWritableClass } from '../classes/access';
 import { runCallerTransaction } from '../core/caller';
@@ -35,7 +36,10 @@ function setDueAt(context: CallContext, quizId: string, dueAt: number | null): P
 }
 
 /** One transaction, so that a simultaneous publish never sees only some of the questions. */
-function deleteDraft(context: CallContext, quizId: string): Promise<void> {
+function deleteDraft(
+  context: CallContext,
+  { action, quizId }: ParsedInput<'updateQuiz'>,
+): Promise<void> {
   const quizRef = context.db.quizzes.doc(quizId);
   return runCallerTransaction(context, async (transaction) => {
     const quiz = await readDocument(transaction, quizRef);
@@ -44,11 +48,16 @@ function deleteDraft(context: CallContext, quizId: string): Promise<void> {
     if (quiz.state !== 'draft') throw new ApiError('quiz_not_draft');
 
     const questions = await transaction.get(context.db.getQuestionsRef(quizId).select());
+    const isAutomatic = action === 'deleteDraftIfEmpty';
+    if (isAutomatic && !isDraftEmpty({ quiz, questions: questions.docs })) return;
+
+    const isChosenByAuthor = !isAutomatic && quiz.authorId === context.caller.userId;
     for (const question of questions.docs) transaction.delete(question.ref);
     transaction.delete(quizRef);
     transaction.set(context.db.deletedDrafts.doc(quizId), {
       schemaVersion: SCHEMA_VERSION,
       classId: quiz.classId,
+      authorDeletedAt: isChosenByAuthor ? Timestamp.fromMillis(context.getNow()) : null,
     });
   });
 }
@@ -60,6 +69,7 @@ export function updateQuiz(context: CallContext, input: ParsedInput<'updateQuiz'
     case 'setDueAt':
       return setDueAt(context, input.quizId, input.dueAt);
     case 'deleteDraft':
-      return deleteDraft(context, input.quizId);
+    case 'deleteDraftIfEmpty':
+      return deleteDraft(context, input);
   }
 }

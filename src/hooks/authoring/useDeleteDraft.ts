@@ -11,14 +11,16 @@ import { requireRuntime, useAccountRuntime } from '../useServices';
 import { useStore } from '../useStoredValue';
 import type { OpenDraft } from './useDraft';
 
-export function useDeleteDraft(quizId: string): Action<void, void> {
+export function useDeleteDraft(
+  quizId: string,
+  action: 'deleteDraft' | 'deleteDraftIfEmpty' = 'deleteDraft',
+): Action<void, void> {
   const runtime = requireRuntime(useAccountRuntime());
   const { setValue } = useQueryCache();
   return useAction(async () => {
     await runMutation(
       runtime,
-      (backend, connection) =>
-        backend.callFunction(connection, 'updateQuiz', { action: 'deleteDraft', quizId }),
+      (backend, connection) => backend.callFunction(connection, 'updateQuiz', { action, quizId }),
       { invalidates: [[COLLECTIONS.quizzes]] },
     );
     // The listener of a deleted quiz fails and leaves its last value, which the list would merge.
@@ -32,8 +34,9 @@ export function useDeleteDraft(quizId: string): Action<void, void> {
  */
 export function useDeleteEmptyDraftOnExit(draft: OpenDraft): void {
   const navigation = useNavigation();
-  const deleteDraft = useDeleteDraft(draft.quiz.id);
+  const deleteDraft = useDeleteDraft(draft.quiz.id, 'deleteDraftIfEmpty');
   const editorStore = useStore(getQuestionEditorStore(draft.quiz.id));
+  const { invalidate } = useQueryCache();
   const wasEdited = useRef(false);
   useEffect(() => {
     if (draft.saveStatus === 'saving') wasEdited.current = true;
@@ -42,7 +45,8 @@ export function useDeleteEmptyDraftOnExit(draft: OpenDraft): void {
   const deleteIfEmpty = useEffectEvent(() => {
     const isEmpty = isDraftEmpty(draft) && editorStore.getState().value === null;
     if (!wasEdited.current || draft.saveStatus !== 'saved' || !isEmpty) return;
-    void deleteDraft.run();
+    // The server keeps a draft that another device has filled, and the refetch lists it again.
+    void deleteDraft.run().then(() => invalidate([[COLLECTIONS.quizzes]]));
   });
   useEffect(() => navigation.addListener('beforeRemove', () => deleteIfEmpty()), [navigation]);
 }

@@ -48,7 +48,7 @@ export function useDraftReview(draft: OpenDraft): DraftReview {
     },
     expandQuestion: setSelectedId,
     setReviewState(question, reviewState) {
-      void draft.applyChanges(buildReviewChanges(question.id, reviewState));
+      void draft.applyChanges(buildReviewChanges(question, reviewState));
       setLastDecidedId(question.id);
       setSelectedId(reviewState === 'pending' ? question.id : undefined);
     },

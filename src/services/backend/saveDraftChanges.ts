@@ -7,7 +7,11 @@ import {
   type Transaction,
 } from 'firebase/firestore';
 import { COLLECTIONS } from '../../../domain/api/collections';
-import type { QuestionDocument, QuizDocument } from '../../../domain/classroom/documents';
+import type {
+  DeletedDraftDocument,
+  QuestionDocument,
+  QuizDocument,
+} from '../../../domain/classroom/documents';
 import {
   buildDraftQuiz,
   buildQuestionDocument,
@@ -22,6 +26,7 @@ import {
 } from '../../../domain/classroom/draftChanges';
 import { AppError, toErrorCode } from '../errors';
 import type { OperationOf } from '../outbox/operations';
+import type { SendResult } from '../outbox/outbox';
 import type { AccountConnection } from './connection';
 import { readDocument, toDocument } from './reads';
 
@@ -87,9 +92,18 @@ function readStoredDraft(
   ).catch(treatDenialAsMissing);
 }
 
-async function isDraftDeleted(connection: AccountConnection, quizId: string): Promise<boolean> {
+/** Whether the author chose to delete the draft after making all of `changes`. */
+async function isSupersededByDeletion(
+  connection: AccountConnection,
+  { quizId, changes }: DraftOperation,
+): Promise<boolean> {
   const reference = doc(connection.db, COLLECTIONS.deletedDrafts, quizId);
-  return (await readDocument(connection, reference).catch(treatDenialAsMissing)) !== null;
+  const tombstone = await readDocument<DeletedDraftDocument>(connection, reference).catch(
+    treatDenialAsMissing,
+  );
+  const deletedAt = tombstone?.authorDeletedAt;
+  if (!deletedAt) return false;
+  return Object.values(changes.editTimes ?? {}).every((editTime) => editTime <= deletedAt);
 }
 
 /**
@@ -150,11 +164,11 @@ async function commitChanges(
   await commitDraft(connection, committed, draft);
 }
 
-/** Changes to a deleted draft count as delivered. */
+/** Changes to a deleted draft are refused, unless `isSupersededByDeletion` holds. */
 export async function saveDraftChanges(
   connection: AccountConnection,
   operation: DraftOperation,
-): Promise<void> {
+): Promise<SendResult> {
   const stored = await readStoredDraft(connection, operation);
   try {
     await commitChanges(connection, stored, operation);
@@ -163,6 +177,7 @@ export async function saveDraftChanges(
     const latest = await readStoredDraft(connection, operation);
     const hasConflict = latest !== null && getNextRevision(latest) !== getNextRevision(stored);
     if (hasConflict) return saveDraftChanges(connection, operation);
-    if (latest || !(await isDraftDeleted(connection, operation.quizId))) throw error;
+    if (latest || !(await isSupersededByDeletion(connection, operation))) throw error;
+    return 'discarded';
   }
 }

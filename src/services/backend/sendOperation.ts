@@ -10,6 +10,7 @@ import type { FlashcardSessionDocument, ReviewDocument } from '../../../domain/a
 import { COLLECTIONS, SCHEMA_VERSION } from '../../../domain/api/collections';
 import { isAccessLost, toErrorCode } from '../errors';
 import type { Operation, OperationOf } from '../outbox/operations';
+import type { SendResult } from '../outbox/outbox';
 import { callFunction } from './callFunction';
 import type { AccountConnection } from './connection';
 import { saveSelfAttempt } from './practice';
@@ -73,7 +74,10 @@ async function markNotificationRead(
 }
 
 /** Every operation is safe to send again. */
-export function sendOperation(connection: AccountConnection, operation: Operation): Promise<void> {
+export function sendOperation(
+  connection: AccountConnection,
+  operation: Operation,
+): Promise<SendResult> {
   switch (operation.kind) {
     case 'profileCreation':
       return createProfile(connection, operation.user);

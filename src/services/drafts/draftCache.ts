@@ -6,6 +6,7 @@ import {
   type QuizDraft,
 } from '../../../domain/classroom/draftChanges';
 import type { OperationOf } from '../outbox/operations';
+import type { SendResult } from '../outbox/outbox';
 import type { Fetched } from '../queries/fetched';
 import { invalidateKey } from '../queries/invalidateKey';
 
@@ -29,12 +30,15 @@ export function readCachedDraft(queryClient: QueryClient, quizId: string): QuizD
 export function cacheDraftDelivery(
   queryClient: QueryClient,
   { quizId, changes }: OperationOf<'draftChanges'>,
+  result: SendResult,
 ): void {
   const keys = getDraftQueryKeys(quizId);
   const baseDraft = getCreatedDraft(quizId, changes) ?? readCachedDraft(queryClient, quizId);
-  if (baseDraft) {
+  const fetchedAt = Date.now();
+  if (result === 'discarded') {
+    queryClient.setQueryData(keys.quiz, { value: null, fetchedAt });
+  } else if (baseDraft) {
     const { quiz, questions } = applyDraftChanges(baseDraft, changes);
-    const fetchedAt = Date.now();
     queryClient.setQueryData(keys.quiz, { value: quiz, fetchedAt });
     queryClient.setQueryData(keys.questions, { value: questions, fetchedAt });
   }

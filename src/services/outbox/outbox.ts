@@ -28,14 +28,17 @@ export interface Outbox<Operation> extends Observable<OutboxEntry<Operation>[]> 
   stop: () => void;
 }
 
+/** `discarded` means that the operation was not applied, because its user deleted its target. */
+export type SendResult = 'discarded' | void;
+
 export interface OutboxOptions<Operation> extends EntryStoreOptions<Operation> {
   /** Resolves on the server's acknowledgement. It must time out, and be safe to repeat. */
-  send: (operation: Operation) => Promise<void>;
+  send: (operation: Operation) => Promise<SendResult>;
   /** Urgent operations are sent before all others. */
   isUrgent: (operation: Operation) => boolean;
   isOnline: () => boolean;
   /** Awaited between the acknowledgement and the entry's removal. */
-  onDelivered: (operation: Operation) => Promise<void>;
+  onDelivered: (operation: Operation, result: SendResult) => Promise<void>;
   createId: () => string;
   getNow: () => number;
 }
@@ -81,9 +84,9 @@ export function createOutbox<Operation>(options: OutboxOptions<Operation>): Outb
     lastErrors.delete(entry.id);
     publishEntries();
     try {
-      await send(entry.operation);
+      const result = await send(entry.operation);
       if (isStopped) return;
-      await onDelivered(entry.operation);
+      await onDelivered(entry.operation, result);
       await store.remove(entry);
     } catch (error) {
       // Closing the account fails the request in flight, which is not the server's refusal.

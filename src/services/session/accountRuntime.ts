@@ -14,7 +14,7 @@ import {
   operationSchema,
   type Operation,
 } from '../outbox/operations';
-import { createOutbox, type Outbox } from '../outbox/outbox';
+import { createOutbox, type Outbox, type SendResult } from '../outbox/outbox';
 import { PROFILE_QUERY } from '../queries/accountQueries';
 import { createDataSource, type BackendTask, type DataSource } from '../queries/dataSource';
 import type { SessionEnvironment } from './environment';
@@ -74,8 +74,10 @@ export function createAccountRuntime(
     }
   }
 
-  async function recordDelivery(operation: Operation): Promise<void> {
-    if (operation.kind === 'draftChanges') return cacheDraftDelivery(source.queryClient, operation);
+  async function recordDelivery(operation: Operation, result: SendResult): Promise<void> {
+    if (operation.kind === 'draftChanges') {
+      return cacheDraftDelivery(source.queryClient, operation, result);
+    }
     if (operation.kind === 'markChanges') return cacheMarksDelivery(source.queryClient, operation);
     await deliveries
       .update((current) => appendDelivery(current, { operation, deliveredAt: Date.now() }))

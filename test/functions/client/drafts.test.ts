@@ -1,6 +1,7 @@
 import { disableNetwork, doc, enableNetwork, getDocFromCache } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 import { SAMPLE_QUESTIONS } from '../../../dev/driver/sampleQuestions';
+import { MINUTE_MS } from '../../../domain/api/time';
 import { buildDraftQuestion } from '../../../domain/classroom/draft';
 import { mergeDraftChanges, stampDraftChanges } from '../../../domain/classroom/draftChanges';
 import {
@@ -20,7 +21,7 @@ const QUESTIONS = ['q1', 'q2'].map((id, order) => ({
 }));
 const EDIT = buildUpdateChanges([{ ...QUESTIONS[0], prompt: 'Edited' }]);
 const MOVE = buildMoveChanges(QUESTIONS, 'q1', 'q2');
-const APPROVAL = buildReviewChanges('q1', 'approved');
+const APPROVAL = buildReviewChanges(QUESTIONS[0], 'approved');
 const DELETION = buildDeleteChanges('q1');
 
 async function startAuthoring() {
@@ -45,6 +46,8 @@ async function startAuthoring() {
         changes: stampDraftChanges(changes, {}, editTime),
       }),
     deleteDraft: () => device.callFunction('updateQuiz', { action: 'deleteDraft', quizId }),
+    deleteDraftIfEmpty: () =>
+      device.callFunction('updateQuiz', { action: 'deleteDraftIfEmpty', quizId }),
     readQuiz: () => readServerDocument(`quizzes/${quizId}`),
     readFirstQuestion: () => readServerDocument(`quizzes/${quizId}/questions/q1`),
   };
@@ -59,7 +62,7 @@ async function createDraft() {
 
 test.each([
   ['move', MOVE, { order: 1 }],
-  ['approval', APPROVAL, { reviewState: 'approved' }],
+  ['approval', APPROVAL, { reviewState: 'pending' }],
 ])("a late %s keeps another device's edit of the question", async (_name, changes, expected) => {
   const { sendChanges, readFirstQuestion } = await createDraft();
   await sendChanges(EDIT, 2000);
@@ -104,10 +107,34 @@ test('a resent creation does not restore a deleted draft', async () => {
   expect(await readQuiz()).toBeUndefined();
 });
 
-test('an edit of a deleted draft counts as delivered', async () => {
+test('an edit made before its author deleted the draft is discarded', async () => {
   const { sendChanges, deleteDraft } = await createDraft();
   await deleteDraft();
-  await expect(sendChanges(EDIT, 2000)).resolves.toBeUndefined();
+  await expect(sendChanges(EDIT, 2000)).resolves.toBe('discarded');
+});
+
+test('an edit made after its author deleted the draft is refused', async () => {
+  const { sendChanges, deleteDraft } = await createDraft();
+  await deleteDraft();
+  await expect(sendChanges(EDIT, Date.now() + MINUTE_MS)).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+test('questions written before an automatic deletion are refused', async () => {
+  const { creationChanges, sendChanges, deleteDraftIfEmpty } = await startAuthoring();
+  await sendChanges({ creation: creationChanges.creation }, 1000);
+  await deleteDraftIfEmpty();
+  await expect(sendChanges(buildInsertChanges(QUESTIONS), 2000)).rejects.toMatchObject({
+    code: 'forbidden',
+  });
+});
+
+test('an automatic deletion keeps a draft that has questions', async () => {
+  const { sendChanges, deleteDraftIfEmpty, readFirstQuestion } = await createDraft();
+  await sendChanges({ settings: { title: '' } }, 2000);
+  await deleteDraftIfEmpty();
+  expect(await readFirstQuestion()).toMatchObject({ prompt: QUESTIONS[0].prompt });
 });
 
 test('an edit that the rules deny is refused', async () => {
