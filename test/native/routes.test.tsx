@@ -1,6 +1,6 @@
 import { getStateFromPath } from '@react-navigation/native';
 // The pure entry does not unmount after each test, so the cases of a session share one launch.
-import { cleanup } from '@testing-library/react-native/pure';
+import { screen } from '@testing-library/react-native/pure';
 import { IQLAB_QUESTIONS } from '../../content/questions/noon/iqlab';
 import { LANGUAGES } from '../../domain/language';
 import { buildFlashcardDeck } from '../../domain/practice/flashcardDeck';
@@ -143,7 +143,7 @@ describe.each(LANGUAGES)('a guest, in %s', (language) => {
     await startGuestSession(language);
     await launchApp();
   });
-  afterAll(cleanup);
+  afterAll(() => screen.unmountAsync());
 
   it.each(listGuestCases(language))('opens /%s', (path, expectedText) =>
     expectLoadedScreen(language, path, expectedText),
@@ -156,7 +156,7 @@ describe.each(LANGUAGES)('an account, in %s', (language) => {
     await storeUnfinishedPractice(language);
     await launchApp();
   });
-  afterAll(cleanup);
+  afterAll(() => screen.unmountAsync());
 
   it.each(listAccountCases(language))('opens /%s', (path, expectedText) =>
     expectLoadedScreen(language, path, expectedText),
