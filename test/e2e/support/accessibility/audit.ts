@@ -54,7 +54,8 @@ async function waitForStableLayout(page: Page): Promise<void> {
     observer.observe(document.body, { subtree: true, childList: true, attributes: true });
     while (stableFrameCount < 2) {
       await document.fonts.ready;
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      // Without a timeout, headless Chromium sometimes starts no idle period.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 200 }));
       await new Promise(requestAnimationFrame);
       stableFrameCount += 1;
     }
