@@ -9,19 +9,16 @@ import { Button, DoubleTapGuard, ProgressBar, Row } from '../ui';
 import { HeaderRow, HeaderTitles } from '../ui/ScreenHeader';
 import { useQuizPosition } from './QuizPosition';
 
-function usePositionLabel(): string {
+function QuizTitles({ subtitle }: { subtitle: string }): ReactElement {
   const { t } = useTranslation();
   const { questionIndex, questionCount } = useQuizPosition();
-  return t('quiz.questionPosition', { number: questionIndex + 1, total: questionCount });
+  const title = t('quiz.questionPosition', { number: questionIndex + 1, total: questionCount });
+  return <HeaderTitles title={title} subtitle={subtitle} />;
 }
 
-function QuizTitles({ subtitle }: { subtitle: string }): ReactElement {
-  return <HeaderTitles title={usePositionLabel()} subtitle={subtitle} />;
-}
-
-function QuizProgress(): ReactElement {
+function QuizProgress({ label }: { label: string }): ReactElement {
   const { questionIndex, questionCount } = useQuizPosition();
-  return <ProgressBar label={usePositionLabel()} value={questionIndex + 1} total={questionCount} />;
+  return <ProgressBar label={label} value={questionIndex + 1} total={questionCount} />;
 }
 
 export const QuizHeader = memo(function QuizHeader({
@@ -34,7 +31,7 @@ export const QuizHeader = memo(function QuizHeader({
       <HeaderRow leading="close">
         <QuizTitles subtitle={subtitle} />
       </HeaderRow>
-      <QuizProgress />
+      <QuizProgress label={subtitle} />
     </>
   );
 });

@@ -61,7 +61,10 @@ export const Button = memoizeControl(function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const disabledColors = variant.startsWith('hero') ? DISABLED_HERO_COLORS : DISABLED_COLORS;
-  const colorNames: ButtonColors = disabled ? disabledColors : COLORS_BY_VARIANT[variant];
+  // A grey fill would look heavier than the outline of the enabled button.
+  const isDimmed = disabled && variant === 'secondary';
+  const colorNames: ButtonColors =
+    disabled && !isDimmed ? disabledColors : COLORS_BY_VARIANT[variant];
   const labelColor = colors[colorNames.label];
   const hasGradient = variant === 'primary' && !disabled;
   const iconSize = size === 'regular' ? 20 : 16;
@@ -80,6 +83,7 @@ export const Button = memoizeControl(function Button({
         colorNames.fill && { backgroundColor: colors[colorNames.fill] },
         colorNames.border && { borderWidth: 1, borderColor: colors[colorNames.border] },
         hasGradient && styles.raised,
+        isDimmed && styles.dimmed,
         grow && styles.grow,
         style,
       ]}
@@ -119,6 +123,7 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: SPACING.sm + 2, gap: SPACING.xxs + 2 },
   link: { paddingHorizontal: SPACING.xxs },
   raised: { boxShadow: SHADOW.medium },
+  dimmed: { opacity: 0.45 },
   grow: { flexGrow: 1 },
   gradient: { borderRadius: RADIUS.capsule },
   label: { flexShrink: 1 },
