@@ -16,7 +16,7 @@ function QuestionPage({
     if (isVisible) focusHeading(promptRef.current);
   }, [isVisible]);
   return (
-    <View style={!isVisible && styles.hidden}>
+    <View style={[styles.page, !isVisible && styles.hidden]}>
       <QuestionView {...viewProps} promptRef={promptRef} />
     </View>
   );
@@ -71,9 +71,11 @@ export function QuestionPager({
 }
 
 const styles = StyleSheet.create({
+  // A flex container would lay its content out again when its own height changes.
+  page: Platform.select({ web: { display: 'block' } as object, default: {} }),
   hidden: Platform.select({
     // Unlike `display: none`, this lets the browser lay the text out ahead of time.
-    web: { height: 0, overflow: 'hidden', visibility: 'hidden' } as ViewStyle,
+    web: { height: 0, overflowY: 'clip', visibility: 'hidden' } as ViewStyle,
     default: { display: 'none' },
   }),
 });
