@@ -1,11 +1,18 @@
-import { Children, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Children,
+  startTransition,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { runAfterPaint } from './runAfterPaint';
 
 const GROWTH_FACTOR = 3;
 
 /**
- * The first `initialCount` children on mount, then more after each frame, so that content
+ * The first `initialCount` children on mount, then the rest in growing steps, so that content
  * below the fold does not delay a screen's first frame.
  */
 export function useProgressiveChildren(children: ReactNode, initialCount: number): ReactElement[] {
@@ -20,8 +27,10 @@ export function useProgressiveChildren(children: ReactNode, initialCount: number
   const nextLimit = toLimit(limit * GROWTH_FACTOR);
   useEffect(() => {
     if (nextLimit === limit) return undefined;
-    // Not a transition, which would restart whenever one of the screen's queries changes state.
-    return runAfterPaint(() => setLimit(nextLimit));
-  }, [limit, nextLimit]);
+    // The second step is on screen, and a transition would restart whenever a query changes state.
+    if (limit === initialCount) return runAfterPaint(() => setLimit(nextLimit));
+    startTransition(() => setLimit(nextLimit));
+    return undefined;
+  }, [limit, nextLimit, initialCount]);
   return elements.slice(0, limit);
 }
