@@ -21,7 +21,9 @@ export async function navigateInApp(page: Page, path: string): Promise<void> {
 
 export async function openView(page: Page, { path, buttons = [], text }: View): Promise<void> {
   if (path) await navigateInApp(page, path);
-  for (const name of buttons) await page.getByRole('button', { name }).last().click();
+  // A sheet's lower controls mount after its first frame, and can share a name with one behind it.
+  const topLayer = page.locator('body, [aria-modal=true]').last();
+  for (const name of buttons) await topLayer.getByRole('button', { name }).last().click();
   await expect(getVisibleText(page, text).first()).toBeVisible();
   await expect(page.locator('[role=progressbar]:not([aria-valuenow]):visible')).toHaveCount(0);
 }
